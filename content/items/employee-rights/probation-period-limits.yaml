@@ -17,7 +17,7 @@ zh-Hans:
     - 满 1 年、不足 3 年：上限 2 个月。
     - 满 3 年或没有到期日：上限 6 个月。
 
-    再看钱。这期间的工资要达到约定工资的 80% 或本单位同岗最低一档，同时不能跌破当地最低工资。社保从入职首日就该有，不能等转正。
+    再看钱。这期间的工资要达到约定工资或本单位同岗最低一档的 80%，同时不能跌破当地最低工资。社保从入职首日就该有，不能等转正。
 
     按《劳动合同法》，超出上限而你已经干完的那段日子，单位须照转正月薪另行赔偿。试用期内辞退人，同样得有法定理由并向你说明，否则可以主张[违法解除的赔偿金](app://item/unlawful-dismissal-compensation)。
   effort: 5 分钟
@@ -35,7 +35,7 @@ en:
     - 1 year to under 3 years: up to 2 months.
     - 3 years or more, or open-ended: up to 6 months.
 
-    Probation pay must reach 80% of the agreed wage or the employer's lowest grade for the same job, and never fall below the local minimum wage. Social insurance is due from your first day.
+    Probation pay must reach 80% of either the agreed wage or the employer's lowest grade for the same job, and never fall below the local minimum wage. Social insurance is due from your first day.
 
     Under the Labour Contract Law, any excess probation (试用期) you have actually served earns separate compensation at your full monthly wage. Dismissal during probation still needs a legal ground, explained to you; without one you can claim [damages for unlawful dismissal](app://item/unlawful-dismissal-compensation).
   effort: 5 minutes
