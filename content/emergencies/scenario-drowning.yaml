@@ -1,0 +1,51 @@
+order: 2
+theme: safety
+icon: help-buoy-outline
+emergencyGroup: injury
+phoneNumbers: ['120', '110']
+relatedIds: [scenario-cardiac-arrest, scenario-infant-not-breathing, scenario-flood, scenario-stranded-outdoors]
+itemIds: [drowning-rescue-from-shore, cpr-and-aed]
+zh-Hans:
+  title: 有人落水了
+  shortTitle: 有人落水
+  intro: 留在岸上救，会游泳也可能被他拖下去。浴缸、水盆里的孩子直接抱出来。
+  steps:
+    - command: 大声喊人，打电话求救
+      detail: 让旁人分头打 120 和 110，说清在哪段岸边。只有你就开免提。
+    - command: 扔漂浮物，或伸长竿
+      detail: 救生圈、盖紧的空桶、绳子、树枝都行。拉人时趴低，别被带下水。
+    - command: 上岸后拍肩喊他，看呼吸
+      detail: 呼吸正常就侧躺、保暖。叫不醒，又不喘气或只倒气，马上做下面两步。
+    - command: 没正常呼吸：先吹 2 口气
+      detail: 让他仰躺，抬下巴、捏鼻子，嘴对嘴吹到胸口鼓起；婴儿连口鼻一起包住。不会吹就直接按压。
+    - command: 压 30 下，吹 2 口
+      detail: 压胸口正中，每秒 2 下，深约 5 厘米，婴儿约 4 厘米。反复做到他正常呼吸或急救人员接手。
+    - command: 救醒了也要去医院
+      detail: 脱掉湿衣、裹暖，让他侧躺着等车。一直留意呼吸。
+  warnings:
+    - 不要跳下去救，也不要手拉手下水。
+    - 不要倒挂、顶肚子控水，那会耽误抢救。
+    - 不要走上冰面去拉掉进冰窟的人。
+  keywords: [溺水, 淹溺, 遇溺, 淹着了, 掉水里了, 掉河里, 掉进池塘, 掉海里, 被浪卷走, 孩子溺水, 泳池溺水, 浴缸溺水, 游泳沉下去了, 呛水昏迷, 捞上来没呼吸, 掉进冰窟窿, 跳河, 控水]
+en:
+  title: Someone is drowning
+  shortTitle: Drowning
+  intro: Help from the bank, as a struggling person can pull even a good swimmer under. Lift a child straight out of a bath or basin.
+  steps:
+    - command: Shout for help and call 120 and 110
+      detail: Get others to make the calls and say exactly where you are. Alone, use speakerphone.
+    - command: Throw a float or reach with a pole
+      detail: A lifebuoy, sealed empty container, rope or branch will do. Lie low as you pull so you are not dragged in.
+    - command: Once they are out, check for breathing
+      detail: If it is normal, keep them warm on their side. If they are unresponsive and only gasping or not breathing, do the next two steps.
+    - command: No normal breathing? Give 2 breaths first
+      detail: Lay them face up, lift the chin, pinch the nose and blow until the chest rises (cover a baby's mouth and nose). If you cannot, go straight to pushing.
+    - command: Give 30 chest pushes, then 2 breaths
+      detail: Push mid-chest twice a second, about 5 cm deep or 4 cm for a baby. Repeat until they breathe normally or help takes over.
+    - command: Get them to hospital even if they recover
+      detail: Take off wet clothes, wrap them up and keep them on their side. Watch their breathing until the ambulance comes.
+  warnings:
+    - Do not jump in or form a human chain.
+    - Do not hang them upside down or press the belly to drain water.
+    - Do not walk on to ice to reach someone who has fallen through.
+  keywords: [drown, drowned, near drowning, fell in the water, fell in river, fell in lake, fell in pond, fell in pool, child under water, under water in the bath, face down in water, pulled from the water, swimmer in trouble, swept out to sea, overboard, fell through ice, inhaled water, water rescue]
