@@ -1,6 +1,13 @@
 import glyphMap from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import { array, boolean, number, object, string, type InferType, type ObjectShape } from 'yup';
-import { COSTS, EMERGENCY_GROUPS, EVIDENCE_LEVELS, REGIONS, TOPICS } from '@/domain/content/types';
+import {
+  COSTS,
+  EMERGENCY_GROUPS,
+  EVIDENCE_LEVELS,
+  REGIONS,
+  TOPICS,
+  type IconName,
+} from '@/domain/content/types';
 
 export type SourceLanguage = 'zh-Hans' | 'en';
 
@@ -8,11 +15,9 @@ const text = string().required();
 const textList = array(text).required().min(1);
 const order = number().required().integer().min(1);
 const topic = text.oneOf(TOPICS);
-const icon = text.test(
-  'glyph',
-  '${path} "${value}" is not an Ionicons glyph',
-  name => name in glyphMap,
-);
+const icon = string<IconName>()
+  .required()
+  .test('glyph', '${path} "${value}" is not an Ionicons glyph', name => name in glyphMap);
 
 function defineObject<Shape extends ObjectShape>(shape: Shape) {
   return object(shape).required().noUnknown('${path} has unknown fields: ${unknown}');

@@ -1,3 +1,5 @@
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
+
 export const LANGUAGES = ['zh-Hans', 'zh-Hant', 'en'] as const;
 export const TOPICS = [
   'safety',
@@ -22,6 +24,7 @@ export type Evidence = (typeof EVIDENCE_LEVELS)[number];
 export type Region = (typeof REGIONS)[number];
 export type EmergencyGroup = (typeof EMERGENCY_GROUPS)[number];
 export type ContentType = (typeof CONTENT_TYPES)[number];
+export type IconName = IoniconsIconName;
 
 export interface SourceLink {
   label: string;
@@ -37,8 +40,7 @@ export interface Chapter {
   id: string;
   order: number;
   topic: TopicKey;
-  /** Ionicons glyph name. */
-  icon: string;
+  icon: IconName;
   title: string;
   itemIds: string[];
 }
@@ -84,7 +86,7 @@ interface ScenarioBase extends EntryBase {
   type: 'scenario';
   title: string;
   theme: TopicKey;
-  icon: string;
+  icon: IconName;
   order: number;
   intro: string;
   itemIds: string[];
@@ -113,7 +115,7 @@ export interface Article extends EntryBase {
   type: 'article';
   title: string;
   topic: TopicKey;
-  icon: string;
+  icon: IconName;
   /** Markdown. */
   body: string;
   itemIds: string[];

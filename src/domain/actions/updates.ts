@@ -1,0 +1,58 @@
+import { findItem } from '../content/library';
+import type { ActionEntry, RecordsUpdate, Timestamp } from '../records/types';
+
+export interface NewAction {
+  contentId: string;
+  reminderAt?: Timestamp | null;
+}
+
+export type ActionFields = Pick<ActionEntry, 'status' | 'note' | 'reminderAt'>;
+
+/** Adds a `todo` entry for each advice item that has none. Other content types are skipped. */
+export function addActions(newActions: NewAction[]): RecordsUpdate {
+  return (records, { library, now, createId }) => {
+    const actionEntries = [...records.actionEntries];
+    for (const { contentId, reminderAt = null } of newActions) {
+      if (
+        findItem(library, contentId) &&
+        !actionEntries.some(entry => entry.contentId === contentId)
+      ) {
+        actionEntries.push({
+          id: createId(),
+          contentId,
+          status: 'todo',
+          note: '',
+          reminderAt,
+          notificationId: null,
+          createdAt: now,
+          updatedAt: now,
+        });
+      }
+    }
+    return { ...records, actionEntries };
+  };
+}
+
+export function editAction(entryId: string, fields: Partial<ActionFields>): RecordsUpdate {
+  return (records, { now }) => ({
+    ...records,
+    actionEntries: records.actionEntries.map(entry =>
+      entry.id === entryId ? { ...entry, ...fields, updatedAt: now } : entry,
+    ),
+  });
+}
+
+export function removeActions(contentIds: string[]): RecordsUpdate {
+  return records => ({
+    ...records,
+    actionEntries: records.actionEntries.filter(entry => !contentIds.includes(entry.contentId)),
+  });
+}
+
+/** Puts a removed entry back, unless its item has been added again. */
+export function restoreAction(removedEntry: ActionEntry): RecordsUpdate {
+  return records =>
+    records.actionEntries.some(entry => entry.contentId === removedEntry.contentId)
+      ? records
+      : { ...records, actionEntries: [...records.actionEntries, removedEntry] };
+}

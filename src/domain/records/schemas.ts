@@ -1,0 +1,108 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { boolean, mixed, number, object, string, type ObjectSchema, type Schema } from 'yup';
+import { CONTENT_TYPES, LANGUAGES } from '../content/types';
+import { countCodePoints, MAX_GROUP_NAME_LENGTH, MAX_NOTE_LENGTH } from './textLimits';
+import {
+  ACTION_STATUSES,
+  APPEARANCES,
+  FONT_STEPS,
+  type ActionEntry,
+  type Favorite,
+  type FavoriteGroup,
+  type FontStep,
+  type ReadingPosition,
+  type ReadMark,
+  type RecentView,
+  type Settings,
+  type Timestamp,
+} from './types';
+
+const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
+
+/** Converts an ISO 8601 date-time with any UTC offset to a Timestamp, and other values to undefined. */
+function normalizeTimestamp(value: unknown): Timestamp | null | undefined {
+  if (value === null) {
+    return null;
+  }
+  if (typeof value !== 'string' || !DATE_TIME_PATTERN.test(value)) {
+    return undefined;
+  }
+  const date = parseISO(value);
+  return isValid(date) ? date.toISOString() : undefined;
+}
+
+const text = string().strict().required();
+
+export const timestampSchema = mixed<Timestamp>()
+  .transform(normalizeTimestamp)
+  .required('${path} must be an ISO 8601 date-time with a UTC offset');
+
+export const noteSchema = string()
+  .strict()
+  .defined()
+  .test(
+    'maxLength',
+    `\${path} exceeds ${MAX_NOTE_LENGTH} code points`,
+    note => countCodePoints(note) <= MAX_NOTE_LENGTH,
+  );
+
+export const groupNameSchema = text.test(
+  'maxLength',
+  `\${path} exceeds ${MAX_GROUP_NAME_LENGTH} code points`,
+  name => countCodePoints(name) <= MAX_GROUP_NAME_LENGTH,
+);
+
+export const settingsSchema: ObjectSchema<Settings> = object({
+  language: text.oneOf(LANGUAGES),
+  fontStep: number<FontStep>().strict().required().oneOf(FONT_STEPS),
+  appearance: text.oneOf(APPEARANCES),
+  onboarded: boolean().strict().required(),
+  lastExportedAt: timestampSchema.nullable(),
+});
+
+export const favoriteSchema: ObjectSchema<Favorite> = object({
+  contentId: text,
+  contentType: text.oneOf(CONTENT_TYPES),
+  groupId: text,
+  addedAt: timestampSchema,
+});
+
+export const favoriteGroupSchema: ObjectSchema<FavoriteGroup> = object({
+  id: text,
+  name: groupNameSchema,
+  order: number().strict().required().integer(),
+});
+
+export const readMarkSchema: ObjectSchema<ReadMark> = object({
+  contentId: text,
+  readAt: timestampSchema,
+});
+
+export const readingPositionSchema: ObjectSchema<ReadingPosition> = object({
+  contentId: text,
+  offsetRatio: number().strict().required().min(0).max(1),
+  savedAt: timestampSchema,
+});
+
+export const actionEntrySchema: ObjectSchema<ActionEntry> = object({
+  // The id becomes part of a storage key and of a deep link.
+  id: text.matches(/^[\w-]{1,64}$/),
+  contentId: text,
+  status: text.oneOf(ACTION_STATUSES),
+  note: noteSchema,
+  reminderAt: timestampSchema.nullable(),
+  notificationId: string().strict().defined().nullable(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const recentViewSchema: ObjectSchema<RecentView> = object({
+  contentId: text,
+  viewedAt: timestampSchema,
+});
+
+/** Returns `value` with normalized timestamps and without unknown keys. Throws yup's ValidationError. */
+export function validateValue<Value>(schema: Schema<Value>, value: unknown): Value {
+  return schema.validateSync(value, { stripUnknown: true });
+}
