@@ -1,0 +1,43 @@
+import { defineStrings } from '../defineStrings';
+
+export const home = defineStrings({
+  en: {
+    title: 'Today',
+    emergency: 'Emergency',
+    searchPrompt: 'What happened? Try “deposit”',
+    dailyPick: 'Tip of the day',
+    continueReading: 'Continue reading',
+    nextSteps: 'Next steps',
+    firstSteps: 'Three easy first steps',
+    nothingDue: 'Nothing is waiting',
+    nothingDueDetail: 'Find your next step in Scenarios',
+    topics: 'Topics',
+    commonSituations: 'Common situations',
+  },
+  'zh-Hans': {
+    title: '今天',
+    emergency: '急救',
+    searchPrompt: '遇到什么事了？比如“押金不退”',
+    dailyPick: '今日一条',
+    continueReading: '继续阅读',
+    nextSteps: '接下来要做',
+    firstSteps: '从这三件小事开始',
+    nothingDue: '眼下没有待办',
+    nothingDueDetail: '去场景里找找下一步',
+    topics: '按主题看',
+    commonSituations: '常见的事',
+  },
+  'zh-Hant': {
+    title: '今天',
+    emergency: '急救',
+    searchPrompt: '遇到什麼事了？比如「押金不退」',
+    dailyPick: '今日一條',
+    continueReading: '繼續閱讀',
+    nextSteps: '接下來要做',
+    firstSteps: '從這三件小事開始',
+    nothingDue: '眼下沒有待辦',
+    nothingDueDetail: '去場景裡找找下一步',
+    topics: '按主題看',
+    commonSituations: '常見的事',
+  },
+});

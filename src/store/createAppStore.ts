@@ -1,0 +1,153 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { loadContent } from '@/content/loadContent';
+import { matchLanguage } from '@/domain/content/language';
+import { createDefaultSettings, EMPTY_RECORDS } from '@/domain/records/defaults';
+import type { PersonalRecords, RecordsUpdate, Settings } from '@/domain/records/types';
+import type { Services } from '@/services/types';
+import { readStorage, type StoredData } from './readStorage';
+import { createReminderSync, type ReminderStatus } from './syncReminders';
+import { createWidgetSync } from './syncWidgets';
+import {
+  getChangedCollections,
+  removeSecondaryKeys,
+  resetStorage,
+  writeRecords,
+  writeSettings,
+} from './writeStorage';
+
+export interface AppState extends StoredData {
+  isLoaded: boolean;
+  reminderStatus: ReminderStatus;
+  /** The error of the latest failed operation. Each new value is reported to the reader. */
+  lastFailure: { error: unknown } | null;
+}
+
+/** Operations run one at a time, in call order. Each resolves to true on success and never rejects. */
+export interface AppStore {
+  state: StoreApi<AppState>;
+  /** Reads the storage: at launch, and to retry a failed read. */
+  loadData(): Promise<boolean>;
+  /** The state changes only after the storage has. */
+  updateRecords(update: RecordsUpdate): Promise<boolean>;
+  /** The state changes even if the storage fails, so that a full disk cannot block onboarding. */
+  updateSettings(changes: Partial<Settings>): Promise<boolean>;
+  /** Repairs reminders and widgets after time in the background. */
+  refreshDevice(): Promise<boolean>;
+  requestReminderPermission(): Promise<boolean>;
+  clearAllData(): Promise<boolean>;
+}
+
+export function createAppStore(services: Services): AppStore {
+  const { storage, clock, device, reminders, files } = services;
+  const reminderSync = createReminderSync(reminders);
+  const widgetSync = createWidgetSync(services.widgets);
+  const defaultSettings = createDefaultSettings(matchLanguage(device.getLanguageTags()));
+  const state = createStore<AppState>(() => ({
+    isLoaded: false,
+    settings: defaultSettings,
+    records: EMPTY_RECORDS,
+    unreadableNames: [],
+    reminderStatus: { blockedEntryIds: [], isInexact: false },
+    lastFailure: null,
+  }));
+  let queue = Promise.resolve(true);
+
+  /** The one write path: runs `operation` after all earlier ones, then syncs reminders and widgets. */
+  function enqueueOperation(operation: () => Promise<void> | void): Promise<boolean> {
+    queue = queue.then(async () => {
+      try {
+        await operation();
+        await syncDevice();
+        return true;
+      } catch (error) {
+        state.setState({ lastFailure: { error } });
+        return false;
+      }
+    });
+    return queue;
+  }
+
+  async function commitRecords(nextRecords: PersonalRecords): Promise<void> {
+    const { records, unreadableNames } = state.getState();
+    const unreadableName = getChangedCollections(records, nextRecords).find(name =>
+      unreadableNames.includes(name),
+    );
+    if (unreadableName) {
+      throw new Error(`Collection "${unreadableName}" cannot be written before it has been read`);
+    }
+    await writeRecords(storage, records, nextRecords);
+    state.setState({ records: nextRecords });
+  }
+
+  async function syncDevice(): Promise<void> {
+    const { settings, records, unreadableNames } = state.getState();
+    if (!settings.onboarded || unreadableNames.includes('actionEntries')) {
+      return;
+    }
+    const library = loadContent(settings.language);
+    const now = clock.getCurrentTime();
+    const { entries, status } = await reminderSync.syncReminders(
+      records.actionEntries,
+      library,
+      now,
+    );
+    state.setState({ reminderStatus: status });
+    if (!shallow(entries, records.actionEntries)) {
+      // Only `notificationId` values differ, and the next sync derives them again.
+      await commitRecords({ ...records, actionEntries: entries }).catch(() => {});
+    }
+    await widgetSync.syncWidgets(records, library, now);
+  }
+
+  const refreshDevice = () => enqueueOperation(reminderSync.clearCache);
+
+  return {
+    state,
+    refreshDevice,
+
+    loadData: () =>
+      enqueueOperation(async () => {
+        const storedData = await readStorage(storage, defaultSettings, clock.getCurrentTime());
+        state.setState({ ...storedData, isLoaded: true });
+      }),
+
+    updateRecords: update =>
+      enqueueOperation(async () => {
+        const { settings, records } = state.getState();
+        // Screens that unmount after "Clear all" must not write their reading position back.
+        if (settings.onboarded) {
+          const library = loadContent(settings.language);
+          const now = clock.getCurrentTime().toISOString();
+          await commitRecords(update(records, { library, now, createId: device.createUuid }));
+        }
+      }),
+
+    updateSettings: changes =>
+      enqueueOperation(async () => {
+        const settings = { ...state.getState().settings, ...changes };
+        state.setState({ settings });
+        if (!state.getState().unreadableNames.includes('settings')) {
+          await writeSettings(storage, settings);
+        }
+      }),
+
+    async requestReminderPermission() {
+      // The prompt is outside the queue, so writes do not wait for it. The sync reads the answer.
+      await reminders.requestPermission().catch(() => {});
+      return refreshDevice();
+    },
+
+    clearAllData: () =>
+      enqueueOperation(async () => {
+        await resetStorage(storage, defaultSettings);
+        state.setState({ ...state.getInitialState(), isLoaded: true });
+        await Promise.all([
+          removeSecondaryKeys(storage),
+          reminders.cancelAllReminders(),
+          widgetSync.clearWidgets(),
+          files.clearCache(),
+        ]);
+      }),
+  };
+}
