@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTokens } from '@/hooks/useTokens';
+
+interface OverlayProps {
+  position: 'center' | 'bottom';
+  /** Called by a press on the backdrop, Android's Back and VoiceOver's escape gesture. */
+  onClose: () => void;
+}
+
+/** The modal layer under sheets and dialogs. It is visible while mounted. */
+export function Overlay({
+  position,
+  onClose,
+  children,
+}: PropsWithChildren<OverlayProps>): ReactNode {
+  const { variables } = useTokens();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* A Modal has its own view root, so it declares the theme variables again. */}
+      <View style={variables} className="flex-1 bg-backdrop" onAccessibilityEscape={onClose}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View
+            className={clsx(
+              'flex-1 items-center',
+              position === 'center' ? 'justify-center px-6 pb-6' : 'justify-end',
+            )}
+            style={{ paddingTop: insets.top + 24 }}
+          >
+            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

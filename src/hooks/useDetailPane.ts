@@ -1,0 +1,25 @@
+import { createContext, useContext, type RefObject } from 'react';
+import { useAppNavigation } from './useAppNavigation';
+
+/** Resolves to true if the pane's content can be closed or replaced. */
+export type LeaveGuard = () => Promise<boolean>;
+
+export interface DetailPane {
+  /** False if the window has become too narrow for both, and the pane covers its list. */
+  isBesideList: boolean;
+  leaveGuard: RefObject<LeaveGuard | null>;
+  closePane: () => void;
+}
+
+/** Provided to a screen that is shown in a detail pane. */
+export const DetailPaneContext = createContext<DetailPane | null>(null);
+
+export function useDetailPane(): DetailPane | null {
+  return useContext(DetailPaneContext);
+}
+
+/** Returns a function that closes the enclosing detail pane, or else the stack screen. */
+export function useGoBack(): () => void {
+  const navigation = useAppNavigation();
+  return useDetailPane()?.closePane ?? navigation.goBack;
+}

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { getVisibleActions } from '@/domain/actions/queries';
+import { DEFAULT_GROUP_ID, resolveGroupId, sortGroups } from '@/domain/favorites';
+import { sortNewestFirst } from '@/domain/records/timestamps';
+import type { ActionEntry, Favorite } from '@/domain/records/types';
+import { useSelector } from './useAppContext';
+import { useLibrary, useTranslator } from './useLanguage';
+
+export interface GroupWithFavorites {
+  id: string;
+  name: string;
+  favorites: Favorite[];
+}
+
+export function useVisibleActions(): ActionEntry[] {
+  const entries = useSelector(state => state.records.actionEntries);
+  const library = useLibrary();
+  return useMemo(() => getVisibleActions(entries, library), [entries, library]);
+}
+
+export function useActionForItem(contentId: string): ActionEntry | undefined {
+  return useSelector(state =>
+    state.records.actionEntries.find(entry => entry.contentId === contentId),
+  );
+}
+
+export function useDoneCount(itemIds: string[]): number {
+  return useSelector(
+    state =>
+      state.records.actionEntries.filter(
+        entry => entry.status === 'done' && itemIds.includes(entry.contentId),
+      ).length,
+  );
+}
+
+export function useIsRead(contentId: string): boolean {
+  return useSelector(state => state.records.readMarks.some(mark => mark.contentId === contentId));
+}
+
+export function useReadCount(itemIds: string[]): number {
+  const readMarks = useSelector(state => state.records.readMarks);
+  return readMarks.filter(mark => itemIds.includes(mark.contentId)).length;
+}
+
+export function useIsFavorite(contentId: string): boolean {
+  return useSelector(state =>
+    state.records.favorites.some(favorite => favorite.contentId === contentId),
+  );
+}
+
+/** Returns Default and then the reader's groups, each with its visible favorites, newest first. */
+export function useFavoriteGroups(): GroupWithFavorites[] {
+  const t = useTranslator();
+  const library = useLibrary();
+  const groups = useSelector(state => state.records.favoriteGroups);
+  const favorites = useSelector(state => state.records.favorites);
+
+  return useMemo(() => {
+    const visibleFavorites = sortNewestFirst(favorites, favorite => favorite.addedAt).filter(
+      favorite => library.entriesById.has(favorite.contentId),
+    );
+    const defaultGroup = { id: DEFAULT_GROUP_ID, name: t('favorites.defaultGroup') };
+    return [defaultGroup, ...sortGroups(groups)].map(({ id, name }) => ({
+      id,
+      name,
+      favorites: visibleFavorites.filter(favorite => resolveGroupId(favorite, groups) === id),
+    }));
+  }, [favorites, groups, library, t]);
+}
