@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { TintedIcon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { serializeBackup } from '@/domain/backup/exportFile';
+import { formatDateKey } from '@/domain/dailyPick';
+import { showErrorToast, showToast } from '@/hooks/showToast';
+import { useAppStore, useSelector, useServices } from '@/hooks/useAppContext';
+import { useTranslator } from '@/hooks/useLanguage';
+import { formatDate } from '@/i18n/dates';
+
+export function ExportRow(): ReactNode {
+  const t = useTranslator();
+  const store = useAppStore();
+  const { clock, files, sharing } = useServices();
+  const { language, lastExportedAt } = useSelector(state => state.settings);
+
+  async function exportBackup(): Promise<void> {
+    const { records, unreadableNames } = store.state.getState();
+    if (unreadableNames.length > 0) {
+      showErrorToast(t('backup.unreadable'));
+      return;
+    }
+    const now = clock.getCurrentTime();
+    try {
+      const uri = await files.writeCacheFile(
+        `pocketwise-backup-${formatDateKey(now)}.json`,
+        serializeBackup(records, now),
+      );
+      if ((await sharing.shareFiles([uri], 'application/json')) === 'shared') {
+        showToast({ icon: 'checkmark-circle-outline', message: t('backup.exported') });
+        await store.updateSettings({ lastExportedAt: now.toISOString() });
+      }
+    } catch {
+      showErrorToast(t('backup.exportFailed'));
+    }
+  }
+
+  return (
+    <ListRow
+      title={t('backup.export')}
+      subtitle={
+        lastExportedAt
+          ? t('backup.lastExported', { time: formatDate(lastExportedAt, 'date', language) })
+          : t('backup.neverExported')
+      }
+      leading={<TintedIcon name="share-outline" />}
+      onPress={exportBackup}
+    />
+  );
+}

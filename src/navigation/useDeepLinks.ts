@@ -1,0 +1,72 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { loadContent } from '@/content/loadContent';
+import { getVisibleActions } from '@/domain/actions/queries';
+import { createActionUrl, parseDeepLink } from '@/domain/deepLinks';
+import { useAppStore, useServices } from '@/hooks/useAppContext';
+import type { StackRoutes } from '@/hooks/useAppNavigation';
+import type { AppState } from '@/store/createAppStore';
+
+/**
+ * Opens deep links and notification presses above Home. A link that arrives before `container`
+ * is ready stays pending; the returned function opens it.
+ */
+export function useDeepLinks(container: NavigationContainerRef<StackRoutes>): () => void {
+  const store = useAppStore();
+  const { links, reminders } = useServices();
+  const pendingUrl = useRef<string | null>(null);
+
+  const openPendingLink = useCallback(() => {
+    if (pendingUrl.current !== null && container.isReady()) {
+      const routes = [
+        { name: 'Tabs' },
+        ...resolveRoutes(pendingUrl.current, store.state.getState()),
+      ];
+      pendingUrl.current = null;
+      container.reset({ index: routes.length - 1, routes });
+    }
+  }, [container, store]);
+
+  useEffect(() => {
+    function receiveUrl(url: string): void {
+      pendingUrl.current = url;
+      openPendingLink();
+    }
+    links.getInitialUrl().then(url => url && receiveUrl(url));
+    const unsubscribeFromUrls = links.subscribeToUrls(receiveUrl);
+    const unsubscribeFromPresses = reminders.subscribeToPresses(entryId =>
+      receiveUrl(createActionUrl(entryId)),
+    );
+    return () => {
+      unsubscribeFromUrls();
+      unsubscribeFromPresses();
+    };
+  }, [links, openPendingLink, reminders]);
+
+  return openPendingLink;
+}
+
+/** Returns the route of `url`, or none if the URL or its id is unknown. */
+function resolveRoutes(
+  url: string,
+  { settings, records }: AppState,
+): { name: keyof StackRoutes; params?: { contentId: string } }[] {
+  const link = parseDeepLink(url);
+  const library = loadContent(settings.language);
+  switch (link?.type) {
+    case 'emergency':
+      return [{ name: 'Emergencies' }];
+    case 'item':
+      return library.entriesById.has(link.id)
+        ? [{ name: 'Content', params: { contentId: link.id } }]
+        : [];
+    case 'action': {
+      const entry = getVisibleActions(records.actionEntries, library).find(
+        ({ id }) => id === link.id,
+      );
+      return entry ? [{ name: 'ActionEditor', params: { contentId: entry.contentId } }] : [];
+    }
+    default:
+      return [];
+  }
+}
