@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+import type { LinkService } from '../types';
+
+export const links: LinkService = {
+  openUrl: url => Linking.openURL(url),
+  getInitialUrl: () => Linking.getInitialURL(),
+  subscribeToUrls(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
