@@ -12,11 +12,11 @@ links:
 zh-Hans:
   title: 角磨机别拆护罩，别装锯片切木头
   body: |
-    用角磨机时护罩必须在位，护目镜外再罩一层面屏，两只手握机。木料交给木工锯，带齿锯片会让机器猛弹回来。
+    用角磨机时必须装着护罩，护目镜外再罩一层面屏，两只手握机。木料交给木工锯，带齿锯片会让机器猛弹回来。
 
     - 装片：先拔电源。片子要完好，尺寸与机器匹配，标注转速不低于机器的转速。切割片不可用于打磨。
     - 开机前：夹牢工件，束起长发，收好衣摆和首饰，清走易燃物。
-    - 操作中：站稳，别让火花对着人，等完全停转再放手。
+    - 操作中：站稳，别让火花对着人，等片子完全停转再把机器放下。
 
     2019 年哈尔滨、2024 年深圳各有一名工人，用没有护罩、换了锯片的角磨机切木头，分别被割开大腿和颈部的动脉而死亡。绵阳一家医院两年间有 36 人因它伤眼住院，10 人术后矫正视力仍不足 0.05。
 
@@ -25,9 +25,9 @@ zh-Hans:
   conditions: 在家偶尔用一次也适用，旁边帮忙的人同样要避开碎屑。万一割伤大出血，立即用力按住伤口并叫急救。
   keywords: [手磨机, 磨光机, 手砂轮, 砂轮机, 切割机, 打磨机, 砂轮片炸了, 铁屑进眼, 电动工具, 装修 DIY, 切瓷砖, 反弹伤人]
 en:
-  title: Keep an angle grinder's guard on and never cut wood
+  title: Keep an angle grinder's guard on and never fit a saw blade
   body: |
-    Keep the guard fitted, wear goggles under a face shield and use both hands. Cut wood with a woodworking saw, because a toothed blade can make a grinder kick back.
+    When you use an angle grinder, keep the guard fitted, wear goggles under a face shield and hold it with both hands. Cut wood with a woodworking saw, because a toothed blade can make a grinder kick back.
 
     - Fitting a disc: unplug first. It must be undamaged, the right size and rated for at least the machine's speed. Never grind with a cutting disc.
     - Before starting: clamp the work, secure long hair, loose clothes and jewellery, and clear anything flammable.

@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     进门花 10 秒找到安全出口。它要是上了锁或被东西挡住，就不要在这家玩。
 
-    - 预订时看地址。密室和剧本杀若在住宅楼里，或在负二层及更深处，本身就违规。
+    - 预订时看地址。密室和剧本杀若在住宅楼里，或在负二层及更深处，本身就违规，换一家。
     - 到店后看通道。全店仅一个出口、包间设在地下、过道被杂物占着、出口灯是灭的，有一项就走。
     - 想举报，可以找店内警示标志上的电话。
 
@@ -27,7 +27,7 @@ en:
   body: |
     Take 10 seconds to find the emergency exit (安全出口) when you arrive. If it is locked or blocked, go somewhere else.
 
-    - When booking, check the address. Escape rooms and murder mystery venues (剧本杀) may not operate in residential blocks, or on the second basement level or below.
+    - When booking, check the address. Escape rooms and murder mystery venues (剧本杀) may not operate in residential blocks, or on the second basement level or below, so skip any that do.
     - On arrival, check the route out. Leave if there is only one exit, your room is underground, corridors are cluttered or exit signs are unlit.
     - To report a venue, look for the phone number on its warning notice.
 

@@ -10,7 +10,7 @@ links:
   - url: https://www.mem.gov.cn/xw/bndt/201806/t20180608_229498.shtml
     label: { zh-Hans: 国务院安委办盲目施救事故通报（2018）, en: 'Report on eight failed rescues, 2018 (in Chinese)' }
 zh-Hans:
-  title: 别贸然下井下窖，有人倒下也别跟
+  title: 别贸然下井下窖，有人倒下也别下去救
   body: |
     化粪池、下水井和地窖里可能缺氧或有毒气，几秒就能让人昏倒。有人倒在里面，拨 119 和 120，自己绝不下去。
 
@@ -25,11 +25,11 @@ zh-Hans:
 en:
   title: Stay out of pits and tanks, even to rescue someone
   body: |
-    Septic tanks, manholes and cellars can hold toxic gas or too little oxygen, and fell you in seconds. If someone collapses inside, call 119 and 120 and do not go in.
+    Septic tanks, manholes and cellars can hold toxic gas or too little oxygen, and knock you out in seconds. If someone collapses inside, call 119 and 120 and do not go in.
 
     While you wait, open covers and blow air in from outside. Haul them out only if they already wear a full harness with a line leading out. Then move them to fresh air, and give CPR if they are not breathing normally.
 
-    Entry needs all four safeguards: continuous ventilation, a passed gas test, protective equipment and a watcher outside throughout. Leaving the lid off for a while proves nothing. Nor does the lack of a smell, since strong hydrogen sulphide deadens the nose. Hire an equipped, trained crew at home, and refuse unprotected entry at work.
+    Entry needs all four safeguards: continuous ventilation, a passed gas test, protective equipment and a watcher outside throughout. Leaving the lid off for a while proves nothing. Nor does the lack of a smell, since strong hydrogen sulphide deadens the nose. To have your own tank emptied, hire a trained crew with the right equipment. At work, you may refuse to go in without protection.
 
     The Ministry of Emergency Management's 2020 handbook on confined spaces (有限空间) says over half of those who die are would-be rescuers. In 8 accidents reported in 2018, each began with 1 person in trouble and ended with 3–4 dead.
   effort: Hire a crew

@@ -10,12 +10,12 @@ links:
 zh-Hans:
   title: 闻到燃气味，关阀开窗，别碰开关
   body: |
-    关掉气源，推开门窗，带所有人离开，走远了再打电话。屋里的电器开着的别关，关着的别开。
+    闻到燃气味，就关掉气源，推开门窗，带所有人离开，走远了再打电话。屋里的电器开着的别关，关着的别开。
 
-    1. 管道气拧上家里的总阀，液化气拧紧钢瓶上的阀。
+    1. 管道气关家里的总阀，液化气关钢瓶上的阀。气味很浓或已经头晕，就直接撤离。
     2. 只靠门窗自然通风，不要启动排风扇或油烟机。
-    3. 不开灯，不点火，也不在屋里用手机。
-    4. 撤到室外安全处，拨燃气公司的抢修电话，等他们检查后再回去。
+    3. 不开灯也不关灯，不点火，也不在屋里用手机。
+    4. 撤到室外安全处，拨燃气公司的抢修电话，联系不上就报火警。等检查过了再回去。
 
     开关通断的一瞬间可能打出火花，足以点燃积在屋里的燃气。这个顺序来自深圳住建部门和张家港应急部门的用气提示。现在就把你家燃气公司的号码存进手机，到时不用回屋翻找。
   effort: 立刻处理
@@ -24,12 +24,12 @@ zh-Hans:
 en:
   title: Smell gas? Shut it off and touch no switches
   body: |
-    Turn off the gas, open doors and windows, get everyone out and phone from a distance. Leave everything electrical as it is, whether on or off.
+    If you smell gas, turn it off, open doors and windows, get everyone out and phone from a distance. Leave everything electrical as it is, whether on or off.
 
-    1. Close your home's main gas valve, or the valve on the cylinder.
+    1. Close your home's main gas valve, or the valve on the cylinder. If the smell is strong or you feel dizzy, just get out.
     2. Air the place through doors and windows only. Do not start an extractor fan or cooker hood.
-    3. Use no lights, flames or phones indoors.
-    4. From a safe spot outside, call the emergency line of your gas company (燃气公司), and stay out until they have checked.
+    3. Do not switch lights on or off, light a flame or use a phone indoors.
+    4. From a safe spot outside, call the emergency line of your gas company (燃气公司), or the fire service if you cannot get through. Stay out until they have checked.
 
     A switch can spark as it goes on or off, which is enough to ignite gas that has built up. This sequence comes from safety advice issued by the Shenzhen and Zhangjiagang authorities. Save your supplier's number now, so you never have to go back in for it.
   effort: Act at once

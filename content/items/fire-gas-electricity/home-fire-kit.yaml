@@ -18,9 +18,9 @@ zh-Hans:
     - 面罩：正式名称是消防过滤式自救呼吸器，供撤离时戴。
     - 灭火毯：可盖住刚起的小火，也可披着逃生。材质多为玻璃纤维，取用时拉带子，手别蹭毯子。
 
-    锅里的油烧起来，首选是关掉炉火、扣上锅盖。荷兰 2014 年抽测的 22 种灭火毯，照一般人的操作都不能可靠地扑灭油火。
+    锅里的油烧起来，首选是关掉炉火、扣上锅盖，千万别泼水。荷兰 2014 年抽测的 22 种灭火毯，照一般人的操作都不能可靠地扑灭油火。
 
-    这几件都列在应急管理部的家庭储备清单上，但光买装备是否有效存在争议。Cochrane 汇总 98 项研究发现，上门做安全指导的家庭受伤约少 25%，额外发放装备并没有带来更好的结果。
+    这几件都列在应急管理部的家庭储备清单上，但光买装备是否有效存在争议。Cochrane 汇总了 98 项预防儿童在家受伤的研究，总体效果并不明确；其中上门做安全指导的，受伤约少 25%，而发放装备并没有带来更好的结果。
   effort: 每年十分钟
   conditions: 只用来对付刚起的小火，火已蔓延就撤离并拨 119。这些用品代替不了烟雾报警器，也代替不了排查家中隐患。
   keywords: [灭火器怎么选, 干粉灭火器, 灭火筒, 防毒面具, 防烟面罩, 防火毯, 油锅起火, 厨房着火, 消防四件套, 应急包, 灭火器过期]
@@ -30,12 +30,12 @@ en:
     A few hundred yuan buys an extinguisher, a fire blanket, a first aid kit and an escape hood for each person. Learn to use them, and check them once a year.
 
     - Extinguisher: look for the CCC mark. If it has a gauge, the needle should be in the green.
-    - Escape hood: ask for a 消防过滤式自救呼吸器, worn while getting out.
+    - Escape hood: wear it while getting out. In shops it is called 消防过滤式自救呼吸器.
     - Fire blanket: it smothers a small fire or covers you as you escape. Most are fibreglass, so hold the tabs rather than the cloth.
 
-    For a pan of burning oil, turn off the heat and put the lid on. In a 2014 Dutch test, none of 22 blanket brands reliably put out an oil fire as ordinary people would use them.
+    For a pan of burning oil, turn off the heat and put the lid on. Never throw water on it. In a 2014 Dutch test, none of 22 blanket brands reliably put out an oil fire as ordinary people would use them.
 
-    All four are on the Ministry of Emergency Management's household list, but the value of equipment alone is disputed. A Cochrane review of 98 studies found about 25% fewer injuries where safety advice was given in the home, and handing out equipment did no better.
+    All four are on the Ministry of Emergency Management's household list, but the value of equipment alone is disputed. A Cochrane review of 98 studies on preventing children's injuries at home found no clear effect overall. Injuries were about 25% fewer where advice was given on home visits, and programmes that handed out equipment did no better.
   effort: 10 minutes a year
   conditions: Only for a small fire that has just started; if it spreads, leave and call 119. The kit does not replace a smoke alarm or fixing hazards at home.
   keywords: [fire extinguisher, smoke hood, smoke mask, grease fire, chip pan fire, kitchen fire, emergency kit, dry powder, expired extinguisher, fire safety equipment, wok fire]

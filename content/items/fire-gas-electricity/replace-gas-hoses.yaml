@@ -16,7 +16,7 @@ zh-Hans:
 
     安检员说非买他带来的那款不可，你有权说不，还可以向燃气管理部门投诉，对方应在 15 个工作日内处理。不过他指出的老化、过期问题仍然要解决。
 
-    《城镇燃气管理条例》第二十七条把按期更换定为用户的责任，第二十八条禁止私改，第二十条则不许燃气企业指定商品或强加服务。换管究竟能减少多少事故，目前缺少官方统计。
+    《城镇燃气管理条例》第二十七条把按期更换定为用户的责任，第二十八条禁止私改，第二十条则不许燃气企业指定商品或强加服务。换管究竟能减少多少事故，尚未查到官方统计。
   effort: 几分钟查看
   conditions: 适用于城镇管道气和瓶装气用户。具体年限以产品标注为准；已被国家明令淘汰的型号，没到年限也得换。换灶具的费用另计。
   keywords: [煤气管老化, 胶管, 波纹管, 燃气管几年换, 燃气灶过期, 燃气安检, 上门推销, 强买强卖, 瓦斯管, 煤气喉, 改燃气管]
@@ -29,7 +29,7 @@ en:
 
     If an inspector insists that you buy their product, you can refuse and complain to the local gas authority (燃气管理部门), which has 15 working days to deal with it. Still fix any worn or expired part they found.
 
-    Article 27 of the Urban Gas Regulations (城镇燃气管理条例) makes timely replacement the user's duty. Article 28 bans unauthorised alterations, and article 20 bars suppliers from requiring you to buy their goods or services. Official figures on how many accidents replacement prevents are lacking.
+    Article 27 of the Urban Gas Regulations (城镇燃气管理条例) makes timely replacement the user's duty. Article 28 bans unauthorised alterations, and article 20 bars suppliers from requiring you to buy their goods or services. No official figures were found on how many accidents replacement prevents.
   effort: A quick check
-  conditions: For urban users of piped or bottled gas. Go by the service life marked on the product, but replace officially withdrawn models regardless of age. A new cooker costs extra.
+  conditions: For urban users of piped or bottled gas. Go by the service life marked on the product, but replace any model that the state has phased out, whatever its age. A new cooker costs extra.
   keywords: [gas pipe, rubber hose, cracked hose, gas stove, hob, gas inspection, door-to-door sales, forced to buy, gas line, move gas meter, gas safety check]

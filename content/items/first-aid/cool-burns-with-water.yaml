@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 烧烫伤先用流动凉水冲 20 分钟
   body: |
-    马上把伤处放到水龙头下，用凉水连续冲 20 分钟。不要冰敷，也不要涂任何东西。
+    烧伤或烫伤后，马上把伤处放到水龙头下，用凉水连续冲 20 分钟。不要冰敷，也不要涂任何东西。
 
     1. 边冲边取下附近的戒指、手表和衣物，已经和皮肤粘连的留着不动。
     2. 水只对着伤处，身体其余部分注意保暖，小孩和老人尤其容易失温。
@@ -23,11 +23,11 @@ zh-Hans:
     澳大利亚对 2495 名受伤儿童的观察发现，冲足时间的孩子后来较少需要植皮，7 项研究的汇总也得出同样结论。当时没冲的，只要还没过 3 小时，现在冲仍有帮助。
   effort: 20 分钟
   conditions: 适用于热水、热油、火等造成的烧烫伤。电击伤要确认断电后才能碰人；沾上化学干粉的，先把粉刷掉再冲。
-  keywords: [开水烫了, 热油溅到, 起水泡, 烫伤膏, 冲脱泡盖送, 灼伤, 宝宝烫伤, 蒸汽烫伤, 排气管烫伤, 烫伤留疤, 渌亲]
+  keywords: [开水烫了, 热油溅到, 起水泡, 烫伤膏, 冲脱泡盖送, 灼伤, 宝宝烫伤, 蒸汽烫伤, 排气管烫伤, 烫伤留疤, 渌亲, 手烫到了, 烫伤抹什么]
 en:
   title: Cool a burn under running water for 20 minutes
   body: |
-    Hold the burn under cool running water straight away, for a full 20 minutes. Use no ice and put nothing on it.
+    Hold the burn under cool running water straight away, for a full 20 minutes. Do not use ice or smear anything on it.
 
     1. While cooling, take off nearby rings, watches and clothing. Leave anything that is stuck to the skin.
     2. Wet only the burn and keep the rest of the body warm. Children and older people chill easily.
@@ -35,7 +35,7 @@ en:
 
     Call 120 while you cool it, or go to an emergency department, if the burn is large or deep, involves the face, mouth, throat, genitals or bottom, or came from electricity, chemicals or flames.
 
-    In an observational Australian study of 2,495 children, those cooled for the full time needed fewer skin grafts, and a review of 7 studies agreed. Starting late still helps, up to 3 hours after the injury.
+    In an observational Australian study of 2,495 children, those cooled for the full time were less likely to need a skin graft, and a review of 7 studies agreed. Starting late still helps, up to 3 hours after the injury.
   effort: 20 minutes
   conditions: For burns from hot water, oil, fire and the like. After an electrical burn, make sure the power is off before touching the person. Brush off dry chemicals before rinsing.
   keywords: [scald, boiling water, hot oil, blister, burnt hand, burned finger, steam burn, kettle, plastic wrap, butter on burn, child scalded, stove]

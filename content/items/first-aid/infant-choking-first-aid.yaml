@@ -10,14 +10,14 @@ links:
 zh-Hans:
   title: 婴儿噎住：拍背 5 下，压胸 5 下
   body: |
-    宝宝哭不出来、咳不动或脸色青紫，马上叫人拨 120。你来交替拍背和压胸，千万不要压肚子。
+    宝宝噎住后哭不出来、咳不动或脸色青紫，马上叫人拨 120。你来交替拍背和压胸，千万不要压肚子。
 
     1. 让宝宝俯卧在你的小臂上，托稳头部，使头比身体低。
     2. 掌根对准后背两侧肩胛骨之间，用力拍 5 下。
     3. 异物还在，就把他翻成脸朝上，用单手掌根向胸部中央快压 5 下。两手围住胸廓、用双拇指压也行。
     4. 重复到异物排出。宝宝一旦没有反应，立即转为[婴儿心肺复苏](app://item/infant-cpr)。
 
-    家里只有你，就免提打电话，边说边做。嘴里的东西看清了才能取，不要摸索着抠。
+    家里只有你，就免提打电话，边说边做。嘴里的东西看清了才能取，不要摸索着抠。异物出来后，也要带宝宝去医院检查。
 
     美国心脏协会和国际红十字的 2025 年指南都采用这个顺序，依据多为病例报告。气道全堵时，心跳几分钟就可能停止；而冲击腹部可能损伤婴儿的内脏。
   effort: 立刻开始
@@ -26,14 +26,14 @@ zh-Hans:
 en:
   title: 'Choking baby: 5 back blows, then 5 chest thrusts'
   body: |
-    If a baby cannot cry or cough, or is turning blue, have someone call 120. Alternate back blows and chest thrusts, and never press the abdomen.
+    If a choking baby cannot cry or cough, or is turning blue, have someone call 120. Alternate back blows and chest thrusts, and never press the abdomen.
 
     1. Lay the baby face down along your forearm, with the head supported and lower than the body.
     2. Give 5 firm blows between the shoulder blades with the heel of your hand.
     3. If that fails, turn the baby face up and give 5 quick thrusts to the centre of the chest with the heel of one hand. Two thumbs, with your hands circling the chest, also work.
     4. Repeat until the object comes out. If the baby stops responding, start [baby CPR](app://item/infant-cpr).
 
-    If you are alone, call on speakerphone as you work. Take something from the mouth only when you can see it.
+    If you are alone, call on speakerphone as you work. Take something from the mouth only when you can see it, and never feel around for it. Have the baby checked at hospital even once it is out.
 
     The 2025 American Heart Association and international Red Cross guidelines share this sequence, based mostly on case reports. A fully blocked airway can stop the heart within minutes, and abdominal thrusts can damage a baby's organs.
   effort: Start at once

@@ -12,14 +12,14 @@ links:
 zh-Hans:
   title: 误吞有毒物别催吐，带包装去急诊
   body: |
-    吞下清洁剂、农药或不该吃的药，不要抠喉咙。立即拨 120，把标签上的名称和成分读给对方听。
+    吞下清洁剂、农药或不该吃的药，不要抠喉咙催吐。立即拨 120，把标签上的名称和成分读给对方听。
 
     - 没得到指示前，什么都别喂。
     - 包装、说明书随人送医；已经吐了的，留一些呕吐物。
-    - 沾到皮肤或入眼，用流水冲 15 分钟以上。冲眼时扒开眼睑，不要揉，随后看眼科。
+    - 沾到皮肤或入眼，用流水冲 15 分钟以上。冲眼时扒开眼睑，不要揉，冲完立即看眼科。
     - 吸入刺鼻气体，先到空气流通处；咳得厉害或憋气就马上就医。
 
-    呕吐会让毒物再伤一次喉咙，还可能堵住气道，所以中国疾控中心、英国 NHS 和国际红十字都反对催吐。喝奶则有分歧：对强酸强碱清洁剂，中国疾控建议喝些牛奶或蛋清，另两家不主张自行喂，因此要先问。
+    呕吐可能让毒物再伤一次喉咙，或呛进气道，所以中国疾控中心、英国 NHS 和国际红十字都反对催吐。喝奶则有分歧：对强酸强碱清洁剂，中国疾控建议喝些牛奶或蛋清，另两家不主张自行喂，因此要先问。
 
     平时把这类东西锁好，不要灌进饮料瓶。消毒液遇上洁厕剂会放出氯气，不能一起用。
   effort: 立刻求救
@@ -28,16 +28,16 @@ zh-Hans:
 en:
   title: Swallowed poison? Call 120 and do not force vomiting
   body: |
-    If someone swallows a cleaner, a pesticide or the wrong medicine, do not make them sick. Call 120 and read out the name and ingredients on the label.
+    If someone swallows a cleaner, a pesticide or the wrong medicine, do not make them vomit. Call 120 and read out the name and ingredients on the label.
 
     - Give nothing by mouth unless you are told to.
     - Take the container and leaflet to hospital, with a sample of any vomit.
-    - Rinse splashed skin or eyes for at least 15 minutes. Hold the eyelids open, do not rub, and then see an eye doctor.
+    - Rinse splashed skin or eyes for at least 15 minutes. For eyes, hold the lids open, do not rub, and see an eye doctor straight afterwards.
     - After breathing fumes, move to fresh air. Get urgent care for heavy coughing or breathlessness.
 
     Vomiting can injure the throat and block the airway, so China's CDC, the NHS and the international Red Cross all advise against it. They disagree about milk. China's CDC suggests some milk or egg white after a strongly acidic or alkaline cleaner, while the others advise against giving it on your own, so ask first.
 
-    Lock these products away and never pour them into drink bottles. Do not mix bleach with toilet cleaner, which releases chlorine gas.
+    Lock these products away and never pour them into drink bottles. Never use bleach and toilet cleaner together, as the mixture releases chlorine gas.
   effort: Call at once
   conditions: Act even if you only suspect it or cannot tell what was swallowed. The disagreement over milk concerns corrosive cleaners only, not medicines or pesticides.
   keywords: [poisoning, drank bleach, overdose, child ate pills, laundry pod, drain cleaner, weedkiller, rat poison, poison control, induce vomiting, throw up, toxic]

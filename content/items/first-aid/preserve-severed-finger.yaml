@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 断指包好密封，隔着袋子放冰水
   body: |
-    先按紧并抬高伤处止血，拨 120，再去捡断指。断指要保持低温，但不能直接挨着冰或水。
+    手指被切断，先压紧伤口、抬高伤手，拨 120，再去捡断指。断指要保持低温，但不能直接挨着冰或水。
 
     1. 再小的一截也留下，脏了就轻冲一下，不要试着安回去。
     2. 裹上一层洁净的湿纱布或湿布。
@@ -26,7 +26,7 @@ zh-Hans:
 en:
   title: Wrap a severed finger, bag it and chill the bag
   body: |
-    Press on the wound, raise it and call 120 before seeing to the severed part. Keep the part cold, but never in direct contact with ice or water.
+    If a finger is cut off, press on the wound, raise the hand and call 120 before seeing to the severed part. Keep the part cold, but never in direct contact with ice or water.
 
     1. Save even a tiny piece. Rinse it gently if dirty, and do not try to fit it back.
     2. Wrap it in clean, damp gauze or cloth.

@@ -12,10 +12,10 @@ links:
 zh-Hans:
   title: 化学品溅身，脱衣冲水至少 15 分钟
   body: |
-    把被溅到的衣物鞋袜马上脱下，就地用大量流水冲洗。无论皮肤还是眼睛，冲满 15 分钟才动身去医院。
+    酸碱等化学品溅到身上，马上脱下沾到的衣物鞋袜，用大量流水冲。皮肤或眼睛都至少冲 15 分钟，再去医院。
 
-    - 沾的是石灰、水泥等粉末，要先掸干净再见水。
-    - 凉水或微温的水都行，热水不行。
+    - 沾的是石灰、水泥等粉末，先隔着布掸掉再冲。
+    - 凉水或微温的水都行，热水不行。边冲边请人拨 120。
     - 冲眼睛时用手指分开上下眼睑，让水流到里侧，不能揉，随后立即看眼科。
     - 不涂药膏，也不拿醋或碱水去中和，反应产生的热会添新伤。
     - 把容器或安全数据表（SDS）带给医生。
@@ -25,12 +25,12 @@ zh-Hans:
   conditions: 针对皮肤和眼睛的接触，吞下去的按中毒处理。单位预先配备的专用冲洗液不属于自行中和。常接触化学品的人，应事先记住洗眼器和喷淋的位置。
   keywords: [硫酸, 盐酸, 烧碱, 火碱, 化学烧伤, 石灰进眼睛, 84 溅到眼睛, 洁厕灵, 通渠水, 腐蚀, 镪水, 实验室事故]
 en:
-  title: Strip and rinse a chemical splash for 15 minutes or more
+  title: Rinse a chemical splash for at least 15 minutes
   body: |
-    Take off splashed clothes, shoes and socks at once and flood the area with running water. Rinse skin or eyes for at least 15 minutes before leaving for hospital.
+    After a chemical splash, take off affected clothes, shoes and socks at once and flood the area with running water. Rinse skin or eyes for at least 15 minutes before leaving for hospital.
 
-    - Brush off dry powders such as lime or cement first.
-    - Use cool or lukewarm water, never hot.
+    - Brush off dry powders such as lime or cement first, using a cloth.
+    - Use cool or lukewarm water, never hot. Have someone call 120 while you rinse.
     - Hold the eyelids apart so water reaches underneath. Do not rub, and see an eye doctor immediately afterwards.
     - Apply no cream, and do not try to neutralise the chemical, since the reaction gives off heat.
     - Bring the container or its safety data sheet (SDS).

@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 恒牙磕掉，插回原位或泡进牛奶
   body: |
-    整颗脱落的恒牙还有救：尽快插回牙窝，或浸在牛奶中，立刻找牙医。乳牙不能插回，会碰坏底下的恒牙。
+    恒牙整颗磕掉，尽快插回牙窝，插不回就浸在牛奶中，立刻找牙医。乳牙不能插回，以免碰坏底下的恒牙。
 
     1. 捡牙时只拿平时露在外面的那头，手不要接触牙根。
     2. 有脏东西，就用牛奶或生理盐水略冲；都没有，可用冷自来水快速冲一下。
@@ -21,12 +21,12 @@ zh-Hans:
 
     丹麦一家医院随访了 145 颗再植的牙，看牙根是否与骨头粘连，粘连的牙根会逐渐被吸收。现场插回的发生率为 17.2%，干着放了 1 小时以上的达 85.7%。耽误了也仍有希望，照样把牙带上。
   effort: 立刻处理
-  conditions: 只适用于连根脱落的恒牙。分不清是不是乳牙，就泡在牛奶里交给牙医。牙没找到也要看口腔急诊，治疗费用另计。
+  conditions: 只适用于连根脱落的恒牙。分不清是不是乳牙，就泡在牛奶里交给牙医。伤者神志不清时不要插回，先叫急救。牙没找到也要看口腔急诊，治疗费用另计。
   keywords: [门牙掉了, 牙撞掉了, 摔掉牙, 牙外伤, 牙齿脱位, 孩子磕到牙, 打球撞牙, 牙再植, 撞甩牙, 牙科急诊, 牙还能接吗]
 en:
   title: Put a knocked-out adult tooth back, or in milk
   body: |
-    Put a knocked-out adult tooth back in its socket, or in milk, and see a dentist immediately. Never replant a baby tooth, which can harm the one growing beneath.
+    Put a knocked-out adult tooth back in its socket, or failing that in milk, and see a dentist immediately. Never put a baby tooth back, as that can harm the one growing beneath.
 
     1. Pick it up by the crown, the part that normally shows. Do not touch the root.
     2. If it is dirty, rinse it briefly in milk or saline, or failing that under a cold tap.
@@ -35,5 +35,5 @@ en:
 
     One Danish hospital followed 145 replanted teeth for fusion to the jawbone, which slowly destroys the root. It happened in 17.2% of teeth put back on the spot and 85.7% of those left dry for over 1 hour. Some late ones still heal, so bring the tooth anyway.
   effort: Act at once
-  conditions: Only for a whole permanent tooth. If you cannot tell whether it is a baby tooth, take it along in milk. Get emergency dental care even if the tooth is lost; treatment is charged separately.
+  conditions: Only for a whole permanent tooth. If you cannot tell whether it is a baby tooth, take it along in milk. If the person is not fully conscious, leave the tooth out and call an ambulance. Get emergency dental care even if the tooth is lost, and expect to pay for treatment.
   keywords: [tooth fell out, front tooth, avulsed tooth, dental trauma, hit in the mouth, emergency dentist, child lost tooth, sports injury, milk tooth, reimplant]

@@ -20,22 +20,22 @@ zh-Hans:
 
     旋压式止血带售价几十至一百多元，可以在车里备一条。临时用领带、皮带代替时，得插根硬棍来绞；鞋带和细绳不管用，还会勒伤皮肤。
 
-    先压后扎是国际红十字 2025 年指南的顺序。巴格达一家战地医院观察了 232 名伤员：赶在休克之前扎上的，90% 存活；休克以后才扎的，仅 10%。
+    先压后扎是国际红十字 2025 年指南的顺序。巴格达一家战地医院观察了 232 名伤员：赶在休克之前扎上的，90% 存活；休克以后才扎的，仅 10%。这是战伤记录，不是对照试验。
   effort: 立刻按住
   conditions: 止血带只能用于手臂和腿，颈部、躯干出血只能按压。伤口里插着东西时，按它的四周，不要拔。
   keywords: [血流不止, 喷血, 割到动脉, 怎么止血, 刀伤, 砍伤, 车祸流血, 失血过多, 加压包扎, 伤口很深, 流好多血]
 en:
-  title: Press hard on heavy bleeding, then use a tourniquet
+  title: Press hard on heavy bleeding; a limb may need a tourniquet
   body: |
-    Press hard on the wound with your hand or a towel, and call 120. If pressure cannot control bleeding from an arm or leg, add a tourniquet.
+    If blood is pouring from a wound, press hard on it with your hand or a towel and call 120. If pressure cannot control bleeding from an arm or leg, add a tourniquet.
 
-    1. Place it above the wound, high on the upper arm or at the top of the thigh. Chinese guidance avoids the elbow, knee, forearm and lower leg.
+    1. Place it above the wound, high on the upper arm or at the top of the thigh. Chinese guidance says not to put it on the elbow, knee, forearm or lower leg.
     2. Tighten until the bleeding stops, and write down the time.
     3. Leave it on for the crew, and never loosen it at intervals. Under 2 hours is best, but keep it tight if help has not come.
 
     A windlass tourniquet (旋压式止血带) costs from tens of yuan to a little over ¥100 and is worth keeping in the car. A tie or belt needs a stick to twist it tight. Laces and cord do not work and cut the skin.
 
-    The 2025 international Red Cross guidelines set this order. Among 232 casualties observed at a Baghdad military hospital, 90% survived when the tourniquet went on before shock set in, and 10% when it went on afterwards.
+    The 2025 international Red Cross guidelines put pressure first and a tourniquet second. Among 232 casualties observed at a Baghdad military hospital, 90% survived when the tourniquet went on before shock set in, and 10% when it went on afterwards. These are records of war injuries, not a controlled trial.
   effort: Press at once
   conditions: Tourniquets are only for arms and legs; on the neck or trunk, use pressure alone. If something is stuck in the wound, press around it and leave it in.
   keywords: ["won't stop bleeding", spurting blood, deep cut, artery, haemorrhage, hemorrhage, blood loss, gash, stop the bleed, laceration, knife wound, bandage]

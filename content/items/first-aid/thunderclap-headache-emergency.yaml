@@ -8,7 +8,7 @@ links:
   - url: https://www.nhs.uk/conditions/subarachnoid-haemorrhage/
     label: { zh-Hans: 英国 NHS：蛛网膜下腔出血, en: NHS guide to subarachnoid haemorrhage }
 zh-Hans:
-  title: 头痛突然像炸开，叫救护车查 CT
+  title: 头突然痛得像炸开，立即叫救护车
   body: |
     剧烈头痛骤然发作，在几秒至一小时内达到顶点，可能是颅内出血。拨 120，不要吃了止痛药去睡，也不要开车。
 
@@ -22,7 +22,7 @@ zh-Hans:
     医生通常先做头颅 CT，费用几百元。加拿大一项研究追踪了 2131 名这样的急诊患者，6.2% 确诊为蛛网膜下腔出血，也就是脑表面血管破裂。多数人查下来是虚惊，但漏诊的人可能再度出血，这一趟不能省。
   effort: 立即急诊
   conditions: 逐渐加重、和以往一样的偏头痛不在此列。所列情况是给医生的线索，一条都没有也照样要叫车。
-  keywords: [雷击样头痛, 头痛欲裂, 头疼得要命, 爆炸性头痛, 脑动脉瘤, 脑出血, 蛛血, 蜘蛛膜下腔出血, 头疼呕吐, 后脑勺剧痛, 爆血管]
+  keywords: [雷击样头痛, 头痛欲裂, 头疼得要命, 爆炸性头痛, 脑动脉瘤, 脑出血, 蛛血, 蜘蛛膜下腔出血, 头疼呕吐, 后脑勺剧痛, 爆血管, 这辈子最痛的头痛, 突然头很痛]
 en:
   title: An explosive headache needs an ambulance
   body: |
@@ -35,7 +35,7 @@ en:
     - Onset during exercise or straining.
     - Being 40 or older.
 
-    The usual first test is a head CT (头颅 CT), costing a few hundred yuan. A Canadian study followed 2,131 emergency patients with such headaches, and 6.2% had a subarachnoid haemorrhage, a burst vessel on the brain's surface. Most people get the all-clear, but a missed bleed can happen again.
+    The usual first test is a head CT (头颅 CT), costing a few hundred yuan. A Canadian study followed 2,131 emergency patients with such headaches, and 6.2% had a subarachnoid haemorrhage, a burst vessel on the brain's surface. Most people get the all-clear, but it is worth going, because a vessel that is missed can bleed again.
   effort: Emergency visit
   conditions: This does not mean a familiar migraine that builds slowly. The listed features are clues for the doctor, so call even if you have none of them.
   keywords: [thunderclap headache, worst headache of my life, brain aneurysm, splitting headache, brain hemorrhage, SAH, stiff neck, sudden head pain, headache and throwing up, headache while lifting]

@@ -15,7 +15,7 @@ zh-Hans:
     《住房租赁条例》第二十五条不许房地产经纪机构替人收付房租和押金。多一个经手人，就多一处可能出事：中介关门失联时，你的钱也许根本没到房东那里。
   effort: 几分钟
   conditions: 针对只负责介绍房源的中介。把房子整租下来再租给你的公寓企业本身就是出租人，向它付款要看的是资金监管账户。
-  keywords: [黑中介, 中介跑路, 房租交给谁, 代收房租, 中介收押金, 租房骗局, 佣金, 房仲, 地产代理, 交租, 租屋]
+  keywords: [黑中介, 中介跑路, 房租交给谁, 代收房租, 中介收押金, 租房骗局, 佣金, 房仲, 地产代理, 交租, 钱打给中介, 收款人不是房东, 中介卷款]
 en:
   title: Pay rent to the landlord, never the agent
   body: |
@@ -26,4 +26,4 @@ en:
     Article 25 of the Housing Rental Regulations (住房租赁条例) forbids estate agencies to collect or pay rent and deposits for others. If an agency shuts down while holding your money, the landlord may never receive it.
   effort: A few minutes
   conditions: This concerns agencies that only introduce you to a home. A company that rents from the owner and sublets to you is itself your landlord, so check its supervised account instead.
-  keywords: [letting agent, realtor, broker, agent ran off, who do I pay, rental scam, commission, wire transfer, middleman, agent wants deposit, apartment]
+  keywords: [letting agent, realtor, broker, agent ran off, who do I pay, rental scam, commission, wire transfer, middleman, agent wants deposit, estate agent, account name differs]

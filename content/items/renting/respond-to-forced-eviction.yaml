@@ -18,7 +18,7 @@ zh-Hans:
     《住房租赁条例》第十二条禁止房东靠暴力、威胁等非法手段逼人退租。真要打官司，小额诉讼的审理期限是 2 个月；普通程序一审是 6 个月，还可能延长，请律师的钱要自己承担。
   effort: 当场就能做
   conditions: 这条规定管的是赶人的手段，不免除你该交的租金，也不表示合同到期后可以一直住下去。
-  keywords: [房东赶人, 被赶出来, 断水断电, 进不了门, 东西被扔, 强制清退, 房东威胁, 逼迁, 迫迁, 暴力收房, 租房纠纷, 租屋]
+  keywords: [房东赶人, 被赶出来, 断水断电, 进不了门, 东西被扔, 强制清退, 房东威胁, 逼迁, 迫迁, 暴力收房, 房东改门锁密码, 房东上门闹, 没到期让我搬]
 en:
   title: Locked out by your landlord? Call the police
   body: |
@@ -32,4 +32,4 @@ en:
     Article 12 of the Housing Rental Regulations bans violence, threats and other unlawful means of making a tenant end a lease or leave. A small claim should be decided within 2 months. An ordinary first-instance case has 6 months, which can be extended, and you pay your own lawyer.
   effort: On the spot
   conditions: The rule limits how a landlord may act. It does not cancel rent you owe or entitle you to stay on after the lease ends.
-  keywords: [illegal eviction, kicked out, lockout, power cut off, water shut off, landlord harassment, threw out my things, tenant rights, evicted, intimidation, rental dispute]
+  keywords: [illegal eviction, kicked out, lockout, power cut off, water shut off, landlord harassment, threw out my things, evicted, intimidation, landlord changed door code, forced to move out]

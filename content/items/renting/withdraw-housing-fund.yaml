@@ -15,7 +15,7 @@ zh-Hans:
     依据是 2026 年 9 月 20 日起施行的新版《住房公积金管理条例》第二十四、二十五条。提取事由共九类，还包括买房建房、还房贷、退休和出境定居等。缴存人去世后，余额可由继承人或受遗赠人领取。
   effort: 办一次手续
   conditions: 适用于公积金账户里有余额的人。公积金贷款的利率低于商贷，近期打算买房的，提取前先问中心会不会影响贷款。
-  keywords: [公积金怎么取, 租房提取, 取公积金, 五险一金, 住房公积金, 公积金装修, 公积金新规, 房租太贵, 公积金余额, 管理费, 提取条件]
+  keywords: [公积金怎么取, 租房提取, 取公积金, 住房公积金, 公积金装修, 公积金新规, 房租太贵, 公积金余额, 提取条件, 公积金能取出来吗, 公积金交物业费, 无房提取]
 en:
   title: Use your housing fund to pay the rent
   body: |
@@ -26,4 +26,4 @@ en:
     The rules are articles 24 and 25 of the Housing Provident Fund Regulations, as amended from 20 September 2026. The nine grounds for withdrawal also include buying or building a home, repaying a mortgage, retiring and emigrating. When an account holder dies, heirs or legatees can claim the balance.
   effort: One application
   conditions: For anyone with a balance in the fund. Fund mortgages are cheaper than commercial ones, so if you plan to buy soon, ask the centre first whether a withdrawal would affect your loan.
-  keywords: [gongjijin, HPF, housing accumulation fund, cash out, withdraw savings, help with rent, decorating, service charge, HOA fees, employer contributions, payroll deduction]
+  keywords: [gongjijin, HPF, housing accumulation fund, cash out, help with rent, decorating, service charge, HOA fees, employer contributions, take out housing fund, provident fund withdrawal]
