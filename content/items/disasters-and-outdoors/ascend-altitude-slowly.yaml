@@ -16,7 +16,7 @@ zh-Hans:
 
     - 头痛、恶心：再轻也不要换到更高处过夜。
     - 原地休息或治疗后反而更难受：下山，降低 300 米以上一般很快见好。
-    - 出现开头那三种表现：可能是脑水肿或肺水肿，拖下去会致命。有氧气就边吸边撤，别指望吃药顶住。
+    - 步态不稳、神志不对或歇着也喘：可能是脑水肿或肺水肿，拖下去会致命。有氧气就边吸边撤，别指望吃药顶住。
 
     这些规则出自美国疾控中心的旅行医学黄皮书和荒野医学会，属于专业建议，照做能少发病多少还没有对照数据。
   effort: 多留 1–2 天
@@ -31,9 +31,9 @@ en:
 
     - Headache or nausea: however mild, do not move higher to sleep.
     - Worse despite rest or treatment: descend. Losing 300 metres or more usually brings quick relief.
-    - Any of the three danger signs above: this may be fluid on the brain or lungs, which kills if you delay. Use oxygen on the way down if you have it, and do not count on tablets instead.
+    - Staggering, confusion or breathlessness at rest: this may be fluid on the brain or lungs, which kills if you delay. Use oxygen on the way down if you have it, and do not count on tablets instead.
 
-    These rules come from the US CDC's Yellow Book and the Wilderness Medical Society. They are professional recommendations, with no controlled figures on how much illness they prevent.
+    These rules come from the US CDC's Yellow Book and the Wilderness Medical Society. They are expert recommendations; how much illness they prevent has not been measured in controlled studies.
   effort: 1–2 extra days
   conditions: Anyone not yet acclimatised can fall ill when sleeping above 2,450 metres, and sometimes lower, so do not wait until 3,000 metres to pay attention.
   keywords: [altitude sickness, mountain sickness, AMS, HAPE, HACE, Tibet, Lhasa, Diamox, acetazolamide, acclimatization, trekking, short of breath, pulmonary edema]

@@ -12,10 +12,10 @@ zh-Hans:
   body: |
     和野兽碰了面，先站定，再看着它侧身缓缓离开。你跑不过熊，爬树也躲不掉它。
 
-    对熊要把身形撑大，压低嗓音不停说话，趁它停步时后撤。它真的发起攻击，做法因熊而异：
+    面对熊，尽量让自己看起来高大，用低沉平稳的语气不停说话，趁它停步时后撤。它真的发起攻击，做法因熊而异：
 
     - 棕熊：脸朝下装死，两手抱住后颈，两腿叉开，等它走远再起身。它咬个不停，就全力打它的脸。
-    - 黑熊：装死没用。能躲进车或房子就躲，躲不了就抄东西还击。
+    - 黑熊：不要装死。能躲进车或房子就躲，躲不了就抄东西还击。
     - 闯进帐篷或跟踪你之后下手的熊：不分种类，一律还击。
 
     碰到野猪、狗群，退向高处或障碍物后面。被狗抓伤、咬伤，要冲洗伤口并去打狂犬病疫苗。
@@ -29,7 +29,7 @@ en:
   body: |
     If you meet a large wild animal, stand still, then edge away sideways while watching it. You cannot outrun a bear, and it can follow you up a tree.
 
-    With a bear, make yourself look big, keep talking in a low voice and retreat when it stops moving. If it attacks, the right response depends on the bear:
+    With a bear, make yourself look big, keep talking in calm, low tones and retreat when it stops moving. If it attacks, the right response depends on the bear:
 
     - Brown bear: play dead face down, hands clasped behind your neck and legs apart, until it has left the area. If the attack goes on, hit its face as hard as you can.
     - Black bear: do not play dead. Get into a car or building, or fight with whatever is to hand.
@@ -40,4 +40,4 @@ en:
     In the hills, walk in company and make some noise so that animals can avoid you. Never feed them or move in for a photo, and leave your dog at home in boar country. The bear advice is from the US National Park Service.
   effort: Learn it first
   conditions: China has both black and brown bears, so ask which lives where you are going. The advice on boar and dogs is common practice and less well founded than that on bears.
-  keywords: [bear attack, grizzly, bear encounter, wild pig, hog, stray dogs, chased by dogs, animal attack, wildlife safety, should I play dead, camping]
+  keywords: [bear attack, grizzly, bear encounter, wild pig, hog, stray dogs, chased by dogs, animal attack, wildlife safety, should I play dead, bear at campsite]

@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     防灾物资按每人撑过 3 天来准备，买普通货就行。高价战术装备和够吃一年的存粮，官方清单都没有要求。
 
-    先翻翻家里已有什么，缺的再补，配齐约几百元：
+    先翻翻家里已有什么，缺的再补，其中灭火器、面罩和急救包合计约几百元：
 
     - 吃喝：饮用水每人不少于 3 升，加上罐头、压缩饼干或巧克力。
     - 求救和工具：手电、哨子、收音机、多功能小刀。
@@ -32,7 +32,7 @@ en:
   body: |
     Keep enough ordinary supplies for each person to get through 3 days. Official lists do not call for costly tactical gear or a year of stored food.
 
-    See what you already own, then fill the gaps. The full set costs a few hundred yuan:
+    See what you already own, then fill the gaps. An extinguisher, hoods and a first aid kit come to a few hundred yuan:
 
     - Food and drink: at least 3 litres of water a person, plus tins, ration biscuits or chocolate.
     - Signals and tools: a torch, whistle, radio and multi-tool knife.

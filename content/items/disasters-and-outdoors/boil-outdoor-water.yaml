@@ -20,7 +20,7 @@ zh-Hans:
   conditions: 这里只针对微生物污染。人畜常到之处的水源，各类肠道病原体都可能有，更不宜只靠滤水器或药片中的一样。
   keywords: [山泉水, 喝生水, 河水能喝吗, 露营饮水, 徒步补水, 净水片, 净水器, 拉肚子, 贾第虫, 高原水烧不开, 煲滚水]
 en:
-  title: Boil water from the wild for one minute
+  title: Boil stream or lake water for a minute before drinking
   body: |
     Even a crystal-clear stream or lake can carry germs and parasites. One minute at a rolling boil kills them, and at the altitudes most people travel to you need no longer.
 
@@ -30,6 +30,6 @@ en:
     - Chlorine or iodine tablets: at normal doses they barely affect the parasite Cryptosporidium.
 
     The US CDC's Yellow Book says waterborne germs survive only seconds at boiling point; the full minute is a margin in case you misjudge the boil. Water boils at a lower temperature high up, but still far above what disinfection needs. Holding it at 60 °C for 30 minutes also works, if you have a thermometer.
-  effort: 1 minute's boil
+  effort: Boil for 1 minute
   conditions: This deals with microbes only. Water near people or livestock may hold every kind of gut pathogen, so a filter or tablets alone are least dependable there.
-  keywords: [safe drinking water, purify water, spring water, river water, camping, backpacking, giardia, diarrhoea, diarrhea, purification tablets, LifeStraw]
+  keywords: [safe drinking water, purify water, spring water, river water, can I drink from a stream, water for camping, backpacking, giardia, diarrhoea, diarrhea, purification tablets, LifeStraw]

@@ -29,7 +29,7 @@ en:
   body: |
     When heavy rain or a flood warning reaches you in the hills, leave the water and climb the side of the valley. Do not run downstream, and once safe, do not go back.
 
-    Check the forecast before setting out and never pitch a tent on a riverbed. A warning ends any rafting, hiking or camping on the spot. Even without one, drop anything heavy and go if you notice any of these:
+    Check the forecast before setting out and never pitch a tent on a riverbank or dry riverbed. If a warning comes, stop rafting, hiking or camping at once. Even without a warning, drop anything heavy and go if you notice any of these:
 
     - The stream suddenly turns muddy, swells or stops flowing.
     - There is rumbling or the sound of rocks colliding in the gully.
@@ -37,7 +37,7 @@ en:
 
     If water has already surrounded you, do not try to swim out.
 
-    The inquiry into Zhengzhou's “7·20” flood found that one gully in Xingyang rose 2.4 metres in 15 minutes. Of the 251 people dead or missing in the hill districts, 20 had been evacuated and then returned.
+    The 2022 official report on the Zhengzhou flood found that the water in one gully in Xingyang rose 2.4 metres in 15 minutes. Of the 251 people dead or missing in the hill districts, 20 had been evacuated and then returned.
   effort: Leave at once
   conditions: This applies to people living by a stream or below a slope as much as to visitors; nearly half of those hill victims were at home or at their business. In a mudflow or landslide, likewise run at right angles to its path.
   keywords: [river rising, mountain flood, mudslide, debris flow, canyon, gorge, creek, camping by a river, canyoning, cloudburst, which way to run, evacuation]

@@ -12,25 +12,25 @@ links:
 zh-Hans:
   title: 被埋在废墟下，多敲少喊等救援
   body: |
-    出不去的时候，用硬物敲水管或墙壁求救，有哨子就吹哨。不停哭喊、挣扎会很快耗光体力。
+    被埋住出不去时，用硬物敲水管或墙壁求救，有哨子就吹哨。不停哭喊、挣扎会很快耗光体力。
 
     1. 先保证能喘气：清走压着头和胸的碎块，拉起衣服挡尘；有煤气味时尽量用湿布。
-    2. 在流血的地方想办法包住。
+    2. 有伤口在流血，设法包扎起来。
     3. 够得着砖头、木棍，就把身边的断墙顶稳，以防余震。
     4. 手机还能用就发短信，然后少动，继续敲。
 
     脱险后离开危房，再贵重的东西也别进去取。帮别人时循着声音找，先让他的头露出来、口鼻通气，可能骨折的人不能生拽。
 
-    这些是应急管理部和美国联邦应急管理署总结的经验，没有经过对照研究。等得久不等于没希望：一项研究回顾了 34 次地震，其中 18 次都有过了两天仍有人生还的报道。
+    这些是应急管理部和美国联邦应急管理署总结的经验，没有经过对照研究。等得久不等于没希望：一项研究回顾了 34 次地震，其中 18 次都有人在两天之后获救的报道。
   effort: 记住 4 步
   conditions: 适用于房屋倒塌后找不到出路的人。能安全脱身就先出去，不必留在里面等。
   keywords: [地震被困, 房子塌了, 楼塌了, 被压住, 活埋, 瓦砾, 坍塌, 塌楼, 求救信号, 救生哨, 地震自救, 回去拿东西]
 en:
   title: Trapped in rubble? Tap instead of shouting
   body: |
-    If you cannot get out, bang on a pipe or wall with something hard, or blow a whistle. Constant shouting and struggling soon use up your strength.
+    If you are buried and cannot get out, bang on a pipe or wall with something hard, or blow a whistle. Constant shouting and struggling soon use up your strength.
 
-    1. Make sure you can breathe. Clear debris from your head and chest and pull clothing over your mouth against the dust, damp if you smell gas.
+    1. Make sure you can breathe. Clear debris from your head and chest and pull clothing over your nose and mouth against the dust. Use damp cloth if you smell gas.
     2. Wrap any wound that is bleeding.
     3. If bricks or timber are in reach, prop up the broken wall beside you against aftershocks.
     4. Send a text if your phone works. Then stay still and keep tapping.

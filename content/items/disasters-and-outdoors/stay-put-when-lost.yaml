@@ -35,7 +35,7 @@ en:
 
     Before you go, leave someone your route, destination, return date, car model and number plate. Carry at least 4 litres of water per person per day, and double that on foot or by bike. Travel with other vehicles if you can, and hire a satellite phone where needed.
 
-    The US National Park Service calls staying with the car the most important step in a desert emergency, because people have died of heat or cold while walking out. This is official experience, not research data.
+    The US National Park Service calls staying with the car the most important step in a desert emergency, because people have died of heat or cold while walking out. This advice rests on experience rather than research.
   effort: Share your route
   conditions: For deserts and other remote country, where there is often no mobile coverage at all. Above all, do not go looking for a way out at midday.
-  keywords: [lost in the wilderness, stuck in sand, out of gas, no signal, no cell service, Gobi, off-road, overlanding, road trip, SOS, survival, search and rescue]
+  keywords: [lost in the wilderness, stuck in sand, out of gas, no signal, no cell service, Gobi, off-road, overlanding, car broke down, SOS, desert survival, search and rescue]

@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 海边地震或海水骤退，立刻往高处跑
   body: |
-    海边地震、海水猛退或猛涨、海面传来火车般的巨响，出现一样就往高处或内陆撤。海啸可能几分钟后就上岸，比警报还快。
+    在海边遇到强烈或持续很久的地震、海水猛退或猛涨、海面传来火车般的巨响，出现一样就往高处或内陆撤。海啸可能几分钟后就上岸，比警报还快。
 
     地还在晃时先护好自己，一能走动就叫上同伴出发。正在沙滩或水边的，震得再轻也要走，千万别去看露出来的海底。
 
@@ -25,13 +25,13 @@ zh-Hans:
 en:
   title: Quake on the coast? Head for high ground at once
   body: |
-    A quake by the sea, water suddenly draining or surging, or a roar like a train: any one means go uphill or inland now. A tsunami can arrive in minutes, ahead of any alert.
+    A strong or long quake by the sea, water suddenly draining or surging, or a roar like a train: any one means go uphill or inland now. A tsunami can arrive in minutes, ahead of any alert.
 
-    Protect yourself while the ground shakes, then call your companions and set off as soon as you can walk. If you are on the beach or at the water's edge, leave however mild the tremor. Never go to look at the exposed seabed.
+    Protect yourself while the ground shakes, then gather your companions and set off as soon as you can walk. If you are on the beach or at the water's edge, leave however mild the tremor. Never go to look at the exposed seabed.
 
     Roads may be broken or jammed, so go on foot if you can and follow evacuation signs. Without signs, aim for about 30 metres above sea level or 1.6 km inland. Later waves may be higher and the danger can last hours or days, so stay until local officials give the all-clear.
 
     This is the advice of the US National Oceanic and Atmospheric Administration. On Simeulue in Indonesia, tradition teaches people to run for the hills after long shaking. In 2004 waves over 10 metres struck its northern tip within 10 minutes, yet that tsunami and another the next year killed only 7 people on the island.
   effort: Leave at once
   conditions: For anyone living or holidaying by the sea; find the route uphill when you arrive. Use the upper floors of a strong building only if you cannot reach high ground, as not every area recommends it.
-  keywords: [tsunami warning, tidal wave, sea receding, tide went out, giant wave, beach earthquake, island vacation, Japan travel, Indonesia, siren, ocean pulling back]
+  keywords: [tsunami warning, tidal wave, sea receding, tide went out, giant wave, beach earthquake, island vacation, Japan travel, Indonesia, beach siren, ocean pulling back]

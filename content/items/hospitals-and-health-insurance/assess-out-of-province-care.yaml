@@ -30,4 +30,4 @@ en:
     The State Council's 2026 measures on tiered care say that doctors of this rank should normally judge the need. They also call for temporary cross-province care to be reimbursed differently from care at an equivalent hospital at home.
   effort: One appointment
   conditions: For planned trips, and the assessment also covers leaving your insurance area within a province. Each area sets its own reduction. If you suddenly fall ill while away, get care first.
-  keywords: [treatment in Beijing, hospital in Shanghai, out of area, out of network, medical travel, insurance in another city, referral letter, reimbursement rate, yibao, second opinion]
+  keywords: [treatment in Beijing, hospital in Shanghai, out of area, out of network, medical travel, insurance in another city, referral letter, reimbursement rate, yibao in another province, should I go to a bigger city]

@@ -15,7 +15,7 @@ zh-Hans:
 
     这几天只决定治疗上的事。要不要辞工作、卖房子，至少等复诊之后再想。
 
-    瑞典一项涵盖六百多万人的研究发现，癌症确诊后的首周，自杀风险为未患癌者的 12.6 倍，心血管死亡风险为 5.6 倍，此后很快回落。真正出事的人是极少数，但最初那几天确实最需要陪伴。
+    瑞典一项涵盖六百多万人的研究发现，癌症确诊后的首周，自杀风险为未患癌者的 12.6 倍，心血管死亡风险为 5.6 倍，此后很快回落，不过按第一年算，自杀风险仍有 3.1 倍。真正出事的人是极少数，但最初那几天确实最需要陪伴。
   effort: 约一个人
   conditions: 数据是癌症患者中观察到的关联，预后越差的癌种越明显。其他重病没有同等规模的证据，陪伴本身的效果也未经这项研究检验。
   keywords: [查出癌症, 拿病理报告, 活检结果, 恶性肿瘤, 刚确诊, 接受不了, 崩溃, 害怕看报告, 陪诊, 家人得癌, 绝症, 一个人看病]
@@ -28,7 +28,7 @@ en:
 
     For now, decide only about treatment. Questions such as leaving your job or selling your home can wait at least until the next appointment.
 
-    A Swedish study of over six million people found that in the first week after a cancer diagnosis, suicide was 12.6 times as likely as in people without cancer, and cardiovascular death 5.6 times. Both risks then fell quickly. Very few people come to such harm, but those first days are when company matters most.
+    A Swedish study of over six million people found that in the first week after a cancer diagnosis, suicide was 12.6 times as likely as in people without cancer, and cardiovascular death 5.6 times. Both risks then fell quickly, though suicide was still 3.1 times as likely over the first year. Very few people come to such harm, but those first days are when company matters most.
   effort: Ask one person
   conditions: The figures are associations seen in cancer patients, strongest where the outlook is poor. There is no comparable evidence for other illnesses, and the study did not test the effect of company itself.
   keywords: [just diagnosed, I have cancer, biopsy results, pathology report, tumour, tumor, scared of results, in shock, "can't cope", terminal illness, supporting a relative]

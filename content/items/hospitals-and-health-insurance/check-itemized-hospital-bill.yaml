@@ -38,6 +38,6 @@ en:
     3. If it refuses, report it to the health insurance bureau (医保局), anonymously if you wish, giving the date, item and number of charges. That can bring penalties but does not guarantee your money back.
 
     Your rights to the paperwork and to prior consent are in the regulations on the use of medical insurance funds, which also ban duplicate billing, splitting one service into several charges and excessive tests. Get a final complete list at discharge.
-  effort: Minutes each time
+  effort: Under 20 minutes
   conditions: In emergency care the hospital may use uninsured items without asking. The itemising rule does not apply where you are charged a bundled price by diagnosis (DRG).
   keywords: [itemized statement, billing error, charged twice, hospital invoice, hidden fees, surprise bill, out of pocket, dispute a charge, overtreatment, bill too high, inpatient costs]

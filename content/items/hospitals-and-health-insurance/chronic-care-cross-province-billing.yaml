@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: 慢病办好两道手续，外省直接报
   body: |
-    带着慢性病去外省生活，先办病种认定，再办异地备案。两样齐全，看门诊时就能当场报销，省去垫钱和回乡交单据。
+    有高血压、糖尿病等指定慢性病的人去外省生活，先办病种认定，再办异地备案。两样齐全，看门诊时就能当场报销，省去垫钱和回乡交单据。
 
     1. 在参保地申请“门诊慢特病”认定，材料向当地医保部门问清。
     2. 认定通过后，动身前用医保 App 提交异地就医备案。
@@ -26,12 +26,12 @@ zh-Hans:
 en:
   title: Two steps let you claim chronic care across provinces
   body: |
-    Before moving province with a chronic illness, have the condition certified and then register for care away from home. Insurance then pays its share of outpatient bills on the spot.
+    Before moving province with a listed condition such as diabetes, have it certified and register for care away from home. Insurance then pays its share of outpatient bills on the spot.
 
     1. Where you are insured, apply for chronic and special disease status (门诊慢特病认定). The local insurance office will list the documents.
     2. Once that is approved, and before you leave, file an away-from-home registration (异地就医备案) in the insurance app.
 
-    You no longer have to pay in full and take the receipts home. A 2024 notice from the national insurance and finance authorities says direct billing is available in nearly every county for:
+    This spares you paying in full and taking the receipts home. A 2024 notice from the national insurance and finance authorities says direct billing is now largely available at county level for:
 
     - Diabetes
     - High blood pressure
@@ -40,4 +40,4 @@ en:
     - Anti-rejection treatment after an organ transplant
   effort: Two applications
   conditions: Neither step works without the other. The same notice added 5 more conditions, which areas are adopting at different speeds, so ask your home insurance office about anything not listed.
-  keywords: [insurance in another city, retiring elsewhere, parents moving in, hypertension, insulin, repeat prescription, chemo, direct settlement, long-term condition, yibao, out of area]
+  keywords: [insurance in another city, retiring elsewhere, parents moving in, hypertension, insulin, repeat prescription, chemo, direct settlement, long-term condition, dialysis while away, outpatient yibao]

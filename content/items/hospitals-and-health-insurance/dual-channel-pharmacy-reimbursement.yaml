@@ -19,7 +19,7 @@ zh-Hans:
 
     国家医保局和卫健委 2021 年建立了这套办法，让医院、药店两个渠道按同一标准支付。如果医院推说医保额度用完了、药费占比超标，你可以指出：2025 年的药品目录通知再次强调，这些都不能成为不供应谈判药的借口。
   effort: 多跑一趟药店
-  conditions: 名单由各省决定，未列入的谈判药只有在医院开才能报。到外地药店未必能直接结算，去之前先确认。
+  conditions: 名单由各省决定，未列入的谈判药只有在医院买才能报。到外地药店未必能直接结算，去之前先确认。
   keywords: [医院没药, 开不到药, 国谈药, 靶向药, 抗癌药报销, 特药, 外购药, 院外买药, 生物制剂, 罕见病用药, DTP 药房, 处方外配]
 en:
   title: Hospital lacks your insured drug? Try a listed pharmacy
@@ -34,4 +34,4 @@ en:
     Negotiated drugs (谈判药) are those added to the insured list after a national price deal. The insurance and health authorities set up the scheme in 2021 so that hospitals and pharmacies follow one payment policy. If a hospital blames its insurance budget or drug-spending ratio, the 2025 drug list notice repeats that neither is an acceptable reason to withhold them.
   effort: A pharmacy trip
   conditions: Each province draws up its own list, and negotiated drugs left off it are reimbursed only through a hospital. A pharmacy outside your area may not bill directly, so check first.
-  keywords: [out of stock, medicine unavailable, cancer drugs, targeted therapy, biologics, specialty pharmacy, expensive medication, NRDL, rare disease, chemist, yibao]
+  keywords: [out of stock, medicine unavailable, cancer drugs, targeted therapy, biologics, specialty pharmacy, expensive medication, NRDL, rare disease, chemist, told to buy it outside]

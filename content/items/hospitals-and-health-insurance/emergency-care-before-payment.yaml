@@ -21,7 +21,7 @@ zh-Hans:
 en:
   title: Emergency care comes before money or ID
   body: |
-    In a medical emergency, call 120 or go to hospital whatever the cost might be. Having no money or ID is no ground for withholding an ambulance or treatment.
+    In a medical emergency, call 120 or go to hospital without worrying about the cost. You cannot be refused an ambulance or emergency treatment for having no money or ID.
 
     If you are told to pay first, say clearly that the patient is critically ill, that you cannot pay now, and that the hospital should treat them and claim emergency medical relief (疾病应急救助). The hospital applies afterwards, and the money never passes through you. If you have public insurance, it is billed first as usual.
 

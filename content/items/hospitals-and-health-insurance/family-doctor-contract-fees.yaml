@@ -30,4 +30,4 @@ en:
     The State Council's 2026 measures on tiered care set out who pays for each kind and require self-paid packages to be filed.
   effort: 1 minute
   conditions: This concerns contracts with community and township health centres. What each package contains, and how much insurance pays, are decided locally.
-  keywords: [GP registration, primary care physician, community doctor, sign-up fee, premium plan, health management plan, home visits, is it free, upselling, chronic care, yibao]
+  keywords: [GP registration, primary care physician, community doctor, sign-up fee, premium plan, health management plan, home visits, is a family doctor free, clinic upselling, village doctor]

@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: 到了急诊先找分诊台，别先挂号
   body: |
-    进急诊后直接去门口的预检分诊台，第一句就说最凶险的症状。谁先看由病情决定，和挂号早晚无关。
+    进急诊后直接去门口的预检分诊台，第一句就说最凶险的症状。谁先看取决于病情轻重，而不是谁先挂号。
 
     血止不住、呼吸困难、人不清醒、胸口疼得像心脏病，或任何难以忍受的剧痛，都要抢先讲，病史可以稍后补。等候时情况变差，或者觉得护士低估了病情，马上回去要求再评估。人已经很危险时别自己赶路，打 120。
 
@@ -30,10 +30,10 @@ en:
 
     China's National Health Commission sets four levels, and each area fixes the waiting times. In Beijing:
 
-    - Level 1: immediate resuscitation.
+    - Level 1: treated immediately.
     - Level 2: treated within 10 minutes. Pain scored 7–10 out of 10 can qualify.
     - Level 3: seen ahead of level 4, and reassessed after a wait of over 30 minutes.
     - Level 4: not urgent, seen in turn, possibly after a long wait.
   effort: One sentence
-  conditions: For sudden serious illness or injury. Emergency is no quicker for a minor complaint, as sicker people who arrive later will go ahead of you.
-  keywords: [ER, 'A&E', emergency room, casualty, urgent care, waiting too long, nobody is helping, hospital at night, where do I go, jump the queue, check in]
+  conditions: For sudden serious illness or injury. The emergency department is no quicker for a minor complaint, as sicker people who arrive later will go ahead of you.
+  keywords: [ER, 'A&E', emergency room, casualty, urgent care, waiting too long, nobody is helping, hospital at night, where to go in the ER, ER queue, hospital check-in]

@@ -24,7 +24,7 @@ zh-Hans:
 en:
   title: Suspect a medical error? Have the records sealed
   body: |
-    If you think treatment went wrong, ask for the records to be sealed before arguing about blame. Sealing fixes them as they stand, so they cannot be altered later.
+    If you think treatment went wrong, ask for the records to be sealed before arguing about blame. Sealing preserves them as they stand and guards against later changes.
 
     1. Make the request (封存病历) to the hospital's complaints office rather than confronting the doctor on duty.
     2. You or your family must be there with the hospital's staff. Originals or copies may be sealed, and the hospital stores them.

@@ -15,10 +15,10 @@ zh-Hans:
   body: |
     治大病的钱有三层保障：基本医保、大病保险、医疗救助。把它们逐层用完，不要去借网贷或高利贷。
 
-    1. 要去外省住院，先在“国家异地就医备案”小程序登记，出院时只付自己的那份。急诊入院的，问参保地能否补办。
+    1. 要去外省住院，先在微信小程序“国家异地就医备案”登记，出院时只付自己的那份。急诊入院的，问参保地能否补办。
     2. 剩下的仍负担不起，带诊断证明、结算单和费用明细，到街道办或乡镇政府申请医疗救助。原本不是困难户、因病陷入困境的也能申请。
-    3. 上班的人请病假，别辞职。视工龄有 3–24 个月医疗期，单位不能因病辞退你，病假工资至少是最低工资的 80%。工伤另走工伤保险。
-    4. 信用卡欠款主动找银行谈个性化分期，期限可达 5 年。
+    3. 上班的人请病假，别辞职。视工龄有 3–24 个月医疗期，单位不能因病辞退你，病假工资至少是当地最低工资的 80%。工伤另走工伤保险。
+    4. 信用卡确实还不上，主动找银行协商个性化分期，最长 5 年。
     5. 还有缺口再发起筹款，只用民政部指定的平台。
 
     按国务院办公厅 2021 年的文件，低保户和特困人员的合规费用，救助比例至少为 70%；其他人的比例和每年上限要看当地。
@@ -28,12 +28,12 @@ zh-Hans:
 en:
   title: Use public support for serious illness, not loans
   body: |
-    Three layers help with a major illness: basic insurance, critical illness insurance and medical assistance. Use each in turn, and stay away from online lenders and loan sharks.
+    Three layers help with a major illness: basic insurance, public serious illness cover (大病保险) and medical assistance. Use each in turn, and stay away from online lenders and loan sharks.
 
     1. Before a hospital stay in another province, register in the WeChat mini program 国家异地就医备案, so that you pay only your share on discharge. After an emergency admission, ask your home insurance office about registering late.
     2. If what remains is too much, apply for medical assistance (医疗救助) at your subdistrict or township office, with the diagnosis certificate, settlement slip and itemised bill. You can apply even if it was the illness that made you poor.
-    3. If employed, take sick leave rather than resign. Length of service gives you 3–24 months of protected leave (医疗期), paid at no less than 80% of the local minimum wage. Work injuries have their own insurance.
-    4. Ask your bank to restructure credit card debt, over as long as 5 years.
+    3. If employed, take sick leave rather than resign. Length of service gives you 3–24 months of protected leave (医疗期), during which you cannot be dismissed for being ill and must get at least 80% of the local minimum wage. Work injuries have their own insurance.
+    4. If you cannot repay a credit card, ask the bank to agree an instalment plan of up to 5 years.
     5. Crowdfund last, and only on a platform designated by the Ministry of Civil Affairs.
 
     Under State Council guidance of 2021, assistance meets at least 70% of eligible costs for people on the minimum living allowance or with extreme-hardship status. Other rates and yearly caps are set locally.

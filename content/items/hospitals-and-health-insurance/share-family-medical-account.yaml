@@ -14,7 +14,7 @@ zh-Hans:
 
     之后家人在定点医院就诊，或到定点药店买药、器械和耗材，需要个人承担的费用就能从你的余额里扣。能否用它代缴家人的居民医保，向当地确认。
 
-    这项用途来自国务院办公厅 2021 年的门诊共济文件。同一份文件也划了界限：健身、养生不能刷这笔钱。在药店刷保健品、换现金，会被认定为骗取医保。
+    这项用途来自国务院办公厅 2021 年的门诊共济文件。同一份文件也划了界限：健身、养生不能刷这笔钱。借着在药店买保健品把余额套成现金，就是骗取医保。
   effort: 绑定一次
   conditions: 你得参加职工医保，且个人账户里有钱。共用的只是余额，不是把你的报销待遇转给家人。
   keywords: [医保卡给家人用, 医保卡里的钱, 给父母买药, 孩子看病, 亲情账户, 个账, 社保卡余额, 医保共享, 医保套现, 代缴新农合, 医保绑定]
@@ -27,7 +27,7 @@ en:
 
     Your personal account (个人账户) can then cover their own share of bills at designated hospitals, and of medicines, devices and supplies at designated pharmacies. Ask locally whether it can also pay their resident insurance contributions.
 
-    State Council guidance of 2021 allows this use and also sets a limit: the money may not go on fitness or wellness spending. Using it at a pharmacy for supplements or to get cash counts as insurance fraud.
+    State Council guidance of 2021 allows this use and also sets a limit: the money may not go on fitness or wellness spending. Cashing out the balance by buying supplements at a pharmacy is insurance fraud.
   effort: One-off setup
   conditions: You need employee health insurance and money in the personal account. Only the balance is shared, not your reimbursement entitlement.
   keywords: [yibao card, use my card for parents, dependants, dependents, health savings account, social security card, family pooling, medicine for parents, unused balance, cash out, add my child]

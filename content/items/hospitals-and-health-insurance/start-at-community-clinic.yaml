@@ -10,7 +10,7 @@ links:
 zh-Hans:
   title: 常见病先去社区，报销更多
   body: |
-    普通的病先找社区医院，治不了再请它往上转。医院级别越低，住院报销的比例越高，转诊还能少付一道起付线。
+    普通的病先找社区医院，治不了再请它往上转。医院级别越低，住院报销比例一般越高，经转诊住院，起付线也不必从头再算。
 
     起付线是医保开始报销前你得自己出的那笔钱。办了转诊，前一家付过的可以带到后一家。例如在四川，从起付线 600 元的医院转往 800 元的，补 200 元即可。病情好转后转回基层继续住，这一轮治疗不再收起付线。各地算法不同，转院前先问清。
 
@@ -23,7 +23,7 @@ zh-Hans:
 en:
   title: Start at a community clinic and claim back more
   body: |
-    Take ordinary illnesses to a community clinic and let it refer you on if needed. Lower-tier hospitals reimburse more of a stay, and a referral saves paying the deductible twice.
+    Take ordinary illnesses to a community clinic and let it refer you on if needed. Insurance usually pays more of a stay at a lower-tier hospital, and a referral saves paying the deductible twice.
 
     The deductible (起付线) is what you pay before insurance starts. With a referral (转诊), what you paid at one hospital counts at the next. In Sichuan, for example, moving from a hospital with a ¥600 deductible to one with ¥800 costs only the extra ¥200. If you are moved back down to recover, there is no new deductible for that illness. Methods vary, so ask before a transfer.
 
@@ -32,4 +32,4 @@ en:
     A community clinic is also the place to renew medicine for a stable chronic condition, for up to 12 weeks at a time.
   effort: One clinic visit
   conditions: Never detour through a clinic to save money when the illness is urgent or severe. The savings apply within the area where you are insured, and the rates shown are only an illustration.
-  keywords: [GP, primary care, health centre, which hospital, top-tier hospital, excess, copay, out of pocket, cheaper treatment, yibao, repeat prescription]
+  keywords: [GP, primary care, health centre, which hospital, top-tier hospital, excess, copay, out of pocket, cheaper treatment, where to go for minor illness, repeat prescription]

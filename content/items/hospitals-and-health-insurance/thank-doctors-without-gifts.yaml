@@ -10,7 +10,7 @@ links:
 zh-Hans:
   title: 谢医生写封信，不要塞红包
   body: |
-    手术前不必送钱，康复后也别送礼，医生收下就违反了规定。想表达感激，用感谢信、锦旗或一份认真的好评。
+    手术前不必送钱，康复后也别送礼，医生收下就违反了规定。想表达感激，可以写感谢信、送锦旗，或认真填写满意度调查。
 
     信里写上医生的姓名、科室和他为你做的事，交给医院。收到满意度调查时花几分钟填完：按国务院办公厅 2019 年的文件，调查结果会计入三级公立医院的考核。
 
@@ -23,13 +23,13 @@ zh-Hans:
 en:
   title: Thank your doctor with a letter, not a red envelope
   body: |
-    Do not offer cash before surgery or gifts afterwards, as a doctor who accepts breaks the rules. Show your gratitude with a letter, a banner or a thoughtful review.
+    Do not offer cash before surgery or gifts afterwards, as a doctor who accepts breaks the rules. Show your gratitude with a letter, a banner of thanks or the patient satisfaction survey.
 
-    Name the doctor, the department and what they did for you, and hand the letter to the hospital. A silk banner of thanks (锦旗) is the traditional alternative. Fill in the satisfaction survey too: under State Council guidance of 2019, the results count in the appraisal of top-tier public hospitals.
+    Name the doctor, the department and what they did for you, and hand the letter to the hospital. A silk banner (锦旗) is the traditional alternative. Fill in the satisfaction survey too: under State Council guidance of 2019, the results count in the appraisal of top-tier public hospitals.
 
     The nine integrity rules for medical staff, issued in 2021, forbid taking money, presents or gift cards from patients and their families, or attending meals they pay for. Trading appointments, beds or operating slots for favours is banned as well.
 
-    So if an envelope (红包) is handed back, it was not too small; the doctor is simply following the rules. If you are unhappy with your care, go to the patient relations office (医患关系办公室).
+    So if an envelope (红包) is handed back, do not worry that it held too little; the doctor is simply following the rules. If you are unhappy with your care, go to the patient relations office (医患关系办公室).
   effort: Under 20 minutes
   conditions: Cigarettes and alcohol count as gifts, even after discharge. Hospitals generally welcome letters and banners, but no rule says they must go on a doctor's own record.
   keywords: [hongbao, red packet, lai see, tip the surgeon, bribe, gift for doctor, thank-you note, hospital etiquette, guanxi, thank nurses, anaesthetist]

@@ -19,7 +19,7 @@ zh-Hans:
   conditions: 预留名额只在同一个医联体内部使用，不保证能转到你点名的任何医院或专家。急症直接去急诊。
   keywords: [挂号难, 专家号, 没号了, 号贩子, 代挂号, 加号, 等床位, 住不上院, 三甲医院, 转院, 转介信, 医共体]
 en:
-  title: No appointments left? Get a referral, not a tout
+  title: Hospital fully booked? Ask a community clinic to refer you
   body: |
     If you cannot get a slot at a big hospital, do not pay a tout. Hospitals partnered with community clinics hold back appointments and beds for referred patients.
 

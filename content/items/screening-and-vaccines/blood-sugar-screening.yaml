@@ -8,7 +8,7 @@ links:
   - url: https://doi.org/10.1001/jama.2021.22208
     label: { zh-Hans: 中国糖尿病全国调查（英文）, en: 'National survey of diabetes in China, 2013–2018' }
 zh-Hans:
-  title: 满 35 岁又超重，三年查次血糖
+  title: 满 35 岁又超重，每三年查一次血糖
   body: |
     35 岁以上、体重超标的人，即使没有不舒服也该验一次血糖。结果没问题，隔 3 年再验。
 
@@ -18,10 +18,10 @@ zh-Hans:
 
     年龄和间隔取自美国预防服务工作组。靠感觉发现不了这个病：2018 年的全国调查显示，中国成年患者的知晓率仅 36.7%。
   effort: 3 年抽一次血
-  conditions: 这项建议面向 35–70 岁、超重或肥胖且没有症状的人。已经查出血糖异常的，复查间隔听医生安排。
+  conditions: 这项建议面向 35–70 岁、超重或肥胖且没有症状的人。已有口渴、多尿等症状的直接就医；查出过血糖异常的，复查间隔听医生安排。
   keywords: [血糖高, 二型糖尿病, 糖前期, HbA1c, 糖化血色素, 三高, 胰岛素抵抗, BMI, 肚子大, 发胖, 口渴尿多, 测血糖]
 en:
-  title: Over 35 and overweight? Test your blood sugar
+  title: Aged 35 or over and overweight? Test your blood sugar
   body: |
     If you are 35 or older and overweight, have your blood sugar tested even if you feel fine. After a normal result, repeat every 3 years.
 
@@ -31,5 +31,5 @@ en:
 
     The ages and interval come from the US Preventive Services Task Force. You cannot rely on noticing the disease: in China's 2018 national survey, only 36.7% of adults who had it knew.
   effort: Every 3 years
-  conditions: The recommendation covers people aged 35–70 who are overweight or obese and have no symptoms. After an abnormal result, your doctor sets the interval.
+  conditions: The recommendation covers people aged 35–70 who are overweight or obese and have no symptoms. See a doctor now for symptoms such as constant thirst or frequent urination. After an abnormal result, your doctor sets the interval.
   keywords: [type 2 diabetes, am I diabetic, A1c, high glucose, borderline diabetes, insulin resistance, BMI, belly fat, always thirsty, sugar test, obesity]

@@ -18,7 +18,7 @@ zh-Hans:
 
     美国预防服务工作组 2025 年汇总了 3 项随机试验：先评估、再检查、高危者用药，整套做下来髋部骨折减少约 17%，相当于 1000 名受检者中有 5 人免于骨折。
 
-    收益的范围有争议。其中英国的 SCOOP 试验没有看到骨折总数或死亡明显下降；被查出的人里，估计有 11.8%–24.1% 即使不治也终生不会因此骨折。
+    收益的范围有争议。其中英国的 SCOOP 试验没有看到骨质疏松性骨折的总数或死亡明显下降。工作组的证据综述还估计，被查出的人里有 11.8%–24.1% 即使不治也终生不会因此骨折。
   effort: 检查几分钟
   conditions: 试验对象都是老年女性。男性方面，中国指南建议 70 岁起查，美国则认为证据不够，可与医生商量。
   keywords: [骨松, 骨质密度, 骨量减少, 缺钙, 骨头脆, 更年期, 停经, 变矮驼背, 老人摔倒骨折, 股骨颈, DEXA, 妈妈体检]
@@ -31,7 +31,7 @@ en:
 
     In 2025 the US Preventive Services Task Force pooled 3 randomised trials. Assessing risk, scanning and treating those at high risk cut hip fractures by about 17%, sparing 5 in every 1,000 women screened.
 
-    How far the benefit extends is disputed. Britain's SCOOP trial saw no clear fall in total fractures or deaths, and an estimated 11.8%–24.1% of those identified would never have had such a fracture anyway.
+    How far the benefit extends is disputed. Britain's SCOOP trial saw no clear fall in osteoporotic fractures overall, or in deaths. The task force's review also estimated that 11.8%–24.1% of those identified by screening would never have had such a fracture anyway.
   effort: A few minutes
   conditions: The trials studied older women only. For men, Chinese guidance advises a scan from 70 while the US finds the evidence insufficient, so discuss it with a doctor.
-  keywords: [DEXA, brittle bones, thin bones, osteopenia, bone loss, BMD, T-score, calcium, getting shorter, postmenopausal, broken hip]
+  keywords: [DEXA, brittle bones, thin bones, osteopenia, bone loss, BMD, T-score, calcium deficiency, getting shorter, postmenopausal, broken hip]

@@ -18,7 +18,7 @@ zh-Hans:
 
     两年一次是美国预防服务工作组 2024 年的推荐。中国 2021 年的指南给普通风险者定的间隔是 1–2 年，高风险者则自 40 岁起年年查。
   effort: 两年花半天
-  conditions: 面向没有症状、风险一般的女性。75 岁以后是否继续，以及乳腺致密者要不要另加超声或磁共振，美国的工作组认为还缺乏证据。
+  conditions: 面向没有症状、风险一般的女性；摸到肿块应直接就医，不要等下次筛查。75 岁以后是否继续，以及乳腺致密者要不要另加超声或磁共振，美国的工作组认为还缺乏证据。
   keywords: [乳癌, 乳房摄影, 乳房造影, 乳腺 B 超, 乳腺彩超, 两癌筛查, 乳腺结节, 乳房肿块, 胸部硬块, 乳腺增生, 女性体检, 妈妈得过乳腺癌]
 en:
   title: From 40, have a mammogram every two years
@@ -31,5 +31,5 @@ en:
 
     The two-year interval is the 2024 recommendation of the US Preventive Services Task Force. China's 2021 guideline advises every 1–2 years at average risk, and yearly from 40 at high risk.
   effort: Every 2 years
-  conditions: For women at average risk without symptoms. The US task force finds too little evidence to advise on screening from 75, or on adding ultrasound or MRI for dense breasts.
-  keywords: [mammography, breast screening, breast check, breast lump, breast scan, breast nodule, family history, mother had breast cancer, "women's health check", BRCA1, when to start mammograms]
+  conditions: For women at average risk without symptoms; if you feel a lump, see a doctor rather than wait for screening. The US task force finds too little evidence to advise on screening from 75, or on adding ultrasound or MRI for dense breasts.
+  keywords: [mammography, breast screening, breast check, breast lump, breast scan, breast nodule, breast ultrasound, mother had breast cancer, "women's health check", BRCA1, when to start mammograms]

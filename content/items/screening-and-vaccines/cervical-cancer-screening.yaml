@@ -10,7 +10,7 @@ links:
 zh-Hans:
   title: 女性 30 岁起定期筛查宫颈癌
   body: |
-    30–65 岁的女性首选高危型 HPV 检测，阴性就过 5 年再来。接种过疫苗的也不能省。
+    30–65 岁的女性筛查宫颈癌，首选高危型 HPV 检测，阴性就隔 5 年再查。接种过疫苗的也不能省。
 
     挂妇科，说要做宫颈癌筛查即可，取样只需几分钟，费用 100–300 元。如果当地只能做宫颈细胞学检查，间隔要缩到 3 年。拿到阳性结果，带报告回去请医生安排下一步。
 
@@ -25,7 +25,7 @@ en:
   body: |
     For women aged 30–65, a high-risk HPV test is the first choice for cervical screening, repeated after 5 years if negative. You need it even if you have been vaccinated.
 
-    Ask a gynaecology clinic for cervical cancer screening (宫颈癌筛查). Taking the sample lasts a few minutes and the test costs ¥100–300. If only a smear (cytology) is available, go every 3 years instead. Take a positive result back to the doctor to arrange the next step.
+    Ask a gynaecology clinic for cervical cancer screening (宫颈癌筛查). Collecting the sample takes a few minutes and the test costs ¥100–300. If only a smear (cytology) is available, go every 3 years instead. Take a positive result back to the doctor to arrange the next step.
 
     In a randomised trial in rural India, a single round of HPV testing for women aged 30–59 cut deaths from cervical cancer by about 48% and advanced cases by about 53%. The ages and intervals above are from the US Preventive Services Task Force's 2018 advice.
 

@@ -16,7 +16,7 @@ zh-Hans:
 
     心脑血管风险高的人要查得更勤，间隔问医生；65 岁起的免费体检已包含这一项。集采的他汀很便宜，每月几元到几十元。
 
-    有些情况要带上家人：一人确诊家族性高胆固醇血症，近亲都应化验。父母的总胆固醇达到 6.2 mmol/L，或近亲很早就心梗、中风、猝死（男不到 55 岁，女不到 65 岁），孩子也要验。
+    有些情况要带上家人：一人确诊家族性高胆固醇血症，他的一、二级亲属都应化验。父母的总胆固醇达到 6.2 mmol/L，或一、二级亲属很早就心梗、中风、猝死（男不到 55 岁，女不到 65 岁），孩子也要验。
 
     检查频率是国内指南的建议，治疗效果则有 26 项随机试验支持：用他汀使“坏胆固醇”（LDL）每下降 1.0 mmol/L，心梗、中风等严重事件约少 22%，死亡约少 10%。观察研究里，很少漏药的人死亡更少，但其中也有他们生活更自律的因素。
   effort: 抽一管血
@@ -29,9 +29,9 @@ en:
 
     People at high risk of heart attack or stroke need more frequent tests, so ask your doctor. China's free annual check from age 65 includes blood lipids (血脂). Centrally procured statins cost from a few yuan to a few tens of yuan a month.
 
-    Sometimes the family should be tested too. One diagnosis of familial hypercholesterolaemia means all close relatives need a test. So does a child whose parent has total cholesterol of 6.2 mmol/L or more, or whose close relative had a heart attack, stroke or sudden death early (before 55 in men, 65 in women).
+    Sometimes the family should be tested too. One diagnosis of familial hypercholesterolaemia means all first- and second-degree relatives need a test. So does a child whose parent has total cholesterol of 6.2 mmol/L or more, or who has such a relative who had a heart attack, stroke or sudden death early (before 55 in men, 65 in women).
 
-    The intervals are Chinese guideline advice, while treatment rests on 26 randomised trials. Each 1.0 mmol/L that a statin takes off LDL, the “bad” cholesterol, prevents about 22% of major vascular events and 10% of deaths. In observational studies people who rarely miss doses also die less often, partly because they live more carefully anyway.
+    The intervals are Chinese guideline advice, while treatment rests on 26 randomised trials. Each 1.0 mmol/L that a statin takes off LDL, the “bad” cholesterol, prevents about 22% of major vascular events and 10% of deaths. In observational studies people who rarely miss doses also have lower death rates, partly because they live more carefully anyway.
   effort: One blood test
   conditions: The medication advice is only for people a doctor has judged to need treatment. Healthy people need not take these drugs as a precaution.
   keywords: [high cholesterol, lipid panel, triglycerides, HDL, hyperlipidemia, atorvastatin, Lipitor, rosuvastatin, Crestor, stop statins, clogged arteries, plaque]

@@ -32,4 +32,4 @@ en:
     Most people miss out on this. In a mass screening of Chinese adults aged 35–75, over four in ten had hypertension. More than half of them did not know, and just 7.2% had it under control.
   effort: 1 minute a time
   conditions: Any adult can measure; a doctor decides on medication. Experts still debate whether the systolic target should be 130 or 140, so follow the one set for you.
-  keywords: [BP, what counts as high, blood pressure cuff, diastolic, dizzy, heart attack prevention, amlodipine, can I stop my tablets, antihypertensive, home monitoring, blood pressure pills]
+  keywords: [BP, what counts as high, blood pressure cuff, diastolic, dizzy with headache, heart attack prevention, amlodipine, can I stop my tablets, antihypertensive, home monitoring, blood pressure pills]

@@ -26,7 +26,7 @@ zh-Hans:
   conditions: 只针对没有不适的人。有症状、有慢性病或医生开了检查，该查就查。这些试验多来自就医方便的富裕国家，缺医少药的地方未必适用。
   keywords: [体检查什么, 体检套餐怎么选, 年度体检, 父母体检, 健康检查, 健检, 验身, 身体检查, 体检中心, 老人免费体检, 防癌体检, 体检加项]
 en:
-  title: Choose tests by age and risk, not by package
+  title: Choose health checks by age and risk, not by package
   body: |
     Paying for a broad health check every year does not help people live longer. Spend the money on the few tests that fit your age, sex and risk.
 

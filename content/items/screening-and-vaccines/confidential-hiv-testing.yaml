@@ -24,11 +24,11 @@ zh-Hans:
   conditions: 适合有过无保护性行为、共用针具等经历的人。窗口期内的阴性结果不能排除感染，要按时间复查。
   keywords: [HIV 检测, 查艾滋, 爱滋筛检, 恐艾, 高危行为, 多久能查出来, 艾滋试纸, 匿名检测, 会通知单位吗, VCT, U=U, 性病检查]
 en:
-  title: HIV testing is free and confidential at the CDC
+  title: Get a free, confidential HIV test at your local CDC
   body: |
     China's local disease control centres (疾控中心) and designated hospitals offer free HIV counselling and screening. By law, nobody may publicise a patient's identity or history without consent.
 
-    If the exposure was under three days ago, ask about [PEP](app://item/hiv-post-exposure-medication) first. Tests need time to turn positive: about 1 week for a nucleic acid test, 2 weeks for a fourth-generation antigen and antibody test, and 3 weeks for a third-generation antibody test. Guangdong CDC advises testing after 2 weeks and again 2–4 weeks later. A negative result 3 months after the last risk all but rules out infection. A positive home test must be confirmed at a clinic.
+    If the exposure was under three days ago, ask about [emergency preventive medicine (PEP)](app://item/hiv-post-exposure-medication) first. Tests need time to turn positive: about 1 week for a nucleic acid test, 2 weeks for a fourth-generation antigen and antibody test, and 3 weeks for a third-generation antibody test. Guangdong CDC advises testing after 2 weeks and again 2–4 weeks later. A negative result 3 months after the last risk all but rules out infection. A positive home test must be confirmed at a clinic.
 
     If you do have HIV, steady treatment can make the virus undetectable, and then you cannot pass it on through sex. The PARTNER study followed 782 male couples in which one partner's virus was suppressed. Over 70,000 acts of condomless sex produced no transmission between partners.
 

@@ -30,4 +30,4 @@ en:
     If you test positive at 45 or older, [have a gastroscopy](app://item/gastroscopy-for-high-risk) as well.
   effort: A two-week course
   conditions: The figures come from a high-incidence area. Where stomach cancer is rare your risk is low to begin with, and the real gain is much smaller.
-  keywords: [h pylori, HP positive, stomach bacteria, urea breath test, gastric cancer, quadruple therapy, eradication, gastritis, stomach ulcer, indigestion, bad breath, antibiotics]
+  keywords: [h pylori, HP positive, stomach bacteria, urea breath test, gastric cancer, quadruple therapy, eradication, gastritis, stomach ulcer, indigestion, bad breath, is h pylori contagious]

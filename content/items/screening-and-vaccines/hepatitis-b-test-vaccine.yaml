@@ -18,11 +18,11 @@ zh-Hans:
 
     - 表面抗原阳性：体内已有病毒，疫苗帮不上忙，去看肝病科。
     - 核心抗体阳性：也许感染过，先请医生解读。
-    - 从未接种、针次不全或记不清：医生确认你仍易感后补上。一般是 3 针，首针之后满 1 个月和 6 个月各一针，共约 100–300 元。
+    - 从未接种、针次不全或记不清：经医生确认仍有可能被感染，就把疫苗补齐。一般是 3 针，首针之后满 1 个月和 6 个月各一针，共约 100–300 元。
     - 打全了，当年也产生过抗体：免疫正常的人即使抗体消退，身体仍认得这种病毒，一般无须加强或反复化验。
 
-    江苏启东的随机试验随访 30 年，发现一出生就接种的人肝癌少了 84%。到十来岁才补种，效果已弱得多，所以成年人不能指望同样的降幅。
-  effort: 半年打 3 针
+    江苏启东的随机试验随访 30 年，发现一出生就接种的人肝癌少了 84%。到十来岁才补种的，预防携带病毒的效果已弱得多，所以成年人不能指望同样的降幅。
+  effort: 先抽一次血
   conditions: 做透析、免疫力低下、工作中接触血液的人，以及打完全程后按时检测却没有抗体的人，补种方案要由医生另定。
   keywords: [乙肝五项, 乙型肝炎, B 肝, 大三阳, 小三阳, 乙肝携带者, 带原, HBsAg, HBV, 没有抗体, 加强针, 乙肝疫苗管几年, 澳抗]
 en:
@@ -34,10 +34,10 @@ en:
 
     - Surface antigen positive: you carry the virus. A vaccine cannot help, so see a liver specialist.
     - Core antibody positive: you may have been infected in the past. Ask a doctor to interpret it first.
-    - Never vaccinated, course unfinished or unsure: complete it once a doctor confirms you are susceptible. It is usually 3 doses, with the later two at 1 and 6 months, for about ¥100–300 in all.
+    - Never vaccinated, course unfinished or unsure: get the missing doses once a doctor confirms you could still catch the virus. It is usually 3 doses, with the later two at 1 and 6 months, for about ¥100–300 in all.
     - Full course, with antibodies at the time: a normal immune system remembers the virus after antibodies fade, so boosters and repeat tests are usually unnecessary.
 
-    A randomised trial in Qidong, Jiangsu, found 84% less liver cancer over 30 years in people vaccinated at birth. Catching up in early adolescence worked far less well, so adults should not expect the same reduction.
-  effort: 3 doses, 6 months
+    A randomised trial in Qidong, Jiangsu, found 84% less liver cancer over 30 years in people vaccinated at birth. Catching up in early adolescence did far less to stop people carrying the virus, so adults should not expect the same reduction.
+  effort: A blood test first
   conditions: You need an individual plan if you are on dialysis, have a weakened immune system, handle blood at work, or showed no antibodies when tested at the proper time after a full course.
   keywords: [hep B, HBV, HBsAg, anti-HBs, hepatitis carrier, no antibodies, titer, titre, hep B shot, hepatitis jab, am I immune]

@@ -10,9 +10,9 @@ links:
   - url: https://doi.org/10.1002/14651858.CD012143.pub3
     label: { zh-Hans: Cochrane 丙肝药物综述（2017，英文）, en: 'Cochrane review of hepatitis C drugs, 2017' }
 zh-Hans:
-  title: 成年后查一次丙肝，查出能治愈
+  title: 成年后查一次丙肝，大多能治愈
   body: |
-    丙肝可以悄悄伤肝几十年，每个成年人都值得验一次。如今口服药 8–12 周，超过 95% 的人能清除病毒。
+    丙肝可以悄悄伤肝几十年，每个成年人都值得验一次。如今服药 8–12 周，超过 95% 的人能清除病毒。
 
     先花几十元验丙肝抗体。阳性只代表曾经感染，还得加验核酸；核酸也阳性，再到定点医院治疗，药已纳入医保。
 
@@ -23,7 +23,7 @@ zh-Hans:
   conditions: 风险持续存在的人要定期复查；治愈后可能再感染，只能靠核酸判断。孕妇等分娩、断奶后再治，服药期间须避孕。已有肝硬化的，治愈后仍要定期排查肝癌。
   keywords: [丙型肝炎, C 肝, C 型肝炎, HCV, 转氨酶高, 丙肝抗体阳性, 丙肝传染吗, 丙通沙, 索磷布韦, 纹身, 输血感染, 肝炎能治好吗]
 en:
-  title: 'Test once for hepatitis C: it can be cured'
+  title: 'Test once for hepatitis C: it is usually curable'
   body: |
     Hepatitis C can damage the liver silently for decades, so every adult should be tested once. Tablets taken for 8–12 weeks now clear the virus in over 95% of people.
 
@@ -33,5 +33,5 @@ en:
 
     Chinese and US guidelines both advise screening all adults. In follow-up studies, cured patients had about 60% fewer deaths and 71% fewer liver cancers than those not cured. That is an association, and a 2017 Cochrane review held that randomised trials have yet to show longer life.
   effort: One blood test
-  conditions: Retest regularly if your risk continues; reinfection after a cure shows only on an RNA test. If pregnant, wait until after birth and breastfeeding, and use contraception during treatment. With cirrhosis you still need liver cancer checks once cured.
+  conditions: Retest regularly if your risk continues; reinfection after a cure shows only on an RNA test. If you are diagnosed in pregnancy, treatment waits until after birth and breastfeeding; use contraception while taking it. With cirrhosis you still need liver cancer checks once cured.
   keywords: [hep C, HCV, raised liver enzymes, high ALT, antibody positive, is hep C contagious, Epclusa, sofosbuvir, antivirals, infected blood, liver disease]

@@ -11,7 +11,7 @@ links:
 zh-Hans:
   title: 可能接触 HIV，72 小时内吃阻断药
   body: |
-    担心刚接触了艾滋病病毒，现在就去医院要阻断药，不要等天亮。2 小时内服下最理想，争取不过 24 小时，最迟 72 小时。
+    担心刚接触了艾滋病病毒，现在就去医院要阻断药，不要等天亮。2 小时内服下最理想，争取不超过 24 小时，最迟 72 小时。
 
     无保护的性行为、套子破裂、被用过的针刺伤、别人的血溅到眼口等黏膜，都值得让医生评估。
 
@@ -27,9 +27,9 @@ zh-Hans:
 en:
   title: Possible HIV exposure? Start PEP within 72 hours
   body: |
-    If you may just have been exposed to HIV, go for preventive medicine now, not in the morning. Start within 2 hours if you can, preferably within 24, and no later than 72.
+    If you may just have been exposed to HIV, go for preventive medicine now, not in the morning. Starting within 2 hours is ideal; aim for under 24, and 72 hours is the limit.
 
-    Sex without a condom, a split condom, a jab from a used needle, or someone's blood in your eyes or mouth all merit a doctor's assessment.
+    Sex without a condom, a split condom, a prick from a used needle, or someone's blood in your eyes or mouth all merit a doctor's assessment.
 
     1. Phone the local CDC (疾控中心) and ask which designated hospital has the drugs (阻断药) right now. Some cities have 24-hour clinics.
     2. Go straight to its infectious diseases or HIV clinic rather than queue in a general emergency department. The course costs upwards of ¥1,000, usually at your own expense.

@@ -15,7 +15,7 @@ zh-Hans:
   body: |
     常有感染 HIV 风险的人，可以请医生开暴露前预防药（PrEP）。认真服用能让感染减少约七成，经常漏服则几乎白吃。
 
-    向疾控打听哪家定点医院能开，一般自费，几百至几千元。用药前须在医院验 HIV、乙肝和肾功能，自测不算：已感染者服用会耐药，有乙肝的人擅自停药可能诱发肝炎。此后每 3 个月复诊。
+    向疾控打听哪家定点医院能开，一般自费，几百至几千元。用药前须在医院验 HIV、乙肝和肾功能，自测不算：已感染 HIV 的人服用会产生耐药。有乙肝不代表不能吃，但停药可能诱发肝炎，吃和停都须医生评估。此后每 3 个月复诊。
 
     吃法由医生定，有两种：
 
@@ -31,12 +31,12 @@ en:
   body: |
     If you are often at risk of HIV, a doctor can prescribe pre-exposure prophylaxis (PrEP). Taken properly it prevents about 70% of infections; with many missed doses it does almost nothing.
 
-    Ask the local CDC which designated hospital prescribes PrEP (暴露前预防). You usually pay, from a few hundred to a few thousand yuan. First you need hospital tests for HIV, hepatitis B and kidney function, and a home test will not do. Taking it when already infected breeds resistance, and stopping unsupervised with hepatitis B can cause a flare. Return every 3 months.
+    Ask the local CDC which designated hospital prescribes PrEP (暴露前预防). You usually pay, from a few hundred to a few thousand yuan. First you need hospital tests for HIV, hepatitis B and kidney function, and a home test will not do. Taking it when you already have HIV breeds resistance. Hepatitis B does not rule it out, but stopping can cause a flare, so start and stop only on a doctor's advice. Return every 3 months.
 
     Your doctor will choose one of two schedules:
 
     - Daily: the only option for women, trans men and trans women taking oestrogen. They must start 7 days ahead and continue for 7 days after the last sex.
-    - On demand: for men who have sex with men less than twice a week on average and can plan ahead. Take 2 tablets 2–24 hours before sex, then 1 tablet 24 hours and another 48 hours after that first dose. If you have more sex, take 1 a day until two days after the last time.
+    - On demand: for men who have sex with men, if they average less than twice a week and can plan ahead. Take 2 tablets 2–24 hours before sex, then 1 tablet 24 hours and another 48 hours after that first dose. If you have more sex, take 1 a day until two days after the last time.
 
     The 70% figure comes from pooled randomised trials in which most people took their tablets. Trials where under 40% did showed no protection.
   effort: Quarterly visits

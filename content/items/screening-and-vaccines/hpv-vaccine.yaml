@@ -19,9 +19,9 @@ zh-Hans:
     打完之后，到了年龄照样要[做宫颈癌筛查](app://item/cervical-cancer-screening)。
   effort: 共 2–3 针
   conditions: 上述研究只统计到 30 岁，更晚接种能得到多少保护，它回答不了，可以请接种医生评估。
-  keywords: [宫颈癌疫苗, 子宫颈癌疫苗, 四价, 九价还是二价, 佳达修, 馨可宁, 人乳头瘤病毒, 女儿打疫苗, 几岁打, 有性生活还能打吗, HPV 针]
+  keywords: [宫颈癌疫苗, 子宫颈癌疫苗, 四价, 九价还是二价, 佳达修, 馨可宁, 人乳头瘤病毒, 女儿打疫苗, 九价几岁打, 有性生活还能打吗, HPV 针]
 en:
-  title: Get the HPV vaccine as young as you can
+  title: Get the HPV vaccine early to prevent cervical cancer
   body: |
     The best time for a girl to have the HPV vaccine is at 9–14, before she is sexually active. Young women who missed it still benefit from catching up.
 

@@ -29,7 +29,7 @@ en:
 
     Burning, frequent urination or fever may mean an infection, and waves of severe pain in your side may mean a stone. Leave that judgement to the doctor, and do not assume that a blood thinner is to blame.
 
-    In a study of British GP records, visible blood turned out to be bladder cancer in 2.8% of patients over 60 and 1.2% of those aged 40–59. The NHS says it must always be checked. The study did not measure how many lives early testing saves.
+    In a study of British GP records, visible blood turned out to be bladder cancer in 2.8% of patients aged 60 or over and 1.2% of those aged 40–59. The NHS says it must always be checked. The study did not measure how many lives early testing saves.
   effort: One appointment
   conditions: A period, beetroot or a new medicine can also turn urine red. If you cannot tell whether it is blood, have it checked as though it were.
   keywords: [peeing blood, blood in pee, red urine, pink urine, haematuria, hematuria, UTI, kidney stones, cystoscopy, urologist, blood in wee]

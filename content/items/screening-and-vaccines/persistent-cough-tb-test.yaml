@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 咳满两周或咳出血，去排查结核
   body: |
-    咳嗽或咳痰拖过 2 周，或者痰中见血，就要查一查肺结核。它大多能治好，前提是把整个疗程吃完。
+    咳嗽或咳痰满 2 周，或者痰中见血，就要查一查肺结核。它大多能治好，前提是把整个疗程吃完。
 
     打电话问当地疾控中心，哪家是结核病定点医院、哪些项目免费，然后花半天去拍胸片、验痰。确诊之后：
 
@@ -27,7 +27,7 @@ zh-Hans:
 en:
   title: Coughing for two weeks? Get checked for TB
   body: |
-    A cough or phlegm lasting over 2 weeks, or any blood in what you cough up, calls for a tuberculosis test. TB is usually curable, provided you finish the whole course.
+    A cough or phlegm lasting 2 weeks or more, or any blood in what you cough up, calls for a tuberculosis test. TB is usually curable, provided you finish the whole course.
 
     Phone the local CDC (疾控中心) to ask which is the designated TB hospital (结核病定点医院) and what is free. A chest X-ray and sputum test take half a day. If TB is confirmed:
 

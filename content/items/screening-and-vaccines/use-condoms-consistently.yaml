@@ -17,7 +17,7 @@ zh-Hans:
 
     针具是另一条传播途径。注射、文身、打耳洞，都不要用别人用过的针。
 
-    有研究汇总了一万多对异性伴侣的情况，每一对中都只有一人感染 HIV。始终用套的伴侣，传染风险比从不用的低约 71%，而断续使用者与不用者相差不大。世界卫生组织把正确、持续用套列为预防性病最有效的手段之一。
+    有研究汇总了一万多对异性伴侣的观察数据，每一对中都只有一人感染 HIV。始终用套的伴侣，传染风险比从不用的低约 71%，而断续使用者与不用者相差不大。世界卫生组织把正确、持续用套列为预防性病最有效的手段之一。
   effort: 每一次
   conditions: 安全套不是百分之百的保护。梅毒、生殖器疱疹的溃疡如果在它遮不到的皮肤上，仍会传染。
   keywords: [避孕套, 保险套, 套套, 无套, 不戴套, 中途才戴, 套破了, 安全性行为, 淋病, 衣原体, 一夜情, 共用针头, 杜蕾斯]
@@ -30,7 +30,7 @@ en:
 
     Needles are a separate route of infection. Never inject, or be tattooed or pierced, with a needle that someone else has used.
 
-    One review covered more than 10,000 heterosexual couples in which only one partner had HIV. Those who always used condoms had about 71% less transmission than those who never did, while on-and-off users fared much like non-users. The World Health Organization ranks correct, consistent use among the most effective protections against STIs.
+    One review pooled observations of more than 10,000 heterosexual couples in which only one partner had HIV. Those who always used condoms had about 71% less transmission than those who never did, while on-and-off users fared much like non-users. The World Health Organization ranks correct, consistent use among the most effective protections against STIs.
   effort: Every time
   conditions: Condoms are not complete protection. Syphilis and genital herpes can still spread from sores on skin that the condom does not cover.
   keywords: [safe sex, unprotected sex, STD, AIDS, condom broke, gonorrhoea, chlamydia, one night stand, sharing needles, Durex, rubber, hookup]
