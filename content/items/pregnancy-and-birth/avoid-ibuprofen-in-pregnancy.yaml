@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     大约从孕 20 周起，布洛芬一类止痛药可能损害胎儿肾脏，造成羊水过少。头疼发烧要用药，先问医生或药师。
 
-    同类药还有萘普生、双氯芬酸、塞来昔布和阿司匹林，一些感冒药、助眠药里也有，吃前看成分。已经吃了就停下并告诉医生；多数病例停药后 72 小时到 6 天，羊水会恢复。
+    同类药还有萘普生、双氯芬酸、塞来昔布和阿司匹林，一些感冒药、助眠药里也有，吃前看成分。自己已经吃了的，停药并告诉医生；医生开的小剂量阿司匹林则照常吃。文献报告的羊水过少，多数在停药后 72 小时到 6 天恢复。
 
     美国 FDA 在 2020 年发出这项警示，依据是 35 份严重不良事件报告，其中 5 名新生儿死亡。这类报告算不出发生率。
 
@@ -23,11 +23,11 @@ zh-Hans:
   conditions: 医生为预防子痫前期等开的小剂量阿司匹林是例外，不要擅自停。这条警示不表示 20 周以前就可以随意吃。
   keywords: [孕妇能吃止痛药吗, 孕妇退烧药, 怀孕牙疼, 怀孕头痛, 孕妇感冒, 芬必得, 扶他林, 泰诺林, 扑热息痛, 普拿疼, 必理痛, NSAID, 羊水少]
 en:
-  title: From week 20, avoid ibuprofen unless prescribed
+  title: From 20 weeks pregnant, avoid ibuprofen unless prescribed
   body: |
     From about 20 weeks of pregnancy, ibuprofen and related painkillers can harm the baby's kidneys and reduce the amniotic fluid. Ask a doctor or pharmacist what to take for pain or fever.
 
-    The group includes naproxen, diclofenac, celecoxib and aspirin. Some cold and sleep remedies contain them, so read the ingredients. If you have taken one, stop and tell your doctor. In most published cases the fluid recovered 72 hours to 6 days after stopping.
+    The group includes naproxen, diclofenac, celecoxib and aspirin. Some cold and sleep remedies contain them, so read the ingredients. If you have been taking one on your own, stop and tell your doctor, but carry on with prescribed low-dose aspirin. In most published cases the fluid recovered 72 hours to 6 days after stopping.
 
     The US FDA issued the warning in 2020 after reviewing 35 serious case reports, including 5 newborn deaths. Such reports cannot show how often harm occurs.
 

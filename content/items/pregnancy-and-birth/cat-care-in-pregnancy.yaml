@@ -18,12 +18,12 @@ zh-Hans:
     - 厨房：不吃半熟牛排和萨拉米等生腌肉，不喝生水、生羊奶。蔬果冲净，碰过生肉的手、刀和砧板随即清洗。
     - 泥土：摆弄花草时戴手套，弄完洗手。
 
-    孕期首次感染可能引起流产，或损伤胎儿的眼和脑。欧洲六城市的一项回忆式调查发现，养猫的孕妇并不更常感染，而 30% 到 63% 的感染与未熟或腌制的肉有关。
+    孕期首次感染可能引起流产，或损伤胎儿的眼和脑。欧洲六个城市的一项研究请孕妇事后回忆，发现，养猫的孕妇并不更常感染，而 30% 到 63% 的感染与未熟或腌制的肉有关。
   effort: 家人每天铲砂
   conditions: 备孕时就该开始，不养猫的人也要注意肉和泥土。需不需要验抗体，由产检医生判断。
   keywords: [怀孕能养猫吗, 孕妇养宠物, 弓浆虫, 弓形体, 铲屎, 猫屎, 家人让送走猫, 撸猫, TORCH, 优生四项, 生骨肉, 七分熟]
 en:
-  title: Keep the cat in pregnancy, but hand over the litter
+  title: Pregnant? Keep the cat, but let others clean its tray
   body: |
     Stroking a cat will not give you toxoplasmosis, and undercooked meat is the bigger source. Have someone else clean the litter tray daily, and eat meat well done.
 

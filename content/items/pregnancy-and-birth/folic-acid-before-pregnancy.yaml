@@ -13,7 +13,7 @@ links:
 zh-Hans:
   title: 怀孕前 3 个月就开始吃叶酸
   body: |
-    每天 0.4 毫克叶酸，提前 3 个月吃起，怀上后再吃满 3 个月。宝宝患脊柱裂等神经管缺陷的风险能少约七成。
+    每天 0.4 毫克叶酸，从孕前 3 个月吃起，到怀孕满 3 个月为止。宝宝患脊柱裂等神经管缺陷的风险能少约七成。
 
     别等验孕棒出现两道杠：这类畸形在头几周就已形成，那时很多人还不知道自己怀孕。一瓶叶酸几十元，农村妇女可以通过国家项目免费领。
 
@@ -28,7 +28,7 @@ en:
   body: |
     Take 0.4 mg of folic acid daily from three months before conception until you are three months pregnant. It cuts the risk of neural tube defects such as spina bifida by about 70%.
 
-    Do not wait for a positive test. These defects form in the first weeks, often before anyone knows about the pregnancy. A bottle costs under ¥100, and a national programme supplies rural women free.
+    Do not wait for a positive test. These defects form in the first weeks, often before anyone knows about the pregnancy. A bottle costs under ¥100, and a national programme gives it to rural women free of charge.
 
     If you take epilepsy medicine or have had a child with a neural tube defect, ask a doctor to set your dose before you start trying. China's programme gives these two groups 4 mg a day.
 

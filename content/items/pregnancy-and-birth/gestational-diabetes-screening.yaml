@@ -8,7 +8,7 @@ links:
   - url: https://www.cdc.gov/diabetes/about/gestational-diabetes.html
     label: { zh-Hans: 美国疾控中心：妊娠期糖尿病, en: US CDC on gestational diabetes }
 zh-Hans:
-  title: 怀孕满 24 周，去做一次糖耐
+  title: 怀孕满 24 周，做一次糖尿病筛查
   body: |
     孕期血糖升高往往没有感觉，要靠检查才知道。满 24 周后，即使一切正常也去筛查一次。
 
@@ -19,13 +19,13 @@ zh-Hans:
     确诊过的人，产后记得再验血糖。据美国疾控中心，她们中大约一半日后会患上 2 型糖尿病。
   effort: 半个上午
   conditions: 针对孕前没有糖尿病、也没有症状的孕妇。提前到 24 周之前筛查是否更好，现有证据还下不了结论。
-  keywords: [糖筛, OGTT, 妊娠糖尿病, 妊糖, 糖妈妈, 喝糖水, 孕妇血糖高, 糖耐没过, 糖耐可以不做吗, 耐糖测试, 巨大儿, 控糖]
+  keywords: [糖耐, 糖筛, OGTT, 妊娠糖尿病, 妊糖, 糖妈妈, 喝糖水, 孕妇血糖高, 糖耐没过, 糖耐可以不做吗, 耐糖测试, 巨大儿, 控糖]
 en:
   title: Have a glucose test from week 24 of pregnancy
   body: |
     High blood sugar in pregnancy often causes no symptoms. Get screened once you reach 24 weeks, even if you feel well.
 
-    Set aside half a morning and go fasting. You drink a glucose solution and have several blood samples taken. A diagnosis does not have to mean injections: care usually starts with diet, activity and checking your own blood sugar. Insulin or tablets come in only if that is not enough.
+    Set aside half a morning and go on an empty stomach. You drink a glucose solution and have several blood samples taken. A diagnosis does not have to mean injections: care usually starts with diet, activity and checking your own blood sugar. Insulin or tablets come in only if that is not enough.
 
     The US Preventive Services Task Force recommends the test for women without symptoms. Left untreated, gestational diabetes raises the risk of a very large baby, low blood sugar in the newborn, a difficult birth, a caesarean and pre-eclampsia.
 

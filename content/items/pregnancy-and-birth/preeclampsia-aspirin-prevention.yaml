@@ -6,7 +6,7 @@ links:
   - url: https://www.uspreventiveservicestaskforce.org/uspstf/recommendation/low-dose-aspirin-use-for-the-prevention-of-morbidity-and-mortality-from-preeclampsia-preventive-medication
     label: { zh-Hans: 美国预防服务工作组阿司匹林建议（2021）, en: 'US Preventive Services Task Force aspirin advice, 2021' }
 zh-Hans:
-  title: 子痫前期高危，问医生开阿司匹林
+  title: 子痫前期高危，问医生要不要吃阿司匹林
   body: |
     子痫前期是怀孕引起的高血压疾病。高危孕妇在 12 周后遵医嘱每天服小剂量阿司匹林，能降低发病和早产的风险。
 

@@ -16,7 +16,7 @@ zh-Hans:
 
     尽量在 9 到 10 月去社区接种门诊，晚了在流感季内仍可补。费用自付，几十元到一百多元。先说明自己怀孕，请医生选说明书未把孕妇列入禁忌的产品。同住的家人最好一起打。
 
-    南非的安慰剂对照试验里，接种使孕妇确诊流感的比例由 3.6% 降为 1.8%，她们的宝宝也少了约一半。汇总 40 项研究，没有发现死胎或畸形增加。
+    南非的安慰剂对照试验里，未感染艾滋病毒的孕妇接种后，确诊流感的比例由 3.6% 降为 1.8%，她们的宝宝也少了约一半。汇总 40 项研究，没有发现死胎或畸形增加。
 
     安全性有过争议：2017 年美国一项研究发现接种与流产相关，但同一团队再查后面三个流感季，这种关联没有重现。
   effort: 打一针
@@ -29,7 +29,7 @@ en:
 
     Go to a community vaccination clinic (接种门诊) in September or October, or later in the flu season if you miss that. You pay for it yourself, usually under ¥200. Say that you are pregnant and ask for a brand whose leaflet does not rule out pregnancy. The rest of the household should have it too.
 
-    In a placebo-controlled South African trial, confirmed flu among mothers fell from 3.6% to 1.8%, and roughly halved in their babies. A review of 40 studies found no rise in stillbirths or birth defects.
+    In a placebo-controlled South African trial, confirmed flu among mothers without HIV fell from 3.6% to 1.8%, and roughly halved in their babies. A review of 40 studies found no rise in stillbirths or birth defects.
 
     Safety has been disputed. A 2017 US study found an association with miscarriage, but the same team saw none when it examined the next three flu seasons.
   effort: One injection

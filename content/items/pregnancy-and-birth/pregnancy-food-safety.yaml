@@ -12,13 +12,13 @@ links:
 zh-Hans:
   title: 孕期吃熟食剩菜，先热到冒气
   body: |
-    卤味、熟食和剩菜，彻底热透再吃。冷藏挡不住李斯特菌，孕妇感染后自己症状很轻，却可能失去宝宝。
+    卤味、熟食和剩菜，彻底热透再吃。冷藏挡不住李斯特菌，孕妇感染后即使自己症状很轻，也可能流产或死胎。
 
     - 热透就能吃：酱肉、烧鸡、火腿片、热狗、冷熏鱼，以及带白霉外皮或蓝纹的软奶酪。要热到约 74 ℃ 或整体冒热气，也别在冰箱里久存。
     - 孕期先不吃：未经巴氏消毒的奶及其制品、生鱼生贝、生芽菜、冷藏肉酱和现成的熟食沙拉。
     - 可以照常吃：消毒奶做的马苏里拉、奶油奶酪和再制奶酪。
 
-    国内六省监测中，3.37% 的熟肉制品带这种菌，散装的更多。发病仍属少见：美国疾控中心估计每年约 25000 名孕妇中有 1 例，但感染者约四分之一保不住孩子。
+    国内六省监测中，3.37% 的熟肉制品带这种菌，散装的更多。发病仍属少见：据美国疾控中心，美国每年约 25000 名孕妇中有 1 例，但感染者约四分之一保不住孩子。
 
     吃过一回凉的不必紧张。若随后发烧、格外乏力酸痛，去就诊并讲明吃了什么。
   effort: 多热几分钟
@@ -33,7 +33,7 @@ en:
     - Leave until after the birth: unpasteurised milk and anything made from it, raw fish and shellfish, raw sprouts, chilled pâté and ready-made deli salads.
     - Fine as they are: pasteurised mozzarella, cream cheese and processed cheese.
 
-    Monitoring in six Chinese provinces found listeria in 3.37% of cooked meat products, more often in those sold loose. Illness is still rare. The US CDC estimates 1 case a year per 25,000 pregnant women, but about a quarter of those infected lose the baby.
+    Monitoring in six Chinese provinces found listeria in 3.37% of cooked meat products, more often in those sold loose. Illness is still rare. The CDC estimates 1 case a year per 25,000 pregnant women in the US, but about a quarter of those infected lose the baby.
 
     One cold meal is no reason to panic. If you develop a fever or unusual tiredness and aches, see a doctor and say what you ate.
   effort: A few minutes

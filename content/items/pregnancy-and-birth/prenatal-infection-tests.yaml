@@ -11,7 +11,7 @@ links:
 zh-Hans:
   title: 首次产检就查艾滋、梅毒和乙肝
   body: |
-    这三种感染都可能传给宝宝，也都有办法阻断。用药需要时间，所以头一次产检就验，别拖到临产。
+    艾滋病、梅毒和乙肝都可能传给宝宝，也都有办法阻断。用药需要时间，所以头一次产检就验，别拖到临产。
 
     结果阳性时，接下来是这样：
 
@@ -24,9 +24,9 @@ zh-Hans:
   conditions: 每位孕妇都该查，没有症状也一样。如果到分娩时还没有明确结果，医院原则上会先按已感染来处置。
   keywords: [HIV, 爱滋, 大三阳, 小三阳, B 型肝炎, 乙肝妈妈, 会传染给孩子吗, 产检抽血, 传染病筛查, 艾梅乙, 表面抗原阳性, 性病]
 en:
-  title: Test for HIV, syphilis and hepatitis B at booking
+  title: Test for HIV, syphilis and hepatitis B early in pregnancy
   body: |
-    All three infections can pass to a baby, and all three can be blocked. Treatment takes time, so have the tests at your first antenatal visit.
+    HIV, syphilis and hepatitis B can all pass to a baby, and there are ways to prevent each. Treatment takes time, so have the tests at your first antenatal visit.
 
     If a result is positive:
 

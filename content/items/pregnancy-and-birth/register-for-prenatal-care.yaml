@@ -24,9 +24,9 @@ zh-Hans:
   conditions: 面向辖区里常住的孕产妇，不看户籍。免费的 5 次不能代替医生根据你的情况安排的其他检查。
   keywords: [刚怀孕怎么办, 建档, 建卡, 建小卡, 孕检时间表, 产前检查, 妈妈手册, 两道杠, 异地产检, 产检多少钱, 社区医院, 有咗]
 en:
-  title: Register by week 13 for five free antenatal checks
+  title: Register before week 13 for five free antenatal checks
   body: |
-    Before week 13, get a Mother and Child Health Handbook (母子健康手册) from your community health centre. It entitles you to five free antenatal checks.
+    Before week 13 of pregnancy, get a Mother and Child Health Handbook (母子健康手册) from your community health centre. It entitles you to five free antenatal checks.
 
     Use the centre (社区卫生服务中心) that covers your current address, wherever your household is registered. Booking early also gets your risk assessed early, which leaves time to move to a better-equipped hospital if you need one. Put these in your calendar:
 

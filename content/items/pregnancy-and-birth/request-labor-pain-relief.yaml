@@ -8,7 +8,7 @@ links:
   - url: https://www.gov.cn/zhengce/202609/content_7080253.htm
     label: { zh-Hans: 国家医保局：分娩镇痛纳入医保（2026）, en: 'Insurance cover for labour pain relief, 2026 (in Chinese)' }
 zh-Hans:
-  title: 想打无痛，产检时就提出来
+  title: 想要无痛分娩，产检时就提出来
   body: |
     无痛分娩不会增加转剖宫产的机会，也不会落下长期腰痛。想用就开口，不必因为传言硬忍。
 
@@ -19,7 +19,7 @@ zh-Hans:
     关于剖宫产和腰痛的结论来自 Cochrane 对随机试验的汇总。它还发现，这种硬膜外镇痛的止痛效果可能好于其他方法，不过这一点证据质量偏低；2005 年之后的研究里，产钳等器械助产也没有变多。
   effort: 产检时问一句
   conditions: 适合打算顺产的人。并非每家医院都能随时提供，你的身体条件能不能打，也要麻醉科确认。
-  keywords: [生孩子太疼, 怕疼, 无痛针, 减痛分娩, 分娩镇痛, 打麻药, 无痛后遗症, 腰疼一辈子, 顺转剖, 家人不让打无痛, 无痛多少钱, 阵痛]
+  keywords: [生孩子太疼, 打无痛, 无痛针, 减痛分娩, 分娩镇痛, 打麻药, 无痛后遗症, 腰疼一辈子, 顺转剖, 家人不让打无痛, 无痛多少钱, 阵痛]
 en:
   title: Want an epidural? Say so before labour
   body: |
