@@ -18,7 +18,7 @@ zh-Hans:
 
     - 安全座椅：没经历过中度以上的车祸，没被召回，标签上有型号和生产日期，零件和说明书都在。有一项说不清就不要。
     - 婴儿床：避开侧栏能上下滑动的老款，检查螺丝有无松动。斜躺式睡篮在美国已被禁售，别接手。
-    - 床垫：苏格兰一项研究中，睡旧床垫的婴儿猝死风险约为 3 倍，别人家用过的更高。这只是关联，也有学者质疑。
+    - 床垫：苏格兰一项研究中，睡旧床垫的婴儿猝死风险约为其他婴儿的 3 倍；别人家用过的更高，自家用过的则没看出明确差别。这只是关联，也有学者质疑。
 
     省钱的顺序是经验之谈，安全提醒则来自美国的监管机构和上述研究。
   effort: 问问亲友
@@ -27,13 +27,13 @@ zh-Hans:
 en:
   title: Borrow baby gear first, but buy a new mattress
   body: |
-    Prams, wraps and toys are soon outgrown, so borrowing or buying used can save thousands of yuan. Get the mattress new, and check the history of any used car seat.
+    Prams, wraps and toys are soon outgrown, so borrowing or buying used often saves a thousand yuan or more. Get the mattress new, and check the history of any used car seat.
 
     There is no need to have everything before the birth; add things as you need them. Take care with three:
 
-    - Car seat: confirm that it has been in no moderate or severe crash and has not been recalled. It needs a label with the model and date of manufacture, all its parts and its manual. If any point is uncertain, pass.
+    - Car seat: confirm that it has been in no moderate or severe crash and has not been recalled. It needs a label with the model and date of manufacture, all its parts and its manual. If any point is uncertain, do not use it.
     - Cot: avoid old drop-side designs and check for loose screws. Refuse inclined sleepers, which the US has banned.
-    - Mattress: a Scottish study found about 3 times the risk of sudden infant death on a used one, and more if it came from another home. This is only an association, and it has been challenged.
+    - Mattress: a Scottish study found about 3 times the risk of sudden infant death on a used one, and more if it came from another home. One from the family's own home made no clear difference. The finding is only an association, and it has been challenged.
 
     The money-saving order is common experience. The safety points come from US regulators and that study.
   effort: Ask around

@@ -10,9 +10,9 @@ links:
 zh-Hans:
   title: 纯母乳喂到 6 个月，再添辅食
   body: |
-    头 6 个月有母乳就够了，不需要另喂水。满 6 个月开始吃辅食，母乳可以一直喂到 2 岁以后。
+    头 6 个月只喂母乳，不需要另喂水或别的食物。满 6 个月开始吃辅食，母乳可以一直喂到 2 岁以后。
 
-    生下来 1 小时内就让宝宝吸上第一口。到了添辅食的时候：
+    生下来 1 小时内就让宝宝吸上第一口。纯母乳喂养期间，[维生素 D](app://item/infant-vitamin-d) 仍要每天补。到了添辅食的时候：
 
     - 顿数：6–8 个月一天 1 到 2 顿，9–12 个月一天 2 到 3 顿。
     - 补铁：天天安排肉泥这类富含铁的动物性食物。
@@ -25,9 +25,9 @@ zh-Hans:
 en:
   title: Breast milk alone for six months, then add solids
   body: |
-    For the first 6 months, breast milk is all a baby needs, with no extra water. Start solid food at 6 months and carry on breastfeeding to age 2 or beyond.
+    For the first 6 months, a baby needs no food or drink but breast milk, not even water. Start solid food at 6 months and carry on breastfeeding to age 2 or beyond.
 
-    Offer the first feed within an hour of the birth. When it is time for solids:
+    Offer the first feed within an hour of the birth. Breastfed babies still need daily [vitamin D](app://item/infant-vitamin-d). When it is time for solids:
 
     - Meals: give 1 to 2 a day at 6–8 months, and 2 to 3 a day at 9–12 months.
     - Iron: include an iron-rich animal food, such as puréed meat, every day.

@@ -14,7 +14,7 @@ zh-Hans:
 
     限位器让窗扇只能开一条缝，几十元一副，十分钟就能装好。再把每个房间走一遍，将床、沙发、箱子等能垫脚的东西从窗下和阳台边挪开。
 
-    纽约曾向高风险街区的家庭免费发放护栏并上门讲解，1973 到 1975 年，布朗克斯区报告的儿童坠落减少了 50%。这是护栏的数据，限位器原理相同，但没有被单独研究过。
+    纽约曾向高风险街区的家庭免费发放护栏并上门讲解，1973 到 1975 年，布朗克斯区报告的儿童坠落减少了 50%。这是护栏的数据，限位器原理相同，但没有单独的研究数据。
 
     住得低也要装。美国 38840 例坠窗急诊中，多数孩子不到 6 岁，多数是从二楼或更低处跌下的。
   effort: 每扇 10 分钟
@@ -27,7 +27,7 @@ en:
 
     A restrictor (限位器) lets a window open only a little. It costs under ¥100 and takes ten minutes to fit. Then walk through each room and move beds, sofas, boxes and anything else climbable away from windows and balcony edges.
 
-    New York gave free guards and home advice to families in high-risk districts. Reported child falls in the Bronx dropped by 50% between 1973 and 1975. That evidence is for guards; restrictors work on the same principle but have not been studied separately.
+    New York gave free guards and home advice to families in high-risk districts. Reported child falls in the Bronx dropped by 50% between 1973 and 1975. That evidence is for guards; restrictors work on the same principle but have no separate figures.
 
     Low floors need them too. Among 38,840 US emergency visits for window falls, most of the children were under 6, and most fell from no more than one floor above ground level.
   effort: 10 minutes each

@@ -6,7 +6,7 @@ links:
   - url: https://doi.org/10.1007/s00247-018-4149-1
     label: { zh-Hans: 虐待性头部外伤共识声明（2018）, en: 'Consensus statement on abusive head trauma, 2018' }
   - url: https://doi.org/10.15585/mmwr.mm6520a1
-    label: { zh-Hans: 美国疾控中心死亡统计（2016）, en: 'US CDC report on deaths, 2016' }
+    label: { zh-Hans: 美国疾控中心虐待性头部外伤死亡统计（2016）, en: 'US CDC report on fatal abusive head trauma, 2016' }
 zh-Hans:
   title: 快崩溃时放下宝宝，绝不摇晃
   body: |

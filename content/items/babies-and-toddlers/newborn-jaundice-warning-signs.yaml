@@ -10,14 +10,14 @@ links:
   - url: https://www.nice.org.uk/guidance/cg98/chapter/Recommendations
     label: { zh-Hans: 英国 NICE 新生儿黄疸指南, en: NICE guideline on newborn jaundice }
 zh-Hans:
-  title: 黄疸有这些表现，别在家等
+  title: 新生儿黄疸有这些表现，别在家等
   body: |
-    出生 24 小时内就发黄，立刻去急诊。黄疸伴有叫不醒、不肯吃奶、身体瘫软僵硬或抽动，同样一刻别等。
+    宝宝出生 24 小时内就发黄，立刻去急诊。黄疸伴有叫不醒、不肯吃奶、身体发软、发硬或抽动中的任何一样，同样一刻别等。
 
     下面的情况也要尽快看医生：
 
     - 黄得越来越深，或一直不见退；足月儿超过 14 天、早产儿超过 21 天还黄，需要验血。
-    - 尿色深黄或发褐，大便灰白、像淡奶油。这可能是胆道闭锁，出生 60 天内手术效果才好。
+    - 尿色深黄、发褐，或者大便发白、像淡奶油。大便发白可能是胆道闭锁，出生 60 天内手术效果明显更好。
 
     肉眼估不准轻重，没把握就去测胆红素，约好的复查也别漏。不要靠晒太阳、喂水或葡萄糖水退黄；需要治疗时，通常是住院照两天左右蓝光。
 
@@ -33,7 +33,7 @@ en:
     See a doctor promptly for these too:
 
     - The yellow is deepening or not fading. Beyond 14 days, or 21 in a premature baby, it needs a blood test.
-    - Urine is dark yellow or brown, or stools are white or pale cream. This may be biliary atresia, a blockage of the bile ducts, for which surgery works best within 60 days of birth.
+    - Urine is dark yellow or brown, or stools are white or pale cream. Pale stools may mean biliary atresia, a blockage of the bile ducts, for which surgery works best within 60 days of birth.
 
     Nobody can judge the level by eye, so have bilirubin measured if in doubt, and keep follow-up appointments. Do not try sunlight, water or glucose water instead. Treatment, when needed, is usually about two days under blue light in hospital.
 

@@ -21,7 +21,7 @@ zh-Hans:
   conditions: 适用于 1 岁以内的宝宝，白天小睡和夜里一样。现有床垫偏软的需要换，大约几百元。
   keywords: [婴儿睡姿, 趴睡, 侧睡, 新生儿要枕头吗, 睡头型, 母婴同床, SIDS, 婴儿闷死, 防吐奶斜坡垫, 床中床, 婴儿床, BB 睡觉]
 en:
-  title: Babies sleep on their back in an empty cot
+  title: Put babies to sleep on their back in an empty cot
   body: |
     For every sleep, lay your baby face up in their own cot on a firm, flat mattress. Keep the cot in your bedroom, with nothing in it but a sheet.
 

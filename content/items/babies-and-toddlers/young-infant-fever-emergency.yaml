@@ -19,7 +19,7 @@ zh-Hans:
   conditions: 从出生当天到满 3 个月都适用，正好 38.0 ℃ 也算。更大的孩子发烧，判断标准不同。
   keywords: [新生儿发烧, 婴儿发热, 满月宝宝发烧, 两个月发烧, 38 度, 宝宝身上烫, 要不要去急诊, 美林, 泰诺林, 物理降温, BB 发烧]
 en:
-  title: Fever under 3 months means hospital now
+  title: A baby under 3 months with a fever needs hospital now
   body: |
     If a baby under 3 months has a temperature of 38 °C or more, go to hospital straight away, even at night. Go even if they are feeding and seem fine.
 
