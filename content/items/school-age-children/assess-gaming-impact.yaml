@@ -23,9 +23,9 @@ zh-Hans:
   conditions: 患病率随所用问卷变化很大，幸福感研究只观察了六周，两者都不是专门针对儿童的。三个问题是经验做法，不能代替诊断。
   keywords: [沉迷游戏, 游戏上瘾, 网瘾, 王者荣耀, 吃鸡, 手游, 防沉迷, 熬夜打游戏, 打电动, 打机, 没收手机, 蛋仔派对]
 en:
-  title: Judge gaming by what it crowds out
+  title: Judge a child's gaming by what it crowds out
   body: |
-    Very few children who love games are addicted. Whether the rest of life carries on normally tells you more than the hours do.
+    The great majority of children who love games are not addicted. Whether the rest of life carries on normally tells you more than the hours do.
 
     Once a week, ask three questions. Are they sleeping enough? Is homework handed in? Do they still go out? Talk about whichever is slipping. If schoolwork, sleep and family relationships are all failing and they cannot stop, see a child psychologist or psychiatrist. [Do not use an internet addiction camp](app://item/avoid-closed-discipline-camps).
 

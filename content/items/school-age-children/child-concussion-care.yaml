@@ -14,10 +14,10 @@ zh-Hans:
   body: |
     撞了头又头痛、头晕或发懵，就让孩子下场。当天不再练，之后也要医生同意才能回到场上。
 
-    孩子说“没事”不算数，轻重交给医生判断。出现下面任何一种，直接送急诊：
+    站不稳、记不起刚才的事或举止变了，同样要立即下场。孩子说“没事”不算数，轻重交给医生判断。出现下面任何一种，直接送急诊：
 
-    - 吐个不停，或头痛一阵比一阵重
-    - 越来越嗜睡，叫不醒
+    - 反复恶心、呕吐，或头痛越来越重
+    - 昏过去，或越来越嗜睡、叫不醒
     - 抽搐
     - 口齿不清，手脚发麻或无力
     - 不认人、不认地方，举止反常，愈发糊涂或烦躁
@@ -28,16 +28,16 @@ zh-Hans:
     美国有研究随访 69 名脑震荡的少年运动员：马上退出比赛的平均 22 天康复，硬撑着继续的用了 44 天。
   effort: 当天停练
   conditions: 脑震荡拍片多半是正常的，不能凭这个恢复对抗或容易摔倒的运动。上述研究人数少，也不是随机分组，天数只供参考。
-  keywords: [撞到头, 磕到头, 摔到后脑勺, 头部外伤, 被球砸头, 体育课受伤, 踢球撞头, 撞头后呕吐, 轻微脑震荡, 要不要做CT, 撞头想睡觉, 恶心]
+  keywords: [撞到头, 磕到头, 摔到后脑勺, 头部外伤, 被球砸头, 体育课受伤, 踢球撞头, 撞头后呕吐, 轻微脑震荡, 要不要做 CT, 撞头想睡觉, 恶心]
 en:
   title: Stop play if a knock to the head brings symptoms
   body: |
-    A child who has a headache, is dizzy or seems dazed after a knock comes off at once. There is no more sport that day, and no return until a doctor agrees.
+    A child who has a headache, is dizzy or seems dazed after a knock to the head must stop playing at once. There is no more sport that day, and no return until a doctor agrees.
 
-    "I'm fine" does not settle it; a doctor should judge. Go straight to the emergency department for any of these:
+    Unsteadiness, memory gaps or changed behaviour also mean stopping. "I'm fine" does not settle it; a doctor should judge. Go straight to the emergency department for any of these:
 
-    - Repeated vomiting or a worsening headache
-    - Growing drowsiness, or you cannot wake them
+    - Repeated nausea or vomiting, or a worsening headache
+    - Passing out, growing drowsiness, or being impossible to wake
     - A seizure
     - Slurred speech, or numb or weak limbs
     - Not knowing people or places, odd behaviour, or growing confusion or agitation

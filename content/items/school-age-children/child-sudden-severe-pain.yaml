@@ -14,7 +14,7 @@ zh-Hans:
 
     这种痛要怀疑睾丸扭转：给睾丸供血的血管打了转，血过不去。它在婴儿期和青春期之初最常见，而十来岁的男孩往往羞于开口。平时就告诉儿子，那里疼得厉害要立刻告诉大人，不丢人。阑尾炎、脑膜炎和糖尿病酮症酸中毒同样拖不起，孩子难受得和往常都不一样时，别在家观察。
 
-    一篇汇总 2116 例睾丸扭转的综述，按从起痛到救治的时间统计了睾丸的存活率：
+    一篇综述汇总了 2116 例睾丸扭转，其中 1283 例按从开始疼到救治的时间分档，睾丸保住的比例是：
 
     - 6 小时以内：97.2%
     - 19–24 小时：42.5%
@@ -29,9 +29,9 @@ en:
   body: |
     Pain that strikes hard and keeps growing needs emergency care now, not after school. With sudden pain on one side of the scrotum, a few hours' delay can cost a boy a testicle.
 
-    The worry is testicular torsion, a twist that cuts off the blood supply. It is commonest in infancy and early puberty, and a boy of that age may be too shy to speak. Tell your son in advance that bad pain there is something to report at once. Appendicitis, meningitis and diabetic ketoacidosis cannot wait either, so do not watch at home when a child is ill in a way you have never seen.
+    The worry is testicular torsion, a twist that cuts off the blood supply. It is commonest in infancy and early puberty, and an older boy may be too shy to speak. Tell your son in advance that bad pain there is something to report at once. Appendicitis, meningitis and diabetic ketoacidosis cannot wait either, so do not watch at home when a child is ill in a way you have never seen.
 
-    A review of 2,116 torsion cases counted how often the testicle survived, by time from first pain to treatment:
+    A review of 2,116 torsion cases grouped 1,283 of them by time from first pain to treatment. This is how often the testicle was saved:
 
     - Within 6 hours: 97.2%
     - 19–24 hours: 42.5%
@@ -39,5 +39,5 @@ en:
 
     There is still a chance after a whole night of pain, so go even if it feels too late.
   effort: Go at once
-  conditions: These figures apply to torsion alone; other emergencies run on different clocks. A parent cannot rule torsion out at home. It takes a doctor's examination.
+  conditions: These figures apply to torsion alone; other emergencies have different time limits. A parent cannot rule torsion out at home. It takes a doctor's examination.
   keywords: [testicle pain, balls hurt, twisted testicle, groin pain, swollen scrotum, bad tummy ache, stomach pain, screaming in pain, 'A&E', ER, burst appendix, pediatric emergency]

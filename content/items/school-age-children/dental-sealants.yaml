@@ -17,9 +17,9 @@ zh-Hans:
   conditions: 已经蛀了的牙要补，封闭不管用。孩子本来越容易长蛀牙，得益越大。证据主要来自树脂材料，别的材料孰优孰劣还说不清。
   keywords: [六龄齿, 六龄牙, 龋齿, 虫牙, 防蛀, 换牙, 臼齿, 窝沟封填, 牙纹防蛀剂, 儿童牙科, 后槽牙, 烂牙]
 en:
-  title: Have new adult molars sealed
+  title: Have your child's new permanent molars sealed
   body: |
-    Permanent back teeth come through at about 6 and 12. Having their grooves sealed before any decay starts means fewer cavities.
+    Permanent back teeth come through at about ages 6 and 12. Having their grooves sealed before any decay starts means fewer cavities.
 
     Ask for fissure sealing (窝沟封闭). The dentist coats the biting surface with resin so that food cannot lodge there. It takes a few minutes, with no drilling or anaesthetic. Prices run from tens of yuan to about ¥200 a tooth. Many areas do it free for children of the right age, so check with your community health centre or local disease control centre first.
 

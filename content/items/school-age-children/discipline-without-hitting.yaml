@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 管教孩子，不打也不辱骂
   body: |
-    没有证据表明打骂能把孩子教好。经常挨打挨骂的孩子，反而更爱攻击别人，情绪问题也更多。
+    跟踪研究没有发现打孩子有什么长远的好处。经常挨打挨骂的孩子，反而更爱攻击别人，情绪问题也更多。
 
     火气上来时先停手、住口，平静了再谈。只讲哪件事做错了、下次该怎么做，不说“笨”“懒”这类给人下定论的话。总是忍不住，可以去[上一期家长课](app://item/take-parenting-course)。殴打和经常性的谩骂、恐吓，在《反家庭暴力法》里就是家暴，父母可能被训诫、被责令接受家庭教育指导。
 
@@ -25,13 +25,13 @@ zh-Hans:
 en:
   title: Discipline without hitting or insults
   body: |
-    There is no evidence that hitting or shouting raises a better child. Children who get a lot of either tend to be more aggressive and more troubled.
+    Follow-up studies have found no lasting benefit from hitting children. Those who are often hit or shouted at tend to be more aggressive and more troubled.
 
-    When anger rises, stop, and talk once you are calm. Say what went wrong and what to do next time, without labels like stupid or lazy. If you keep losing control, [take a parenting course](app://item/take-parenting-course). Chinese law counts beating, and frequent insults or threats, as domestic violence. Parents can be formally reprimanded and ordered to take guidance.
+    When anger rises, stop, and talk once you are calm. Say what went wrong and what to do next time, without labels like stupid or lazy. If you keep losing control, [take a parenting course](app://item/take-parenting-course). China's Anti-Domestic Violence Law counts beating, and frequent insults or threats, as domestic violence. Parents can be formally reprimanded and ordered to attend parenting guidance.
 
     In an analysis of 75 studies, spanking was linked to 13 of 17 outcomes, all for the worse. A US study of 976 families found that children often shouted at or insulted at 13 had more misbehaviour and depressive symptoms over the next year, however affectionate their parents were otherwise.
 
-    These are mostly associations. Some researchers find little effect once earlier behaviour is allowed for, and argue that rare, mild smacking is no worse than other methods. Both sides agree that harsh or frequent hitting does harm.
+    These are mostly associations. Some researchers find little effect once earlier behaviour is allowed for, and argue that rare, mild smacking may be no worse than other methods. Both sides agree that harsh or frequent hitting does harm.
   effort: Ongoing practice
   conditions: The law does not say whether an isolated smack or shout is domestic violence. If another family's child is regularly beaten, call 110 or tell the residents' committee instead of going round yourself.
   keywords: [spank, smack, corporal punishment, yelling at kids, lose my temper, "child won't listen", homework battles, verbal abuse, child abuse, slap, gentle parenting, naughty]

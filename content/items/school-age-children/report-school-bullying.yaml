@@ -11,7 +11,7 @@ links:
 zh-Hans:
   title: 孩子被欺凌，当天书面报告学校
   body: |
-    知道的当天就报告学校，要求调查并给出书面结论。孩子挨了打、被抢钱或被造谣，同时打 110。
+    得知孩子被欺凌的当天就报告学校，要求调查并给出书面结论。孩子挨了打、被抢钱或被造谣，同时打 110。
 
     把时间、经过写下来，附上伤处照片和聊天截图，交给班主任和学校的学生欺凌治理组织。除了动手，辱骂、起侮辱性外号、毁坏东西、恶意孤立和网上诽谤也可能算欺凌。孩子不肯说时，留意来历不明的伤和突然变坏的情绪，主动问一问。
 
@@ -24,11 +24,11 @@ zh-Hans:
 en:
   title: Report bullying to the school the same day
   body: |
-    Tell the school on the day you find out, and ask for an investigation with a written finding. If your child was hit, robbed or made the target of false rumours, call the police on 110 too.
+    Tell the school on the day you learn of the bullying, and ask for an investigation with a written finding. If your child was hit, robbed or made the target of false rumours, call the police on 110 too.
 
     Write down what happened and when, and add photos of injuries and screenshots. Give it to the class teacher and the school's anti-bullying panel (学生欺凌治理组织). Insults, humiliating nicknames, damaged belongings, malicious exclusion and online smears can all count. If your child says nothing, ask about unexplained injuries or a sudden change of mood.
 
-    Under the Rules on Protecting Minors at School, the school must investigate immediately, reach a finding and involve the parents. It cannot just call it horseplay. Confirmed bullying must be disciplined, and serious cases that break public security law or may be crimes must go to the police and the education authority.
+    Under the Rules on Protecting Minors at School, the school must investigate immediately, reach a finding and involve the parents. It cannot just call it horseplay. Pupils found to have bullied must be disciplined, and serious cases that break public security law or may be crimes must go to the police and the education authority.
 
     It is worth pressing. Across 34 studies, bullied children were markedly more likely to think about suicide, and the link was stronger for online bullying, though this does not prove cause.
   effort: Same day

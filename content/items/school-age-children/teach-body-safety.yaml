@@ -35,7 +35,7 @@ en:
     Abusers are often people the child knows, so warnings about strangers are not enough. UN guidance starts these lessons at ages 5–8. Repeat them at bath time or while dressing:
 
     - Every body part has a proper name, genitals included.
-    - What a vest and pants cover is not for others to see or touch.
+    - The parts covered by a vest and underpants are not for others to see or touch.
     - If something feels wrong, say no, leave and find a trusted adult. Telling never gets you into trouble.
 
     When a child discloses, do not scold or cross-examine. Say it is not their fault, call 110 and get medical care. Do not bathe them or change or wash their clothes before the examination. Suspicion is enough to report, even against a relative or teacher. Do not confront the person yourself.

@@ -20,11 +20,11 @@ zh-Hans:
   conditions: 11 岁及以下是否该普遍筛查，证据还不够。这是美国的建议，国内没有同类官方推荐。孩子说到想死时要立即求助，别等筛查。
   keywords: [青少年抑郁, 忧郁症, 孩子不开心, 厌学, 不想上学, 自残, 把自己关房间, 心理测试, 情绪低落, 青春期, emo, 情绪病]
 en:
-  title: Screen for depression between 12 and 18
+  title: Get your child a depression screening at ages 12–18
   body: |
-    Have your child screened for depression at least once between 12 and 18. If they already say they are struggling, skip screening and see a doctor.
+    Have your child screened for depression at least once between the ages of 12 and 18. If they already say they are struggling, skip screening and see a doctor.
 
-    Screening is a questionnaire at a community or hospital clinic, free or for a few tens of yuan. For an appointment, ask for psychiatry (精神科) or clinical psychology (临床心理科). A high score only means that a doctor should look further. School assessments, normally held no more than once a year, can neither diagnose depression nor rule it out. To talk first, call the free mental health line 12356 or the youth line 12355.
+    Screening is a questionnaire at a community or hospital clinic, free or under ¥100. For an appointment, ask for psychiatry (精神科) or clinical psychology (临床心理科). A high score only means that a doctor should look further. School assessments, normally held no more than once a year, can neither diagnose depression nor rule it out. To talk first, call the free mental health line 12356 or the youth line 12355.
 
     In 2022 the US Preventive Services Task Force recommended screening at these ages and judged the benefit moderate. Depression in youth is closely linked to relapse in adulthood and to suicide risk. The best interval is unknown, but a child with risk factors can be screened again later.
   effort: One questionnaire
