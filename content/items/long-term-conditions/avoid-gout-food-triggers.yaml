@@ -20,7 +20,7 @@ zh-Hans:
 
     不过尿酸高低更多由遗传决定，忌口替代不了[降尿酸治疗](app://item/gout-urate-lowering-treatment)。
   effort: 聚餐时留意
-  conditions: 写给发作过痛风的人，没得过的不必照此严格忌口。数据来自美国患者的自报饮食，只能说明相关。
+  conditions: 写给发作过痛风的人，没得过的不必照此严格忌口。数据来自美国患者的自报饮食，只能说明相关。关节已经红肿剧痛的要及时就诊，别只靠忌口硬扛。
   keywords: [痛风不能吃什么, 痛风忌口, 高嘌呤, 高普林, 海鲜啤酒, 火锅, 撸串, 动物内脏, 痛风能喝酒吗, 痛风能吃豆腐吗, 痛风饮食]
 en:
   title: With gout, avoid feasts of meat, seafood and drink
@@ -33,5 +33,5 @@ en:
 
     Genes shape your uric acid level far more than food does, so diet cannot replace [urate-lowering treatment](app://item/gout-urate-lowering-treatment).
   effort: Care at big meals
-  conditions: For people who have had gout. Others need not restrict their diet this way. The data are self-reported by US patients and show an association only.
+  conditions: For people who have had gout. Others need not restrict their diet this way. The data are self-reported by US patients and show an association only. A joint that is already red, swollen and very painful needs a doctor promptly, as diet will not settle it.
   keywords: [gout diet, foods to avoid with gout, high-purine foods, shellfish, red meat, offal, organ meat, hotpot, BBQ, can I drink with gout, gout triggers]

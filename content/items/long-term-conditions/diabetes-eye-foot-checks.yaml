@@ -15,7 +15,7 @@ zh-Hans:
 
     这套安排出自美国糖尿病学会 2026 年的诊疗标准，目的是在失明、溃疡和截肢之前发现问题。同一次复诊可以把[肾脏检查](app://item/annual-kidney-tests)也开上。
   effort: 每年约一次
-  conditions: 这是没有症状时的筛查频率。已查出病变的按医生要求加密；视力突然变差或脚上有伤口不愈合，不要等到年检。
+  conditions: 这是没有症状时的筛查频率。已查出病变的按医生要求增加次数。视力突然下降或看不见，立即去急诊；脚上有伤口不愈合或红肿，也要马上就医。
   keywords: [糖尿病并发症, 糖网, 糖尿上眼, 视网膜病变, 眼睛模糊, 糖尿病足, 烂脚, 脚麻, 截肢, 散瞳, 刚查出糖尿病, 眼底检查]
 en:
   title: With diabetes, have your eyes and feet checked
@@ -27,5 +27,5 @@ en:
 
     This schedule comes from the American Diabetes Association's 2026 standards and aims to catch trouble before blindness, ulcers or amputation. Ask for your [kidney tests](app://item/annual-kidney-tests) at the same visit.
   effort: About once a year
-  conditions: These intervals are for screening without symptoms. Known damage needs closer follow-up, and sudden sight loss or a foot wound that will not heal cannot wait for the annual check.
+  conditions: These intervals are for screening without symptoms. Known damage needs closer follow-up, as your doctor directs. Sudden sight loss is an emergency, and a foot wound that is red, swollen or not healing also needs care straight away.
   keywords: [diabetic retinopathy, diabetic foot, eye screening, blurry vision, neuropathy, tingling toes, podiatrist, fundus exam, diabetes complications, newly diagnosed diabetes]

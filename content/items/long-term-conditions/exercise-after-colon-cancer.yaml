@@ -16,7 +16,7 @@ zh-Hans:
 
     CHALLENGE 试验把 889 名患者随机分为两组。5 年后活着且无复发、无新癌的，运动组占 80.3%，只领健康资料的占 73.9%；8 年生存率也更高，不过这是次要结果。运动组的肌肉、关节问题较多，练出疼痛要及时请人调整。
   effort: 每周几小时
-  conditions: 试验对象是高危 II 期或 III 期、肿瘤已切净且无转移、原先运动不足的结肠癌患者。直肠癌、其他癌症和晚期患者不能直接照搬。
+  conditions: 试验对象是高危 II 期或 III 期、肿瘤已切净且无转移、原先每周运动不到 150 分钟的结肠癌患者。直肠癌、其他癌症和晚期患者不能直接照搬。
   keywords: [结肠癌, 大肠癌, 肠癌术后, 防止复发, 化疗后恢复, 癌症能运动吗, 运动处方, 肿瘤康复, 术后锻炼, 肠癌三期, 癌后复健]
 en:
   title: After colon cancer, exercise with a coach for three years
@@ -27,5 +27,5 @@ en:
 
     The CHALLENGE trial randomly assigned 889 patients. After 5 years, 80.3% of the exercise group were alive with no recurrence or new cancer, against 73.9% of those given only leaflets. Survival at 8 years was also higher, though that was a secondary result. Muscle and joint problems were more common with exercise, so have your plan adjusted if it hurts.
   effort: A few hours a week
-  conditions: The trial enrolled previously inactive people with fully removed high-risk stage II or stage III colon cancer and no distant spread. It does not directly apply to rectal cancer, other cancers or advanced disease.
+  conditions: The trial enrolled people with fully removed high-risk stage II or stage III colon cancer and no distant spread, who had been exercising less than 150 minutes a week. It does not directly apply to rectal cancer, other cancers or advanced disease.
   keywords: [bowel cancer, colorectal cancer, cancer survivor, stop cancer coming back, life after chemo, cancer rehab, walking programme, exercise program, stage 3 colon cancer, remission]

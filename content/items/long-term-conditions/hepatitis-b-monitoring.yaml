@@ -15,7 +15,7 @@ zh-Hans:
   body: |
     表面抗原阳性的人即使毫无不适，也要每 6 个月查肝脏 B 超和甲胎蛋白。抗病毒药一旦开始，不可自行停用。
 
-    在感染科或肝病科固定随访，肝功能、病毒量也要定期验；肝癌高危者的筛查可缩至 3–6 个月。按 2022 年的中国指南，只要血中测得到病毒，又年过 30 岁或有乙肝肝硬化、肝癌家族史，转氨酶正常也建议治疗。多数人须长年服药，中断后病毒常会反弹；集采的恩替卡韦一年只需 100 多元。
+    在感染科或肝病科固定随访，肝功能、病毒量也要定期验；肝癌高危者至少每 3–6 个月筛查一次。按 2022 年的中国指南，只要血中测得到病毒，又年过 30 岁或有乙肝肝硬化、肝癌家族史，转氨酶正常也建议治疗。多数人须长年服药，中断后病毒常会反弹；集采的恩替卡韦一年只需 100 多元。
 
     在已有重度纤维化或肝硬化的患者中，一项随机试验显示抗病毒治疗使肝癌从 7.4% 降至 3.9%。半年筛查一次的依据是上海的试验，肝癌死亡减少约 37%；Cochrane 综述质疑它的可靠性，但指南仍这样推荐。
   effort: 每半年一次
@@ -26,7 +26,7 @@ en:
   body: |
     If you are surface antigen positive, have a liver ultrasound and alpha-fetoprotein test every 6 months, however well you feel. Never stop antivirals on your own.
 
-    Stay with a liver (肝病科) or infectious disease clinic, which will also track liver function and viral load. People at high risk of cancer are screened every 3–6 months. China's 2022 guideline advises treatment, even with normal liver enzymes, if virus is detectable and you are over 30 or have a family history of hepatitis B cirrhosis or liver cancer. Most people need it for years, as the virus often rebounds. Bulk-purchased entecavir costs between ¥100 and ¥200 a year.
+    Stay with a liver (肝病科) or infectious disease clinic, which will also track liver function and viral load. People at high risk of cancer should be screened at least every 3–6 months. China's 2022 guideline advises treatment, even with normal liver enzymes, if virus is detectable and you are over 30 or have a family history of hepatitis B cirrhosis or liver cancer. Most people need it for years, as the virus often rebounds. Bulk-purchased entecavir costs only ¥100-odd a year.
 
     In a randomised trial of patients with severe scarring or cirrhosis, an antiviral cut liver cancer from 7.4% to 3.9%. Twice-yearly screening rests on a Shanghai trial with about 37% fewer liver cancer deaths. Cochrane reviewers dispute its reliability, but guidelines still recommend the checks.
   effort: Every 6 months

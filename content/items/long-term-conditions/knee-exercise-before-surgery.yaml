@@ -16,9 +16,9 @@ zh-Hans:
 
     到康复科学一套大腿和臀部的练习，每周做几次，长期保持。Cochrane 综述显示，在百分制的疼痛评分上，运动平均能减去 12 分。
 
-    芬兰试验把 146 名半月板退变患者随机分去做真、假手术，一年后两组好转程度相同。手术还要休养 2–6 周，偶尔引起血栓或感染，所以《英国医学杂志》的专家组强烈不推荐。争议在于关节有卡顿感的人：中国 2018 年指南认为手术对他们有帮助，但也承认远期与保守治疗相当。
+    芬兰试验把 146 名半月板退变患者随机分去做真、假手术，一年后两组好转程度相同。手术还要休养 2–6 周，偶尔引起血栓或感染，所以《英国医学杂志》的专家组强烈不推荐。争议在于因碎骨片或半月板移位而卡顿的膝盖：中国 2018 年指南认为手术有帮助，但也承认远期与保守治疗相当。
 
-    膝盖锁死无法伸直、重伤后迅速肿胀，或年轻人的运动损伤，不在此列，应去骨科。
+    膝盖锁死无法伸直、突然红肿发热、受伤后迅速肿胀，或年轻人的运动损伤，都不在此列，应尽快去骨科。
   effort: 每周练几次
   conditions: 针对中老年膝骨关节炎和退变性半月板撕裂。关节置换是另一种手术，病情重且保守治疗无效时仍可考虑。
   keywords: [膝盖疼, 半月板损伤, 半月板撕裂要手术吗, 关节镜, 膝盖微创, 退化性关节炎, 骨质增生, 骨刺, 老寒腿, 上下楼膝盖痛, 股四头肌, 膝盖复健]
@@ -29,9 +29,9 @@ en:
 
     Have a rehabilitation clinic (康复科) teach you thigh and hip exercises, and keep them up several times a week. A Cochrane review found that exercise took 12 points off a 100-point pain score.
 
-    A Finnish trial randomly gave 146 people with a worn meniscus real or sham surgery, and both groups had improved equally a year later. The operation also takes 2–6 weeks to recover from and occasionally causes clots or infection, so a BMJ panel strongly advises against it. Knees that catch are disputed. China's 2018 guideline says surgery helps them, while accepting that long-term results match non-surgical care.
+    A Finnish trial randomly gave 146 people with a worn meniscus real or sham surgery, and both groups had improved equally a year later. The operation also takes 2–6 weeks to recover from and occasionally causes clots or infection, so a BMJ panel strongly advises against it. Experts disagree about knees that catch on a loose fragment or displaced meniscus. China's 2018 guideline says surgery helps them, while accepting that long-term results match non-surgical care.
 
-    See an orthopaedic surgeon if the knee locks and will not straighten, swells quickly after a major injury, or is a young person's sports injury.
+    This advice does not cover a knee that locks and will not straighten, suddenly turns hot and red or swells quickly after an injury, or a young person's sports injury. See an orthopaedic doctor promptly for those.
   effort: A few times a week
   conditions: For knee osteoarthritis and degenerative meniscus tears in middle and later life. Joint replacement is a different operation and remains an option for severe disease when other treatment fails.
   keywords: [arthroscopy, torn meniscus, meniscectomy, torn cartilage, knee arthritis, knee scope, physio, physical therapy, quad exercises, pain on stairs, clicking knee]

@@ -10,7 +10,7 @@ links:
   - url: https://doi.org/10.1111/j.1440-1746.2009.06146.x
     label: { zh-Hans: 意大利胆结石自然病程研究（2010）, en: 'Italian study of untreated gallstones, 2010' }
 zh-Hans:
-  title: 胆囊结石没疼过，多可先观察
+  title: 胆囊结石没疼过，通常可以先观察
   body: |
     偶然查到、从无症状的胆囊结石，一般不必马上切胆囊。多数人此后多年都相安无事。
 
@@ -23,7 +23,7 @@ zh-Hans:
   conditions: 仅限结石位于胆囊内且从未发作的人，疼过一次就要重新评估。没有随机试验比较过切与不切；时间越长，出现症状的人会越多。
   keywords: [胆结石, 胆石, 胆结石要不要手术, 切胆, 割胆, 胆囊切除, 体检 B 超结石, 胆囊息肉, 胆绞痛, 胆囊炎, 黄疸, 保胆]
 en:
-  title: Gallstones that never hurt can usually be left
+  title: Gallstones that never hurt can usually be left alone
   body: |
     Stones found by chance in the gallbladder, with no symptoms, do not normally call for surgery. Most people go many years without trouble.
 

@@ -36,6 +36,6 @@ en:
     Public hospitals charge the ordinary outpatient fee online, however senior the doctor. Local policy decides whether the fee and medicines are covered. Delivery is always at your own cost.
 
     National rules limit online care to follow-up for certain common and chronic illnesses. The doctor must have your records, and a pharmacist must check the prescription.
-  effort: Done by phone
+  effort: On your phone
   conditions: Narcotic, psychotropic and other controlled drugs cannot be prescribed online. For a child under 6, a guardian and a doctor in the relevant specialty must be present.
   keywords: [telemedicine, telehealth, online doctor, e-prescription, online refill, repeat prescription, medicine delivery, running out of pills, video appointment, housebound parent]

@@ -17,8 +17,8 @@ zh-Hans:
     按中国标准，空腹血糖达到 6.1 而低于 7.0 mmol/L，或糖耐量试验 2 小时血糖达到 7.8 而低于 11.1，就处在这一阶段。健康中国行动给的目标是：
 
     - 快走等中等强度运动，一周累计 150 分钟以上。
-    - 每日热量减去 400–500 千卡，可从含糖饮料减起。
-    - 超重者至少减掉体重的 7%；不胖的人不必减重，但饮食和运动也要改。
+    - 每天至少少吃 400–500 千卡，可从含糖饮料减起。
+    - 超重者至少减掉体重的 7%，或把体重指数（BMI）降到 24 左右；不胖的人不必减重，但饮食和运动也要改。
     - 半年验一回血糖。
 
     美国 DPP 试验中，改变生活方式使发病减少 58%，胜过二甲双胍的 31%。能否因此延寿还有争议：大庆试验 30 年后看到死亡减少，美国和芬兰的试验却没有。
@@ -33,8 +33,8 @@ en:
     China defines it as fasting glucose from 6.1 to below 7.0 mmol/L, or from 7.8 to below 11.1 at 2 hours in a glucose tolerance test. The national Healthy China plan sets these goals:
 
     - At least 150 minutes a week of moderate exercise, such as brisk walking.
-    - 400–500 fewer kilocalories a day. Sugary drinks are the place to start.
-    - Losing at least 7% of your weight if overweight. Slim people need not lose any, but should still change diet and exercise.
+    - At least 400–500 fewer kilocalories a day. Sugary drinks are the place to start.
+    - If overweight, losing at least 7% of your weight or bringing your BMI down to about 24. Slim people need not lose any, but should still change diet and exercise.
     - A glucose test every six months.
 
     In the US Diabetes Prevention Program, lifestyle change reduced new diabetes by 58%, beating metformin's 31%. Whether it lengthens life is disputed. China's Da Qing trial saw fewer deaths after 30 years, but US and Finnish trials did not.

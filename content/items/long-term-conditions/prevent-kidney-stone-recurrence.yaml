@@ -10,14 +10,14 @@ links:
   - url: https://doi.org/10.1056/NEJMoa010369
     label: { zh-Hans: 两种防结石饮食的比较试验（2002）, en: 'Trial of two diets to prevent stones, 2002' }
 zh-Hans:
-  title: 防结石复发：多水、少盐、不戒钙
+  title: 防肾结石复发：多喝水，少盐，不戒钙
   body: |
     得过肾结石的成人，每日饮水 2.5–3 升，食盐控制在 6 克内。牛奶等含钙食物照常吃。
 
     - 以尿量为准，一天应有 2–2.5 升，出汗多就再添。水中可挤些柠檬汁，汽水则别喝。
     - 饮食中的钙保持每日 700–1200 毫克；钙片要不要吃，另问医生。
     - 请医生化验结石成分，类型不同，对策也不同。
-    - 腰腹剧痛时去医院，别指望灌水冲掉；不痛的血尿也要查。
+    - 腰腹剧痛、发烧或尿不出来，有一样就去急诊，别指望灌水把结石冲掉；不痛的血尿也要查。
 
     一项 199 人的随机试验中，多喝水让五年复发率从 27% 降到约 12%。另一项试验里，钙量正常、少盐少肉的男性，复发只有低钙饮食者的一半左右。功劳该归哪一项尚有争议，但英国 NICE 指南明确不主张限钙。
   effort: 每天记得喝水
@@ -31,7 +31,7 @@ en:
     - Aim to pass 2–2.5 litres of urine a day, drinking more when you sweat. Add fresh lemon juice if you like, and avoid fizzy drinks.
     - Keep dietary calcium at 700–1,200 mg a day. Ask your doctor before taking it as tablets.
     - Have the stone analysed, since each type needs its own measures.
-    - Take severe flank or belly pain to hospital instead of trying to flush it out. Painless blood in urine needs checking too.
+    - Go to the emergency department if you have severe flank or belly pain, have a fever or cannot pass urine. Do not try to flush the stone out. Painless blood in urine needs checking too.
 
     In a randomised trial of 199 people, drinking more cut five-year recurrence from 27% to about 12%. In another, men eating normal calcium with less salt and animal protein had about half the recurrences of men on a low-calcium diet. Which change deserves the credit is disputed, but the UK's NICE guideline clearly advises against restricting calcium.
   effort: A daily habit

@@ -16,7 +16,9 @@ zh-Hans:
 
     每周安排几次力量练习或步行。遇到重物就分装、上推车，或者喊人搭把手。搬的时候让东西靠近身体、不扭转、不猛提，仍是好习惯，只是单凭这些不够。
 
-    21 项随机试验的汇总显示，锻炼配合健康教育，腰痛发作减少约 45%；只听课或只戴护腰则看不到作用。Cochrane 综述涉及两万名员工，受过搬运培训的并没有少腰痛。
+    腰痛时如果新出现排尿困难、大小便失禁、会阴发麻、两腿都痛或腿很快没了力气，可能是神经受压，立即去急诊。摔倒后腰背痛的人不要搬动，叫救护车。
+
+    21 项随机试验的汇总显示，锻炼配合健康教育，腰痛发作减少约 45%；只听课或只戴护腰则看不到作用。Cochrane 综述涉及两万名员工，受过搬运培训的人，腰痛并没有减少。
 
     减轻负重的效果还有争议：一些随访研究发现搬得越重越频繁，腰痛越多，另一些没有发现，因果关系尚未确立。
   effort: 每周练几次
@@ -28,6 +30,8 @@ en:
     Learning the "correct" way to lift, or wearing a back belt, does not prevent back pain. Regular exercise has better evidence, along with lifting less and lighter.
 
     Fit in strength work or walks several times a week. Split heavy loads, use a trolley or get help. Holding things close, not twisting and not jerking are still good habits, but are not enough by themselves.
+
+    Back pain with new trouble passing urine, loss of bladder or bowel control, numbness between the legs, pain down both legs or rapidly weakening legs may mean compressed nerves. Go to the emergency department at once. If someone's back hurts after a fall, call an ambulance and do not move them.
 
     In an analysis of 21 randomised trials, exercise with education reduced episodes of back pain by about 45%. Education alone and back belts showed no effect. A Cochrane review covering some 20,000 workers found that those trained in lifting had no less back pain.
 

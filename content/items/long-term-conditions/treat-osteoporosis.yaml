@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 骨质疏松要用药，光补钙不够
   body: |
-    确诊骨质疏松，或小小一跤就断了骨头，该请医生开专门的药来防下一次骨折。钙片起不到同样的作用。
+    确诊骨质疏松，或小小一跤就断了骨头，该请医生开专门的药来预防骨折。钙片起不到同样的作用。
 
     中华医学会指南建议以下人群治疗：
 
@@ -20,16 +20,16 @@ zh-Hans:
     - 髋部或脊椎曾因轻微外力骨折。
     - 骨量减少，且腕部、上臂、骨盆有过这类骨折，或被评为骨折高危。
 
-    常见方案是一周一片的阿仑膦酸钠，或一年输一回的唑来膦酸，需持续数年。骨密度起初每年测，平稳后隔 1–2 年。颌骨坏死、非典型大腿骨折等副作用少见，但要靠复诊把关，别自行增减。
+    常见方案是每周服一次的阿仑膦酸钠，或一年输一回的唑来膦酸，需持续数年。骨密度起初每年测，平稳后隔 1–2 年。颌骨坏死、非典型大腿骨折等副作用少见，但要靠复诊把关，别自行增减。
 
-    Cochrane 综述中，已患病的绝经后女性服阿仑膦酸钠，髋部骨折约减半，证据把握度不算高。髋部术后用唑来膦酸的试验里，再骨折率由 13.9% 降为 8.6%。
+    Cochrane 综述中，有骨质疏松或骨折过的绝经后女性服阿仑膦酸钠，髋部骨折约减半，不过证据的可信度不算高。髋部术后用唑来膦酸的试验里，再骨折率由 13.9% 降为 8.6%。
   effort: 连续用药数年
   conditions: 没骨折过且风险较低的女性，未见髋部骨折明显减少。这类药能否延长寿命有争议，用它是为了防骨折；口服还是输液由医生选。
   keywords: [骨质疏松, 骨松, 骨质酥松, 骨密度低, 老人骨折, 压缩性骨折, 股骨颈骨折, 福善美, 密固达, 补钙有用吗, 驼背变矮, 双膦酸盐]
 en:
   title: Treat osteoporosis with more than calcium
   body: |
-    If you have osteoporosis, or broke a bone in a minor fall, ask for medicine that prevents the next fracture. Calcium tablets cannot do that job.
+    If you have osteoporosis, or broke a bone in a minor fall, ask for medicine that prevents fractures. Calcium tablets cannot do that job.
 
     The Chinese Medical Association's guideline advises treatment for anyone with:
 

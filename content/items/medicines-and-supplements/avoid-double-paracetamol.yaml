@@ -27,7 +27,7 @@ zh-Hans:
 en:
   title: Take only one medicine containing paracetamol
   body: |
-    Cold, fever and pain remedies often share one ingredient, paracetamol, and doubling up can damage the liver. After an overdose, go to A&E at once, even if you feel well.
+    Cold, fever and pain remedies often share one ingredient, paracetamol, and doubling up can damage the liver. After an overdose, go to the emergency department at once, even if you feel well.
 
     - Read every box. Look for 对乙酰氨基酚 or 扑热息痛, or 氨酚 in the name. Ganmaoling (感冒灵), Vitamin C Yinqiao tablets (维 C 银翘片) and 氨咖黄敏 contain it too.
     - Add up the day's total. Mainland over-the-counter leaflets advise no more than 2 g a day. Ask a doctor or pharmacist for a child's dose.

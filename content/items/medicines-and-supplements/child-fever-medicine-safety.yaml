@@ -18,9 +18,9 @@ zh-Hans:
     - 用原配的滴管或量杯，按毫升量。不用饭勺，也不借别的药的量具。
     - 每换一瓶都重看浓度。美国曾同时销售两种对乙酰氨基酚，婴儿滴剂的浓度约为儿童口服液的 3 倍，照搬毫升数就会过量。
 
-    阿司匹林的问题在于瑞氏综合征，一种多在流感、水痘后发生的脑和肝损害，美国监测到的患儿有 31% 死亡。发出用药警告后，年病例数由 555 例落到至多 36 例。安乃近则可能破坏造血功能，或引发过敏性休克。
+    阿司匹林与瑞氏综合征有关，这是一种多在流感、水痘后发生的脑和肝损害，美国监测到的患儿有 31% 死亡。发出用药警告后，年病例数从 555 例降到不超过 36 例。安乃近则可能破坏造血功能，或引发过敏性休克。
   effort: 喂药前看一眼
-  conditions: 适用于在家给儿童和青少年退烧。未满 3 个月的婴儿一发烧就要去医院，不要先自行喂药。
+  conditions: 适用于在家给儿童和青少年退烧。未满 3 个月的婴儿一发烧就要去医院，不要先自行喂药。不论多大，叫不醒、呼吸困难或抽搐就打 120，喝不进水或精神很差就去急诊。
   keywords: [宝宝发烧, 小孩发热, 儿童退烧药, 退烧药吃多少, 美林, 泰诺林, 布洛芬混悬液, 退烧糖浆, 安乃近, 瑞氏综合征, 雷氏症候群, BB 发烧, 小孩能吃大人药吗]
 en:
   title: For a child's fever, avoid three drugs and measure exactly
@@ -33,5 +33,5 @@ en:
 
     Aspirin is linked to Reye's syndrome, which damages the brain and liver, usually after flu or chickenpox. In US surveillance 31% of affected children died, and yearly cases fell from 555 to at most 36 after warnings were issued. Metamizole can stop the body making blood cells or cause anaphylactic shock.
   effort: Check each dose
-  conditions: For treating fever in children and teenagers at home. A baby under 3 months with a fever needs to go straight to hospital.
+  conditions: For treating fever in children and teenagers at home. A baby under 3 months with a fever needs to go straight to hospital, without being given medicine first. At any age, call 120 if a child will not wake, struggles to breathe or has a seizure, and go to the emergency department if they cannot drink or are very listless.
   keywords: [baby fever, toddler high temperature, Calpol, infant Tylenol, Motrin, acetaminophen, dose by weight, analgin, dipyrone, Reye syndrome, teaspoon dose, fever reducer for kids]

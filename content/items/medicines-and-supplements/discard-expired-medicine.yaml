@@ -20,7 +20,7 @@ zh-Hans:
 
     美国 5 家中毒控制中心调查过幼儿误服处方药的经过：30.7% 的药属于祖父母，一半以上事先已被大人从原包装取出。清理药箱能避免多少事故，还没有研究测算。在国内，家庭废药被列入《国家危险废物名录》。
   effort: 每年十几分钟
-  conditions: 有幼儿同住或来访的家庭最需要。各城市分类办法有差别，按小区公示投放；在上海，中药渣属于湿垃圾。
+  conditions: 有幼儿同住或来访的家庭最需要。各城市分类办法有差别，按小区公示投放；在上海，中药渣属于湿垃圾。孩子已经误吞了药，不要催吐，立即打 120，就医时带上药盒。
   keywords: [过期药怎么扔, 过期药还能吃吗, 药是什么垃圾, 药品回收, 家庭药箱, 剩药, 囤药, 小孩误吃药, 垃圾分类, 废弃药物, 药怎么存放]
 en:
   title: Clear out old medicines once a year
@@ -33,5 +33,5 @@ en:
 
     When 5 US poison centres asked how young children had got hold of prescription drugs, 30.7% belonged to a grandparent, and over half had already been taken out of the original pack by an adult. No study has measured how many accidents a clear-out prevents. In China, household medicine waste is on the National Hazardous Waste List.
   effort: Once a year
-  conditions: Matters most where young children live or visit. Sorting rules vary by city, so follow the notice at your bins. In Shanghai, herbal medicine dregs count as wet waste.
+  conditions: Matters most where young children live or visit. Sorting rules vary by city, so follow the notice at your bins. In Shanghai, herbal medicine dregs count as wet waste. If a child has already swallowed medicine, call 120 at once, do not make them vomit and take the pack to hospital.
   keywords: [out-of-date pills, expiry date, expiration date, drug disposal, take-back, medicine cabinet, leftover tablets, child swallowed pills, childproofing, throw away medication]

@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 骨折后钙吃够就行，不用猛补
   body: |
-    没有可靠证据表明多吃钙片、维生素 D 能让断骨早点长好。骨头汤里则几乎没有多少钙。
+    没有可靠证据表明多吃钙片、维生素 D 能让断骨早点长好。骨头汤里的钙更是少得可怜。
 
     从三餐吃到平常的推荐量即可：50 岁以前的成人每日 800 毫克，此后 1000 毫克。连同钙片别超过 2000 毫克，长期过量易生肾结石。若是轻轻一跌就骨折，请医生评估骨质疏松，那需要专门的药来治。
 
@@ -21,11 +21,11 @@ zh-Hans:
   conditions: 针对原本不缺钙和维生素 D 的成年骨折患者。化验显示缺乏或已确诊骨质疏松的，照医嘱补充和治疗。
   keywords: [骨折吃什么, 骨折怎么好得快, 骨头汤, 大骨汤, 猪骨汤, 钙片, 钙尔奇, 以形补形, 骨裂, 伤筋动骨, 骨痂, 补钙过量]
 en:
-  title: After a fracture, enough calcium is enough
+  title: Do not load up on calcium after a fracture
   body: |
     There is no sound evidence that extra calcium or vitamin D mends a broken bone sooner. Bone broth contains hardly any calcium at all.
 
-    Aim for the usual intake from meals, which in China is 800 mg a day for adults under 50 and 1,000 mg after that. Stay within 2,000 mg including tablets, as long-term excess encourages kidney stones. If a minor fall caused the break, ask to be assessed for osteoporosis, which needs its own medicine.
+    Aim for the usual intake from meals, which in China is 800 mg a day for adults under 50 and 1,000 mg from 50. Stay within 2,000 mg including tablets, as long-term excess encourages kidney stones. If a minor fall caused the break, ask to be assessed for osteoporosis, which needs its own medicine.
 
     In a 2023 review of 14 studies, none of the randomised trials found that vitamin D improved healing. Combining it with calcium is disputed: small studies saw denser bone at the break but did not measure the speed of healing. Researchers in Taiwan found just 14 to 39 mg of calcium in a large bowl of bone soup, under 5% of a day's needs.
   effort: Eat as usual

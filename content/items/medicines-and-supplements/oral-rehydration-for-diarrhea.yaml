@@ -16,7 +16,7 @@ zh-Hans:
 
     世界卫生组织的手册指出，止泻药和止吐药防不了儿童脱水；抑制肠蠕动的那一类还可能造成肠麻痹、延长感染，甚至致死。手册推荐的低渗配方与老配方相比，使需要临时改为静脉补液的情况减少了 33%。
   effort: 家中备一盒
-  conditions: 适用于还能喝水的急性腹泻患者，研究对象主要是儿童。喝不进去、脱水明显或精神很差时，要立即就医。
+  conditions: 适用于还能喝水的急性腹泻患者，研究对象主要是儿童。不论大人孩子，喝不进水、脱水明显、大便带血、肚子剧痛或精神很差，都要立即就医。
   keywords: [拉肚子, 拉稀, 宝宝腹泻, 上吐下泻, 肠胃炎, 肚屙, 吃坏肚子, 电解质水, ORS, 易蒙停, 止泻药, 脱水, 诺如]
 en:
   title: Treat diarrhoea with rehydration salts first
@@ -27,5 +27,5 @@ en:
 
     The World Health Organization's manual says that drugs for diarrhoea and vomiting do not prevent dehydration in children. Those that slow the gut can paralyse it, prolong the infection and even kill. Compared with the older salts, the formula it recommends cut unplanned intravenous drips by 33%.
   effort: Keep a box at home
-  conditions: For acute diarrhoea in someone who can still drink. The studies were mainly in children. Get care at once if the person cannot drink, is clearly dehydrated or is very listless.
+  conditions: For acute diarrhoea in someone who can still drink. The studies were mainly in children. At any age, get care at once if the person cannot drink, is clearly dehydrated or very listless, or has bloody stools or severe belly pain.
   keywords: [diarrhea, ORS, Dioralyte, Pedialyte, Imodium, stomach bug, gastroenteritis, food poisoning, the runs, electrolytes, upset tummy, norovirus]

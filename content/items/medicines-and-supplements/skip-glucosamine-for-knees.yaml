@@ -14,10 +14,10 @@ zh-Hans:
 
     GAIT 试验把 1583 名患者随机分组，观察 24 周。安慰剂组就有 60.1% 的人疼痛减轻，氨糖、软骨素或两者合用只高出几个百分点，可能纯属偶然。争议在于，原本痛得较重的那部分人合用后似乎有效，但研究者认为这只是有待验证的线索。
   effort: 不买就行
-  conditions: 针对膝骨关节炎引起的疼痛。膝盖刚受过伤，或突然红肿发热的，应先就医查明原因。
+  conditions: 针对膝骨关节炎引起的疼痛。膝盖刚受过伤、卡住伸不直，或突然红肿发热的，应先就医查明原因。
   keywords: [氨糖软骨素, 氨基葡萄糖, 葡萄糖胺, 维骨力, 益节, 膝盖疼, 退化性关节炎, 骨刺, 软骨磨损, 上下楼腿疼, 关节保健品]
 en:
-  title: Save your money on glucosamine for sore knees
+  title: Skip glucosamine for sore knees
   body: |
     Glucosamine and chondroitin relieve knee arthritis little or no better than placebo. Strengthening your legs, and losing weight if you need to, has sounder evidence.
 
@@ -25,5 +25,5 @@ en:
 
     The GAIT trial randomly assigned 1,583 patients and followed them for 24 weeks. Pain eased in 60.1% of those on placebo. Glucosamine, chondroitin or both did only a few percentage points better, which could be chance. One result is disputed: the combination seemed to help those who began with worse pain, but the researchers treated this only as a lead to be tested.
   effort: Nothing to buy
-  conditions: About pain from knee osteoarthritis. A knee that was recently injured, or is suddenly red, hot and swollen, needs a diagnosis first.
+  conditions: About pain from knee osteoarthritis. A knee that was recently injured, locks and will not straighten, or is suddenly red, hot and swollen, needs a diagnosis first.
   keywords: [joint supplements, osteoarthritis, Move Free, Osteo Bi-Flex, knee pain, worn cartilage, creaky knees, wear and tear, pain on stairs, chondroitin sulfate]

@@ -18,7 +18,7 @@ zh-Hans:
 
     VITAL 试验有 25871 人参加，每日 1 克，历时约五年；ASCEND 试验以同样剂量观察了 15480 名糖尿病患者七年多。两项都没看到鱼油胜过安慰剂。
 
-    争议来自 REDUCE-IT 试验，其中心血管事件减少了约四分之一。不过它用的是每日 4 克的高纯度 EPA 处方药，对象是服着他汀、甘油三酯仍高的心血管病或糖尿病患者，结果搬不到货架上的普通鱼油。
+    争议来自 REDUCE-IT 试验，其中心血管事件减少了约四分之一。不过它用的是每日 4 克的高纯度 EPA 处方药，对象是服着他汀、甘油三酯仍高的心血管病或糖尿病患者，结果不能套用到货架上的普通鱼油。
   effort: 不买就行
   conditions: 只针对为预防心血管病而自购的普通鱼油。医生开的处方级制剂不要因此停用。
   keywords: [深海鱼油, 鱼油有用吗, 欧米伽 3, 奥米加 3, omega-3, DHA, EPA, 软化血管, 降血脂, 清血管, 预防心梗, 保健品]
@@ -31,7 +31,7 @@ en:
 
     The VITAL trial followed 25,871 people for about five years, testing 1 g a day. ASCEND tested the same dose in 15,480 people with diabetes for over seven years. Neither found fish oil better than placebo.
 
-    The dispute comes from REDUCE-IT, in which cardiovascular events fell by about a quarter. But it used 4 g a day of purified prescription EPA, in patients with heart disease or diabetes whose triglycerides stayed high on a statin. That result does not carry over to ordinary supplements.
+    The dispute comes from REDUCE-IT, in which cardiovascular events fell by about a quarter. But it used 4 g a day of purified prescription EPA, in patients with cardiovascular disease or diabetes whose triglycerides stayed high on a statin. That result does not carry over to ordinary supplements.
   effort: Nothing to buy
   conditions: Only about ordinary fish oil bought to prevent heart disease. Do not stop a prescription product because of it.
   keywords: [omega-3, omega 3 supplements, DHA, EPA, does fish oil work, heart supplements, lower cholesterol, prevent heart attack, Vascepa, icosapent ethyl]

@@ -25,7 +25,7 @@ zh-Hans:
 
     Cochrane 综述纳入 80 项随机试验：疼痛得到较好缓解的比例，用药者为 45%–53%，安慰剂仅 18%，肠胃不适等副作用略有增加。不少试验由药厂出资，质量评级偏低。
   effort: 痛的那几天
-  conditions: 有哮喘、对阿司匹林过敏、胃出过血、正在用抗凝药或激素，以及可能怀孕的人，吃布洛芬前先问医生；孕 20 周后不可自行服用。
+  conditions: 有哮喘、对阿司匹林过敏、胃出过血、肾不好、正在用抗凝药或激素，以及可能怀孕的人，吃布洛芬前先问医生；孕 20 周起不可自行服用。突发与平时不同的剧烈腹痛，尤其是可能怀孕时，别当成痛经，立即去急诊。
   keywords: [姨妈痛, 大姨妈肚子疼, 生理痛, 经痛, 来例假疼, 月经痛, 芬必得, 痛经能吃止痛药吗, 内异症, 巧克力囊肿, 同房痛, M 痛]
 en:
   title: Treat period pain, and get it checked if it persists
@@ -39,9 +39,9 @@ en:
     - Painful bowel movements, painful urination or blood in your urine during periods.
     - Trouble conceiving along with any of the above.
 
-    The list follows the UK's NICE guideline, which adds that a normal examination and ultrasound do not rule the condition out.
+    The list follows the UK's NICE guideline, which adds that a normal examination and ultrasound do not rule the condition out, so ask for further checks if symptoms continue.
 
     In a Cochrane review of 80 randomised trials, 45–53% of women got at least moderate relief from these drugs, against 18% on placebo, with slightly more side effects such as stomach upset. Many trials were industry-funded, and their quality was rated low.
   effort: On painful days
-  conditions: Ask a doctor before taking ibuprofen if you have asthma, an aspirin allergy or a past stomach bleed, take anticoagulants or steroids, or might be pregnant. Do not self-treat with it from 20 weeks of pregnancy.
+  conditions: Ask a doctor before taking ibuprofen if you have asthma, an aspirin allergy, kidney trouble or a past stomach bleed, take anticoagulants or steroids, or might be pregnant. Do not self-treat with it from 20 weeks of pregnancy. Sudden, severe belly pain unlike your usual cramps is an emergency, above all if you might be pregnant.
   keywords: [menstrual cramps, period cramps, dysmenorrhoea, dysmenorrhea, painful periods, Advil, Nurofen, Midol, naproxen, endo, gynecologist, time of the month]

@@ -21,7 +21,7 @@ en:
   body: |
     For most people, regular vitamin C does not keep colds away. Starting it once symptoms appear has no consistent effect either.
 
-    There is no need to stock up on fizzy tablets for winter. Their worth is disputed, because taking them every day does shorten colds a little: by about 8% in adults and 14% in children, or roughly half a day each time. Weigh that against ¥300 to ¥700 a year.
+    There is no need to stock up on fizzy tablets for winter. Whether they are worth taking is disputed, because taking them every day does shorten colds a little: by about 8% in adults and 14% in children, or roughly half a day each time. Weigh that against ¥300 to ¥700 a year.
 
     The figures come from a Cochrane review. Across 29 trials with 11,306 people, those on vitamin C caught colds almost as often as the controls. Only people under extreme physical strain clearly gained. In 5 trials of marathon runners, skiers and soldiers in very cold regions, colds were roughly halved.
   effort: Nothing to buy

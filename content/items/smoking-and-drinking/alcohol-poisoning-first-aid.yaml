@@ -16,10 +16,10 @@ zh-Hans:
 
     1. 还醒着就扶他坐好；能吞咽又没在吐，才可以抿几口水。
     2. 睡着或昏过去就摆成侧卧，让呕吐物能流出来。
-    3. 盖上衣物保暖，不断查看呼吸。呼吸心跳一停，马上心肺复苏。
+    3. 盖上衣物保暖，不断查看呼吸。叫不醒且呼吸停了或只是偶尔倒气，马上翻成仰卧做心肺复苏。
     4. 不催吐，不喂食，不给咖啡或更多的酒，也不用冷水激他。
 
-    英国 NHS 和国内急诊医生都强调看护，因为醉酒会让咽喉反射迟钝，呕吐物可能堵住气道，呼吸也可能悄悄停止。只要怀疑是酒精中毒，就叫救护车。
+    英国 NHS 和国内急诊医生都强调看护，因为醉酒会让咽喉反射迟钝，呕吐物可能堵住气道，呼吸也可能悄悄停止。只要怀疑是酒精中毒，就叫救护车，并说明他是否吃过药、撞过头。
 
     散席时要把人交给家属，否则就陪到酒醒。江苏泰兴有人醉后无人护送而溺亡，两名同桌被判共赔约 10.4 万元。
   effort: 几小时到整夜
@@ -32,12 +32,12 @@ en:
 
     1. If they are awake, sit them up. Offer sips of water only if they can swallow and are not vomiting.
     2. If they are asleep or unconscious, roll them onto their side so that vomit can drain.
-    3. Cover them for warmth and keep checking their breathing. If breathing and heartbeat stop, start CPR at once.
+    3. Cover them for warmth and keep checking their breathing. If they are unresponsive and stop breathing or only gasp, roll them onto their back and start CPR at once.
     4. Do not make them vomit, feed them, give coffee or more alcohol, or put them in cold water.
 
-    The NHS and Chinese emergency doctors both stress keeping watch. Alcohol dulls the throat's reflexes, so vomit can block the airway, and breathing can stop unnoticed. Call an ambulance whenever you suspect alcohol poisoning.
+    The NHS and Chinese emergency doctors both stress keeping watch. Alcohol dulls the throat's reflexes, so vomit can block the airway, and breathing can stop unnoticed. Call an ambulance whenever you suspect alcohol poisoning, and mention any medicines taken or blow to the head.
 
-    When the evening ends, hand them over to family or stay until they sober up. After a drunk man left without an escort drowned in Taixing, Jiangsu, a court ordered two companions to pay about ¥104,000 between them.
+    When the evening ends, hand them over to family or stay until they sober up. In Taixing, Jiangsu, a drunk man drowned after nobody saw him home, and a court ordered two companions to pay about ¥104,000 between them.
   effort: Hours or all night
   conditions: For looking after a drunk relative, friend or colleague. If you find a stranger lying in the street, who may be injured, call 120 and do not move them yourself.
   keywords: [passed out drunk, "won't wake up", alcohol overdose, blackout, throwing up drunk, recovery position, choking on vomit, how to sober up, wasted, friend drank too much, '120']

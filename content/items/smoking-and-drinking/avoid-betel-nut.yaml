@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 戒掉槟榔，不含烟草的也致癌
   body: |
-    槟榔是公认的口腔癌、食管癌诱因，不掺烟草也不安全。没嚼过的别试，在嚼的越早停越好。
+    嚼槟榔会增加口腔癌和食管癌的风险，不掺烟草也不安全。没嚼过的别试，在嚼的越早停越好。
 
     别再随身带、在车里备，有人递来就说已经戒了。如果你还抽烟，最好两样一起停：两样都沾的人，与食管癌的关联强得多。
 
@@ -20,12 +20,12 @@ zh-Hans:
 
     停下来是有回报的。与继续嚼的人相比，戒掉的人头颈部癌症风险约低三成，戒了 20 年以上则约低 63%。
   effort: 改掉一个习惯
-  conditions: 加不加烟草的槟榔都适用。倍数来自观察性研究，各地结果相差很大，不能当作个人的患癌概率。
+  conditions: 加不加烟草的槟榔都适用。倍数来自观察性研究，各地结果相差很大，不能当作个人的患癌概率。嘴里已有白斑、久不愈合的溃疡，或嘴越来越张不开的，尽快去口腔科。
   keywords: [槟榔, 嚼槟榔, 吃槟榔, 戒槟榔, 槟榔上瘾, 槟榔提神, 口腔癌, 嘴张不开, 口腔白斑, 槟榔加烟, 食道癌, 菁仔]
 en:
   title: Give up betel nut, with or without tobacco
   body: |
-    Betel nut is a recognised cause of mouth and oesophageal cancer, even with no tobacco added. Do not try it, and if you chew, stop as soon as you can.
+    Chewing betel nut raises the risk of mouth and oesophageal cancer, even with no tobacco added. Do not try it, and if you chew, stop as soon as you can.
 
     Stop keeping it in your pocket or car, and tell anyone who offers that you have quit. If you also smoke, drop both: the link with oesophageal cancer is much stronger in people who do the two together.
 
@@ -33,5 +33,5 @@ en:
 
     Stopping pays. Former chewers had roughly 30% less head and neck cancer than people who carried on, and about 63% less after 20 years or more.
   effort: Break one habit
-  conditions: Covers betel nut with and without tobacco. The figures come from observational studies, differ widely between regions and are not one person's chance of cancer.
+  conditions: Covers betel nut with and without tobacco. The figures come from observational studies, differ widely between regions and are not one person's chance of cancer. See a dentist or doctor soon for a white patch, a mouth ulcer that will not heal or growing difficulty opening your mouth.
   keywords: [areca nut, binglang, paan, supari, gutka, betel quid, oral cancer, esophageal cancer, white patch in mouth, "can't open mouth", chewing addiction]

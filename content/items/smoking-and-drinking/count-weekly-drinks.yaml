@@ -18,7 +18,7 @@ zh-Hans:
 
     如果已经管不住自己，可以问医生是否适合用药。在配合心理支持的试验中，阿坎酸每治 12 人能多帮 1 人保持不喝，纳曲酮每治 12 人能多帮 1 人不再酗酒。能否开到要看医生和当地说明书，不要上网自己买。
   effort: 每天记一笔
-  conditions: 适合想减量、但停酒时没有手抖出汗等反应的人；有这些反应要先就医。药物试验多针对国外已确诊酒精依赖的患者。
+  conditions: 适合想减量的饮酒者。几乎天天喝、早上要喝一口才舒服，或一停就手抖出汗的，先就医再减；停酒后抽搐、出现幻觉或神志混乱，立即叫救护车。药物试验多针对国外已确诊酒精依赖的患者。
   keywords: [怎么少喝酒, 控制酒量, 戒酒方法, 酒瘾, 一喝就多, 戒酒药, 纳曲酮, 阿坎酸, 饮酒日记, 贪杯, 节酒]
 en:
   title: Log a week of drinks and show a doctor
@@ -31,5 +31,5 @@ en:
 
     If you have lost control of your drinking, ask about medicine. In trials that also gave psychological support, acamprosate kept 1 extra person in 12 off alcohol, and naltrexone kept 1 extra in 12 from heavy drinking. Whether you can have them depends on your doctor and local licensing. Do not buy them online yourself.
   effort: A note a day
-  conditions: For people who want to cut down and do not shake or sweat when they stop. If you do, get medical care first. The drug trials mostly involved people outside China with diagnosed alcohol dependence.
+  conditions: For people who want to cut down. See a doctor first if you drink almost daily, need a morning drink or shake and sweat when you stop. A seizure, hallucinations or confusion after stopping needs an ambulance. The drug trials mostly involved people outside China with diagnosed alcohol dependence.
   keywords: [cut down on alcohol, drink diary, track my drinking, drinking too much, "can't stop at one", binge drinking, alcohol problem, Campral, naltrexone, count units, AUD]

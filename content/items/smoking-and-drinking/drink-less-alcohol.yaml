@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     不喝酒的人不必为健康开始喝。要喝的话，一周的纯酒精别超过 100 克，能更少就更少。
 
-    100 克相当于 40 度白酒约 300 毫升，或酒精度 5% 的啤酒约 2.5 升，这是七天加起来的量。应酬前先想好这周还剩多少，到量就换茶水。
+    100 克相当于 40 度白酒约 300 毫升，或酒精度 5% 的啤酒约 2.5 升，这是七天加起来的量，别攒到一顿喝。应酬前先想好最多喝几杯，到量就换茶水。
 
     一项汇集 83 项随访研究的分析以 40 岁的人推算：与不超过这条线的饮酒者相比，一周 200–350 克对应寿命短 1–2 年，再往上则短 4–5 年。
 
@@ -27,7 +27,7 @@ en:
   body: |
     If you do not drink, there is no health reason to start. If you do, stay within 100 g of pure alcohol a week, and go lower if you can.
 
-    That is about 2.5 litres of 5% beer or 300 ml of 40% spirits across all seven days. Before a work dinner, check what is left of the week's amount and switch to tea or water when you reach it.
+    That is about 2.5 litres of 5% beer or 300 ml of 40% spirits across all seven days, not in one sitting. Before a work dinner, set yourself a limit and switch to tea or water when you reach it.
 
     An analysis of 83 follow-up studies estimated life expectancy at age 40. Compared with drinkers under that line, those on 200–350 g a week had 1–2 years less, and heavier drinkers 4–5 years less.
 

@@ -18,7 +18,7 @@ zh-Hans:
 
     芬兰法医回查了 1990 至 2002 年的桑拿死亡个案，50% 的死者当时受酒精影响。东京 550 例经过尸检的入浴死亡中，约四分之一验出较高的血液酒精。这些调查只统计了死者，算不出喝酒究竟把危险放大多少。
   effort: 改天再泡
-  conditions: 家里的浴缸同样算。浴缸溺亡以老人居多，但年轻人酒后蒸桑拿也会出事。
+  conditions: 家里的浴缸同样算。日本的浴缸溺亡者以老人居多，但年轻人酒后蒸桑拿也会出事。
   keywords: [喝完酒能洗澡吗, 酒后泡澡, 泡汤, 三温暖, 汗蒸, 洗浴中心, 蒸桑拿醒酒, 出汗解酒, 浸浴, 泡澡晕倒, 澡堂]
 en:
   title: Stay out of saunas and hot baths after drinking
@@ -29,5 +29,5 @@ en:
 
     Finnish forensic researchers reviewed sauna deaths from 1990 to 2002 and found that 50% of the dead were under the influence. Of 550 bathing deaths given a post-mortem in Tokyo, about a quarter showed raised blood alcohol. These studies counted only people who died, so they cannot say how far drinking multiplies the risk.
   effort: Go another day
-  conditions: Your bath at home counts too. Most people who drown in baths are elderly, but young people also come to harm in saunas after drinking.
+  conditions: Your bath at home counts too. In Japan most people who drown in baths are elderly, but young people also come to harm in saunas after drinking.
   keywords: [hot tub, jacuzzi, onsen, steam room, bathhouse, sweat out alcohol, bath when drunk, fainting in the bath, spa after dinner, bathtub drowning]

@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 趁早戒烟，能多活好几年
   body: |
-    一直吸烟的人，寿命平均要短 10 年以上。这些年大半还追得回来，人到中年再戒也不算迟。
+    美国的研究里，吸烟者比从不吸烟的人平均少活 10 年以上。戒得越早，追回的寿命越多，人到中年再戒也不算迟。
 
     今天就[选好戒烟的日子](app://item/set-quit-date)，备上[戒烟药](app://item/stop-smoking-medication)。难受的阶段通常持续几周到几个月。有两个时候尤其该停：
 
@@ -26,7 +26,7 @@ zh-Hans:
 en:
   title: Quit smoking early and gain years of life
   body: |
-    People who keep smoking die more than 10 years sooner on average. Most of those years can be won back, even if you stop in middle age.
+    In US research, smokers died on average more than 10 years sooner than people who never smoked. The earlier you stop, the more you win back, and middle age is not too late.
 
     [Choose a quit date](app://item/set-quit-date) today and get [stop-smoking medicine](app://item/stop-smoking-medication) ready. The hard part usually lasts weeks to months. Stopping matters even more at two times:
 

@@ -25,7 +25,7 @@ en:
 
     Agree the rule with the people you live with. Then mention it as visitors arrive or get into the car, which is easier than objecting to a lit cigarette. "We don't smoke indoors, would you mind going outside?" is enough. If the smoker is you, take this as a reason to [quit](app://item/quit-smoking-early).
 
-    A Lancet analysis of 192 countries estimated that second-hand smoke killed about 600,000 people in 2004, and 28% of them were children. A pooling of 57 studies linked it to more heart attacks, strokes and high blood pressure. The link was stronger for smoke breathed at home than elsewhere.
+    A Lancet analysis of 192 countries estimated that second-hand smoke killed about 600,000 people in 2004, and 28% of them were children. An analysis of 57 studies linked it to more heart attacks, strokes and high blood pressure. The link was stronger for smoke breathed at home than elsewhere.
   effort: One conversation
   conditions: For anyone whose relatives, visitors or passengers smoke, above all in households with children. The death toll is an estimate, and the heart findings come from observational studies.
   keywords: [passive smoking, secondhand smoke, smoking around a baby, husband smokes, grandparents smoke, smoking in the car, pregnant and smoke, house rules, cigarette smell, ask someone not to smoke]

@@ -21,9 +21,9 @@ zh-Hans:
   conditions: 适合独自戒烟总是反复的人。试验大多来自国外，国内各家门诊提供的辅导多少不一，效果未必一样；有的地方没有门诊，先问清再去。
   keywords: [戒烟门诊, 戒烟热线, '12320', 戒烟挂什么科, 哪里可以戒烟, 戒烟医院, 戒烟专线, 戒烟咨询, 老是复吸, 自己戒不了, 中国戒烟平台]
 en:
-  title: Get a clinic or quitline to follow your progress
+  title: Get help from a stop-smoking clinic or quitline
   body: |
-    Quitting is easier when you have both medicine and a professional who checks in. If you cannot get to a hospital, phone counselling helps too.
+    Quitting smoking is easier when you have both medicine and a professional who checks in. If you cannot get to a hospital, phone counselling helps too.
 
     To find a stop-smoking clinic (戒烟门诊), ring the health line 12320 or open the WeChat mini program 中国戒烟平台. Expect 4 to 8 sessions of half an hour to an hour. Registration costs a few yuan to a few dozen, with [medicine](app://item/stop-smoking-medication) extra. Quitline advice is free, and it is worth asking them to call you back regularly.
 

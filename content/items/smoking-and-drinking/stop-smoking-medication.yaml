@@ -19,7 +19,7 @@ zh-Hans:
 
     Cochrane 综述汇总 41 项随机试验，伐尼克兰的戒成率达到安慰剂的 2.32 倍；另一篇汇总 133 项试验，尼古丁替代品使戒成率提高约 55%。饭后、酒桌上想点一根的习惯，药管不了，还得靠[定下戒烟日](app://item/set-quit-date)和[专人跟进](app://item/stop-smoking-clinic)。
   effort: 8 到 12 周
-  conditions: 适合准备戒烟或硬戒失败过的人。得过精神疾病的，开药前先告诉医生。哪些药需要处方，按中国大陆的规定写。
+  conditions: 适合准备戒烟或硬戒失败过的人。得过精神疾病或癫痫、有心脏病、正在怀孕或哺乳的，用药前先告诉医生。是否需要处方，说的是中国大陆的规定。
   keywords: [戒烟药, 戒不掉, 烟瘾犯了, 戒烟难受, 戒烟贴, 戒烟糖, 尼古丁口香糖, 畅沛, 戒必适, 伐尼克兰, 安非他酮, NRT, 戒断反应]
 en:
   title: Use medicine to get through nicotine withdrawal
@@ -31,5 +31,5 @@ en:
 
     In a Cochrane review of 41 randomised trials, people on varenicline quit at 2.32 times the rate of those on placebo. Another, of 133 trials, found that nicotine replacement lifted quit rates by about 55%. No drug removes the habit of lighting up after a meal, so also [set a date](app://item/set-quit-date) and [arrange follow-up](app://item/stop-smoking-clinic).
   effort: 8 to 12 weeks
-  conditions: For people preparing to quit or who have failed unaided. Tell the prescriber about any past mental illness. Prescription status is that of mainland China.
+  conditions: For people preparing to quit or who have failed unaided. Talk to a doctor first if you have had a mental illness or seizures, have heart disease, or are pregnant or breastfeeding. The prescription rules are those of mainland China.
   keywords: [Champix, Chantix, Zyban, Nicorette, NicoDerm, NRT, cravings, "can't stop smoking", quit smoking pills, nicotine patch, cigarette addiction, smoking cessation drugs]

@@ -19,7 +19,7 @@ zh-Hans:
     - 起床得先来一口才好受。
     - 一断酒就发抖、冒汗、心跳快或失眠。
 
-    医生一般会用苯二氮䓬类镇静药帮你度过头几天，并补充维生素 B1；情况重的需住院数日，费用另计。已经停酒，又出现抽搐、幻觉或神志混乱的，立即打 120。
+    医生一般会用苯二氮䓬类镇静药帮你度过头几天，并补充维生素 B1；情况重的需住院数日。已经停酒，又出现抽搐、幻觉或神志混乱的，立即打 120。
 
     2026 年一篇临床综述指出，酒精戒断并不少见，而且可以致命，最重的一种叫震颤谵妄。挪威的全国登记资料中，经历过它的患者此后年死亡率为 8%，单纯酒精依赖者为 3.6%。
   effort: 门诊或住院数日
@@ -36,7 +36,7 @@ en:
     - You need a morning drink to feel right.
     - Going without brings shaking, sweating, a racing heart or sleeplessness.
 
-    Doctors usually cover the first days with a benzodiazepine sedative and give vitamin B1. Severe cases need a few days in hospital, at extra cost. If someone has already stopped and has a seizure, hallucinates or becomes confused, call 120 at once.
+    Doctors usually cover the first days with a benzodiazepine sedative and give vitamin B1. Severe cases need a few days in hospital. If someone has already stopped and has a seizure, hallucinates or becomes confused, call 120 at once.
 
     A 2026 clinical review describes withdrawal as common and potentially fatal. Its worst form is delirium tremens. In Norway's national records, 8% of patients who had been through it died each year afterwards, against 3.6% of those with dependence alone.
   effort: Clinic or ward

@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 电子烟只当戒烟的最后一招
   body: |
-    含尼古丁的电子烟能帮一部分人丢开卷烟，但吸上多年会怎样还不清楚。不吸烟的人不要尝试。
+    含尼古丁的电子烟能帮一部分人丢开卷烟，但长期影响还不清楚，不能当作无害。不吸烟的人不要尝试。
 
     先用[戒烟药](app://item/stop-smoking-medication)，实在不成再换电子烟，每月开销在几十至几百元。要买就去挂着烟草专卖零售许可证的门店。按《电子烟管理办法》，合法产品只有烟草味；水果味、可自行灌油的、网店和微商卖的都属违规，卖给未成年人也违规。来历不明的烟弹别吸，所谓“上头电子烟”里加的是毒品合成大麻素。
 
@@ -23,11 +23,11 @@ zh-Hans:
 en:
   title: Keep vaping as a last resort for quitting
   body: |
-    Nicotine e-cigarettes help some people give up tobacco, but the effects of years of use are unknown. If you do not smoke, do not start vaping.
+    Nicotine e-cigarettes help some people give up smoking, but their long-term effects are unclear and they cannot be assumed harmless. If you do not smoke, do not start vaping.
 
     Try [stop-smoking medicine](app://item/stop-smoking-medication) first. If that fails, vaping costs tens to hundreds of yuan a month. Buy only in a shop with a tobacco retail licence (烟草专卖零售许可证). Mainland rules allow tobacco flavour alone, and ban refillable devices, sales through web shops or social media, and sales to minors. Refuse pods of unknown origin: those sold as giving a high are laced with synthetic cannabinoids, which are illegal drugs.
 
-    A Cochrane review estimates that for every 100 people trying to quit, about 4 more succeed with vapes than with nicotine replacement. Promoting them is disputed. England has handed smokers starter kits with counselling, while the World Health Organization sees no population-wide benefit from consumer sales and warns that young people take them up.
+    A Cochrane review estimates that for every 100 people trying to quit, about 4 more succeed with vapes than with nicotine replacement. Whether to promote them is disputed. England has handed smokers starter kits with counselling, while the World Health Organization sees no population-wide benefit from consumer sales and warns that young people take them up.
   effort: A monthly expense
   conditions: Only for adult smokers who have not managed to quit with standard treatment. The trials used regulated products and say nothing about illicit liquids.
   keywords: [vape, e-cig, RELX, Juul, vape juice, flavored vapes, flavoured pods, is vaping safe, switch to vaping, vaping law in China, disposable vape]
