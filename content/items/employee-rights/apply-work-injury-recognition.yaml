@@ -29,11 +29,11 @@ en:
 
     1. Get treated. Keep photos of the scene, medical notes, that day's attendance record and witnesses' numbers.
     2. Apply for recognition (工伤认定) at the human resources and social security bureau where the employer is based. Bring the form, a diagnosis certificate and proof of employment.
-    3. A decision is due within 60 days of acceptance. You can challenge a refusal by administrative review or in court.
+    3. A decision is due within 60 days of acceptance. If the application is turned away or you disagree with the decision, seek an administrative review or go to court.
 
-    The Work Injury Insurance Regulations also cover commuting accidents that are not mainly your fault. An employer that denies the injury was work-related has to prove it.
+    The Work Injury Insurance Regulations also cover traffic accidents on your commute that are not mainly your fault. An employer that denies the injury was work-related has to prove it.
 
-    Apply even if the year has passed. Under Supreme People's Court rules, time lost to causes such as the employer, force majeure or proceedings to confirm your employment is not counted. Bring evidence of the delay.
+    Apply even if the year has passed. Under Supreme People's Court rules, delay that is not your own doing is left out of the count, such as delay caused by the employer, by force majeure or by proceedings to confirm your employment. Bring evidence of the delay.
   effort: About 60 days
   conditions: Injuries from an intentional crime, drunkenness, drug use, self-harm or suicide are excluded. For an occupational disease, time runs from the date it is diagnosed or confirmed.
   keywords: [hurt at work, workplace accident, workers comp, "workers' compensation", industrial injury, crash on commute, fell on site, injured on the job, "employer won't report", injury claim deadline]

@@ -22,7 +22,7 @@ zh-Hans:
     最高检公布过两类案例。一名工程师被辞退后登录旧管理员账号，改密码、删数据，造成 12 万余元损失，获刑 3 年、缓刑 5 年；这类行为致损 1 万元即可入罪。另一人把老东家的安检系统源码用到新公司产品里，被判 5 年，罚金 50 万元。
   effort: 离职前办完
   conditions: 有系统权限或接触技术、客户资料的人尤其要留意，刑罚之外还可能被索赔。本人的合同、工资条和考勤可以照常保存。
-  keywords: [删库跑路, 报复公司, 工作交接, 带走代码, 带走客户, 商业秘密, 泄密, 离职后登录, 拷贝文件, U 盘, 营业秘密, 程序员]
+  keywords: [删库跑路, 报复公司, 工作交接, 带走代码, 带走客户, 商业秘密, 泄密, 离职后登录, 拷贝文件, U 盘, 营业秘密, 程序员离职]
 en:
   title: Leave without deleting or taking company data
   body: |
@@ -33,7 +33,7 @@ en:
     - After the handover, remove copies of company files from your own computer and cloud storage.
     - Take no source code, technical documents or customer lists to your next job. Code you wrote at work normally belongs to the company.
 
-    National prosecutors have publicised both kinds of case. A dismissed engineer used his old administrator account to change a password and delete data, causing over ¥120,000 in losses; he got 3 years, suspended for 5. A loss of ¥10,000 is enough for that offence. Another ex-employee reused security-screening source code at a new company and got 5 years and a ¥500,000 fine.
+    National prosecutors have publicised both kinds of case. A dismissed engineer used his old administrator account to change a password and delete data, causing over ¥120,000 in losses; he received a 3-year prison sentence, suspended for 5 years. A loss of ¥10,000 is enough for that offence. Another ex-employee reused security-screening source code at a new company and got 5 years and a ¥500,000 fine.
   effort: Before you leave
   conditions: Matters most if you hold system access or handle technical or customer information. The company can also sue for damages. You may still save your own contract, payslips and attendance records.
   keywords: [delete database, revenge on employer, offboarding, take my code, client list, trade secrets, old work login, copy files to USB, data theft, programmer quitting]

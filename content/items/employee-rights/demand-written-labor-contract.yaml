@@ -22,11 +22,11 @@ zh-Hans:
     依据是《劳动合同法》第八十二条和第十四条。单位拖满一年的，法律直接把你们的关系当作没有到期日的合同，但此后不再加发工资。
   effort: 仲裁约 2 个月
   conditions: 合同是你故意或因重大过失没签，或者因不可抗力签不成的，单位不用多付。首月收到书面通知仍拒签，单位还可以终止用工，不给补偿。
-  keywords: [没签合同, 不签劳动合同, 二倍工资, 双倍赔偿, 口头约定, 补签, 倒签, 无固定期限, 打黑工, 雇佣合约, 劳动契约]
+  keywords: [没签合同, 不签劳动合同, 二倍工资, 双倍赔偿, 口头约定, 补签, 倒签, 无固定期限, 打黑工, 雇佣合约, 劳动契约, 没合同被辞退, 上班几个月没合同]
 en:
   title: No contract after a month? Claim double pay
   body: |
-    If you still have no written contract a month after starting, each further month earns you a second month's wages. The extra pay runs for up to 11 months.
+    If you still have no written contract a month after starting, you are owed an extra month's wages for every further month without one. The extra pay runs for up to 11 months.
 
     Prove your start date with a staff badge, attendance records, bank statements and work chats, then ask your employer. If it refuses, apply for labour arbitration (劳动仲裁), which is free. Two mistakes can cost you the money:
 
@@ -36,4 +36,4 @@ en:
     The rules are articles 82 and 14 of the Labour Contract Law. After a full year without a contract, the law treats you as having an open-ended one, and the extra pay stops accruing.
   effort: About 2 months
   conditions: Nothing extra is due if you failed to sign deliberately or through gross negligence, or force majeure prevented signing. Refuse a written request to sign in your first month and you can be let go without severance.
-  keywords: [no contract, never signed, verbal agreement, double wages, double salary, labor contract, employment agreement, backdated contract, off the books, permanent contract]
+  keywords: [no contract, never signed, verbal agreement, double wages, double salary, labor contract, employment agreement, backdated contract, off the books, permanent contract, fired without a contract]

@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     老板没有营业执照，或者只是个包工头，劳动监察一样管。给私人家里干活被欠钱，则要直接找法院。
 
-    从上往下对，对上哪条走哪条：
+    按顺序看，符合哪一条就照哪一条办：
 
     1. 活是公司或工地层层包下来的：向发包的公司或总包追。工程包给了个人而欠下农民工工资，建设单位或总包得付清。
     2. 对方开着店、厂或作坊：去[投诉和仲裁](app://item/recover-unpaid-wages)。执照情况可查国家企业信用信息公示系统；无照的，把出钱的老板也写进申请书。
@@ -27,7 +27,7 @@ zh-Hans:
 en:
   title: Work out who owes your wages before you claim
   body: |
-    The labour inspectorate can act even if your boss is unlicensed or just a gang foreman. If you worked privately for a household, go straight to court.
+    The labour inspectorate can act even if your boss is unlicensed or just an individual labour contractor (包工头). If you worked privately for a household, go straight to court.
 
     Take the first route that fits:
 

@@ -17,7 +17,7 @@ zh-Hans:
     - 满 1 年、不足 3 年：上限 2 个月。
     - 满 3 年或没有到期日：上限 6 个月。
 
-    再看钱。这期间的工资要达到约定工资或本单位同岗最低一档的 80%，同时不能跌破当地最低工资。社保从入职首日就该有，不能等转正。
+    再看钱。按《劳动合同法实施条例》第十五条，试用期工资至少是约定工资的 80%，或本单位同岗位最低档工资的 80%，同时不能低于当地最低工资。社保从入职首日就该有，不能等转正。
 
     按《劳动合同法》，超出上限而你已经干完的那段日子，单位须照转正月薪另行赔偿。试用期内辞退人，同样得有法定理由并向你说明，否则可以主张[违法解除的赔偿金](app://item/unlawful-dismissal-compensation)。
   effort: 5 分钟
@@ -35,9 +35,9 @@ en:
     - 1 year to under 3 years: up to 2 months.
     - 3 years or more, or open-ended: up to 6 months.
 
-    Probation pay must reach 80% of either the agreed wage or the employer's lowest grade for the same job, and never fall below the local minimum wage. Social insurance is due from your first day.
+    Under article 15 of the Labour Contract Law's implementing regulations, probation pay must reach 80% of either the agreed wage or the employer's lowest grade for the same job, and never fall below the local minimum wage. Social insurance is due from your first day.
 
-    Under the Labour Contract Law, any excess probation (试用期) you have actually served earns separate compensation at your full monthly wage. Dismissal during probation still needs a legal ground, explained to you; without one you can claim [damages for unlawful dismissal](app://item/unlawful-dismissal-compensation).
+    Under the law itself, any excess probation (试用期) you have actually served earns separate compensation at your full monthly wage. Dismissal during probation still needs a legal ground, explained to you; without one you can claim [damages for unlawful dismissal](app://item/unlawful-dismissal-compensation).
   effort: 5 minutes
   conditions: Applies to employment contracts. If the contract covers nothing but probation, the probation clause fails and that period counts as an ordinary contract term.
   keywords: [trial period, probationary period, probation extended, failed probation, fired on probation, second probation, reduced salary, new job, new hire, no social security]

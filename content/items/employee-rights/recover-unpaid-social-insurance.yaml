@@ -25,7 +25,7 @@ zh-Hans:
 en:
   title: Make your employer pay missing social insurance
   body: |
-    If contributions are missing or too low, call 12333 and ask for them to be made up. You keep this right even if you signed a waiver.
+    If your employer has skipped or underpaid your social insurance, call 12333 and ask for it to be made up. You keep this right even if you signed a waiver.
 
     Download your contribution history and compare it with your pay. For back payments, go to the labour inspectorate (劳动监察) or the agency that collects contributions, as arbitration may not accept the claim. Be quick: inspectors will not act on a breach first reported more than 2 years after it ended.
 

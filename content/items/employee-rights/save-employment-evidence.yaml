@@ -22,7 +22,7 @@ zh-Hans:
 
     聊天除了截图，手机里的原始对话也要保留，举证时要看原件。
 
-    按最高法的司法解释，辞退、降薪是否有理由单位来证明；加班费却得你先拿出加过班的证据，或者证明记录被单位握着。工资记录的法定保存期下限只有两年。上海一位工人追讨十年的工资差额，两级法院都只支持最后两年，直到检察院抗诉才经调解补到 1.9 万元。
+    按最高法的司法解释，辞退、降薪有没有依据，要由单位证明；加班费却得你先拿出加过班的证据，或者证明记录在单位手里。工资记录单位留满两年就算合规。上海一位工人追讨十年的工资差额，两级法院都只支持最后两年，直到检察院抗诉才经调解补到 1.9 万元。
   effort: 30 分钟
   conditions: 只保存与本人劳动关系有关的材料。代码、客户资料、技术文件属于公司，拷走可能侵犯商业秘密。
   keywords: [仲裁证据, 取证, 证明劳动关系, 钉钉打卡, 企业微信, 飞书, 被踢出工作群, 要被裁了, 离职前准备, 薪资单, 粮单, 出勤纪录]
@@ -39,7 +39,7 @@ en:
 
     Keep the original chats on your phone as well as screenshots, because evidence must be produced in the original.
 
-    Under the Supreme People's Court's rules, an employer has to justify a dismissal or pay cut. For overtime, you must first show that you worked it, or that the employer holds the records. Employers need keep wage records for only two years. When a Shanghai worker claimed ten years of underpayment, two courts allowed just the last two; it took a prosecutors' challenge to reach a ¥19,000 settlement.
+    Under the Supreme People's Court's rules, an employer has to justify a dismissal or pay cut. For overtime, you must first show that you worked it, or that the employer holds the records. Employers only have to keep wage records for two years. When a Shanghai worker claimed ten years of underpayment, two courts allowed just the last two; it took a prosecutors' challenge to reach a ¥19,000 settlement.
   effort: 30 minutes
   conditions: Save only records of your own employment. Code, customer details and technical files belong to the company, and copying them may breach trade secret law.
   keywords: [proof of employment, pay stubs, timesheets, paper trail, arbitration evidence, about to be laid off, locked out of account, DingTalk, WeCom, WeChat messages, before quitting]

@@ -23,19 +23,19 @@ zh-Hans:
     《社会保险法》保证年限跨地区累计，也禁止提前取出养老账户的钱。将来想在户籍地以外领养老金，一般得在那里累计缴够 10 年。
   effort: 申请后等数周
   conditions: 男满 50 岁、女满 40 岁后去非户籍省份工作的，养老关系不迁，新地方只建临时账户。已领养老金的不再转；省内换城市按本省办法。
-  keywords: [社保转移, 异地社保, 跨省社保, 社保合并, 退保, 社保能取出来吗, 医保断缴, 换工作社保, 回老家, 养老金在哪领, 转移接续]
+  keywords: [社保转移, 异地社保, 跨省社保, 社保合并, 退保, 社保能取出来吗, 医保断缴, 换工作社保, 养老金在哪领, 转移接续, 回老家社保怎么办]
 en:
   title: Move your pension and health cover to a new city
   body: |
     The years you paid into pension and medical insurance carry over when you work in another city. Try to keep any gap in medical cover within 3 months.
 
     1. Confirm that your old enrolment has stopped and you are contributing in the new city.
-    2. For the pension, you or your employer apply there for a transfer (转移接续). You need not travel back, but allow several dozen working days.
+    2. For the pension, you or your new employer apply in the new city for a transfer (转移接续). You need not travel back, but allow several dozen working days.
     3. For medical insurance, apply at a counter or on the national platform (国家医保服务平台). It takes about 15 working days, and your balance moves too.
 
     After a gap of up to 3 months, paying the arrears under local rules restores cover without a break. A longer gap can bring a waiting period, in principle no more than 6 months.
 
-    The Social Insurance Law adds your years together across regions and forbids cashing out a pension account early. To draw your pension away from your place of household registration, you generally need 10 years of contributions there.
+    The Social Insurance Law adds your years together across regions and forbids cashing out a pension account early. To draw your pension somewhere other than your place of household registration, you generally need 10 years of contributions in the place that will pay it.
   effort: Weeks of waiting
   conditions: Men aged 50 or over and women aged 40 or over who move to a province other than their registered one get only a temporary pension account there. Pensions already in payment do not move, and moves within a province follow its own rules.
   keywords: [social security transfer, shebao, relocating for work, moving province, merge pension accounts, cash out pension, health insurance gap, portability, where to retire, hukou]

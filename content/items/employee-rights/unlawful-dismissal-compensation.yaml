@@ -13,7 +13,7 @@ zh-Hans:
     1. 请单位把解除的理由和日期写成书面通知。
     2. 带上通知、合同和工资流水，请法律援助机构或律师判断这个理由站不站得住。
     3. [算出 N](app://item/calculate-severance-pay)，乘以 2，与单位愿意给的数比较。
-    4. 差距值得等上几个月，就申请劳动仲裁；差距不大，也可以协商了结。
+    4. 差距值得等上几个月，就在得知被解雇后 1 年内申请劳动仲裁；差距不大，也可以协商了结。
 
     两倍的标准来自《劳动合同法》第八十七条，违法解除和违法终止合同都适用。
   effort: 通常几个月
@@ -27,7 +27,7 @@ en:
     1. Ask for the reason and date of dismissal in writing.
     2. Take that notice, your contract and your pay records to a legal aid office (法律援助) or a lawyer, and ask whether the reason holds up.
     3. [Calculate N](app://item/calculate-severance-pay), double it and compare the result with the offer.
-    4. If the gap is worth waiting several months for, apply for labour arbitration. If it is small, you may prefer to settle.
+    4. If the gap is worth waiting several months for, apply for labour arbitration (劳动仲裁) within 1 year of learning of the dismissal. If the gap is small, you may prefer to settle.
 
     The double rate is set by article 87 of the Labour Contract Law. It applies whether the employer unlawfully cuts a contract short or unlawfully treats it as ended.
   effort: Usually months

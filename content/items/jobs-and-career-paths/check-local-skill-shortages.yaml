@@ -18,7 +18,7 @@ zh-Hans:
     2. 对照当地就业服务机构发布的岗位需求排名。
     3. 到厂里、店里或工地打听：到手多少，一天几小时，淡季多长，伤不伤身体。
 
-    2025 年的国家培训政策要求，补贴随紧缺程度和培训成本浮动，所以它能当作需求的线索。再备一把尺子衡量网上的说法：国家统计局的数据里，同年规模以上企业的生产制造岗平均年薪 80739 元，服务岗 79857 元。
+    2025 年的国家培训政策要求，补贴随紧缺程度和培训成本浮动，所以它能当作需求的线索。网上的收入说法可以拿官方数字对照：据国家统计局，同年规模以上企业的生产制造岗平均年薪 80739 元，服务岗 79857 元。
   effort: 查两份目录
   conditions: 补贴高也可能只因为培训贵。官方工资只分大类，查不到单个工种；能查到的全国缺工排行止于 2022 年，不代表现在。
   keywords: [学什么技术, 什么工作缺人, 学啥赚钱, 转行, 月入过万, 紧缺工种, 蓝领工资, 焊工, 月嫂, 就业前景, 热门行业]
@@ -31,7 +31,7 @@ en:
     2. Compare them with the vacancy rankings from the local employment service.
     3. Visit a factory, shop or site. Ask about take-home pay, hours, slack seasons and the toll on health.
 
-    The 2025 national training policy ties subsidies to scarcity and training cost, so they offer a clue to demand. Official pay figures help you judge online claims: that year, firms above the statistical size threshold paid production workers ¥80,739 on average, and service workers ¥79,857.
+    The 2025 national training policy ties subsidies to scarcity and training cost, so they offer a clue to demand. Official pay figures help you judge online claims: that year, average annual pay at firms above the official size threshold was ¥80,739 for production workers and ¥79,857 for service workers.
   effort: Check two lists
   conditions: A high subsidy may just reflect costly training. Official wages cover broad groups, not single trades, and the latest national shortage ranking available dates from 2022.
   keywords: [in-demand jobs, what trade to learn, best paying trades, career change, labor shortage, blue collar salary, welder, electrician, job prospects, retraining]

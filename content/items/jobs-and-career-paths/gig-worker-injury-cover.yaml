@@ -6,9 +6,9 @@ links:
   - url: https://www.gov.cn/zhengce/zhengceku/202507/content_7031656.htm
     label: { zh-Hans: 扩大职业伤害保障试点的通知及办法（2025）, en: 'Occupational injury pilot for platform workers, 2025 (in Chinese)' }
 zh-Hans:
-  title: 跑单前，查平台有没有给你保职业伤害
+  title: 跑单前，查自己有没有职业伤害保障
   body: |
-    在试点平台上，外卖骑手、网约车和同城货运司机的每一单都带职业伤害保障。保费是平台的事，不该扣你的钱。
+    只要省份和平台都在试点内，外卖骑手、网约车和同城货运司机的每一单都带职业伤害保障。保费是平台的事，不该扣你的钱。
 
     打开接单 App，在权益或保障栏里搜“职业伤害保障”；找不到，就向省人社部门核实这家平台是否参加。确实没有的，考虑自购商业保险。跑单时受了伤，先申请这项保障，不要急着和站点签私下了结的协议。
 
@@ -19,7 +19,7 @@ zh-Hans:
 en:
   title: Check your platform's injury cover before you work
   body: |
-    On pilot platforms, every delivery, ride-hailing or local freight job carries occupational injury cover. The platform pays the premium, and none of it should come from you.
+    Where both your province and your platform are in the pilot scheme, every delivery, ride-hailing or local freight job carries occupational injury cover. The platform pays the premium, and none of it should come from you.
 
     Look for 职业伤害保障 (occupational injury protection) on the benefits page of your work app. If it is missing, ask the provincial human resources department whether the platform takes part. Without it, consider buying private cover. If you are hurt on a job, claim under the scheme before agreeing any private settlement with your depot.
 

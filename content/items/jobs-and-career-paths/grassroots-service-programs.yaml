@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 想进编制，可以先去基层服务几年
   body: |
-    到乡镇服务两年，可以报考专门留出的公务员名额。到农村当三年特岗教师，考核合格后可留任入编。
+    参加“三支一扶”等项目满两年、考核合格，可以报考专门留出的公务员名额。到农村当三年特岗教师，考核合格后可留任入编。
 
     “三支一扶”为期两年。各省约 10% 的公务员招录计划面向这类项目的期满人员，仍需考试。考核合格的，三年内考研可在初试加 10 分；此前没工作过的，还有两年能按应届生对待。西部计划是类似的项目，为期 1–3 年。
 
@@ -25,9 +25,9 @@ zh-Hans:
 en:
   title: Use rural service as a route into a public post
   body: |
-    Two years of township service lets you compete for reserved civil service places. Three years as a rural special-post teacher can lead to a permanent post.
+    Completing two years on an official rural service scheme lets you compete for reserved civil service places. Three years as a rural special-post teacher can lead to a permanent post.
 
-    The Three Supports and One Assistance scheme (三支一扶) lasts two years. Provinces reserve about 10% of civil service recruitment for people who finish such schemes, though you still sit an exam. You also get 10 extra points in the postgraduate entrance exam for three years and, if you had never worked before, new-graduate status for two. The Go West scheme (西部计划) is similar and lasts 1–3 years.
+    The Three Supports and One Assistance scheme (三支一扶) lasts two years. Provinces reserve about 10% of civil service recruitment for people who finish such schemes, though you still sit an exam. Pass the appraisal and you get 10 extra points in the first-round postgraduate exam if you sit it within three years. If you had never worked before, you also count as a new graduate for two years. The Go West scheme (西部计划) is similar and lasts 1–3 years.
 
     Special-post teachers (特岗教师) need a teaching certificate first. In 2025, applicants had to be 32 or under, normally with a bachelor's degree, and mainly from teacher training. Those who stay on skip probation and keep their years of service.
 

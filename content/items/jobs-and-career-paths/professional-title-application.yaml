@@ -20,7 +20,7 @@ zh-Hans:
     - 在民企：还可以走园区的受理点、人才服务机构或行业协会。
     - 自由职业：参加所在地人社部门的评审。
 
-    2016 年的职称改革放宽了条件：应用型人才不再被论文卡住，外语和计算机也没有统一要求。同一份文件允许部分单位“评聘分开”，这就是有证却不涨工资的原因。
+    2016 年的职称改革要求，评应用型人才时不拿论文设限，外语和计算机也不再统一要求。同一份文件允许部分单位“评聘分开”，即评上了也未必聘你到相应岗位，工资可能不变。
   effort: 查通知半小时
   conditions: 公务员、离退休人员不能申报，事业单位人员在记过及以上处分期内也不行。跨地区或换单位后，原职称可能需要确认或重评。
   keywords: [职称怎么评, 中级职称, 副高, 助理工程师, 高工, 私企评职称, 职称材料, 职称论文, 评上没聘, 职称涨工资, 评聘分开]
@@ -35,7 +35,7 @@ en:
     - Private-sector staff can also use a business park service point, a personnel agency or a trade association.
     - Freelancers join the review run by the local human resources bureau.
 
-    A 2016 reform stopped making publications a barrier for applied roles and dropped uniform language and computing tests. It also lets some employers separate holding a title from being appointed to the matching post, which is why pay may not change.
+    A 2016 reform said publications should not be a requirement for applied roles, and dropped uniform language and computing tests. It also lets some employers separate holding a title from being appointed to the matching post, which is why pay may not change.
   effort: 30 min to start
   conditions: Civil servants and retirees cannot apply, nor can public institution staff serving a demerit or heavier sanction. A title may need confirming or reassessing after you change employer or region.
   keywords: [zhicheng, engineer title, senior engineer, professional rank, chartered status, promotion review, freelancer, private company, salary raise, application documents]

@@ -25,7 +25,7 @@ zh-Hans:
   conditions: 并非每个系列都有统考，报名费各省不同。高级会计师考完还要评审；公务员可以参加会计考试，评审则不行。
   keywords: [初级会计, 中级会计, 初会, 会计证, 以考代评, 报考条件, 工作年限, 职称考试, 经济师, 职业资格对应职称, 大专能考吗]
 en:
-  title: Earn your title by national exam where one exists
+  title: Earn a professional title by exam where you can
   body: |
     In fields such as accounting, passing a national exam gives you a junior or intermediate title with no panel review. The main things to check are your education and years in the job.
 
@@ -34,10 +34,10 @@ en:
     In accounting, the junior exam needs only an upper secondary or equivalent vocational education. The intermediate exam needs this much accounting experience:
 
     - 5 years with a college diploma, or 4 with a bachelor's degree.
-    - 2 years with a second bachelor's degree or a postgraduate course.
+    - 2 years with a second bachelor's degree or a completed postgraduate course (研究生班).
     - 1 year with a master's, and none with a doctorate.
 
     A 2016 reform ended separate reviews at these levels wherever a national exam exists.
   effort: Months of study
   conditions: Not every field has a national exam, and fees vary by province. Senior accountants face a review as well. Civil servants may sit accounting exams but cannot enter reviews.
-  keywords: [accounting exam, junior accountant, intermediate accountant, zhicheng, exam eligibility, work experience requirement, professional qualification, certification, bookkeeper, am I eligible]
+  keywords: [accounting exam, junior accountant, intermediate accountant, zhicheng, exam eligibility, work experience requirement, professional qualification, bookkeeper, accountant exam requirements]

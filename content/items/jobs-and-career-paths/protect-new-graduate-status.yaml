@@ -26,18 +26,18 @@ zh-Hans:
   conditions: 国考这项规定针对国家统招的普通高校毕业生。各地口径每年可能变；收钱承诺“内部名额”的是骗局，应报警。
   keywords: [应届生身份, 择业期, 往届生, 交社保还算应届吗, 三方协议, 档案放哪, 国考, 省考, 考编, 考公二战, 上岸, 社会新鲜人]
 en:
-  title: Check new-graduate rules before taking a job
+  title: Aiming for the civil service? Protect your graduate status
   body: |
     A stopgap job could shut you out of civil service posts reserved for new graduates. Each exam defines the status differently, so read its notice before signing or moving your file.
 
     The guide to the 2027 national exam treats you as a new graduate (应届生) for two years if both of these hold:
 
     - You have not secured an employer in that time.
-    - Your personnel file, household registration and organisational membership records remain with your university or a graduate, talent or public employment office.
+    - Your personnel file, household registration and Party or Youth League records remain with your university or a graduate, talent or public employment office.
 
     The guide does not say whether a contract or social insurance payments count as securing an employer. Ring the recruiting body on its listed number to ask.
 
-    No national rule says that paying social insurance ends the status. Fujian's 2023 rules let this year's and last year's graduates apply despite having worked. Chongqing uses the national test for its civil service, but its public institutions and state firms mainly ask whether you have held an established public post within the two years.
+    No national rule says that paying social insurance ends the status. Fujian's 2023 rules let this year's and last year's graduates apply despite having worked. Chongqing uses the national definition for its civil service, but its public institutions and state firms mainly ask whether you have held an established public post within the two years.
   effort: 30 minutes
   conditions: The national rule covers graduates admitted through the standard state system. Local definitions can change yearly. Anyone selling an “inside place” is a fraudster and should be reported.
   keywords: [fresh graduate, recent grad, yingjie, guokao, government exam, gap year, tripartite agreement, dangan, first job, lose graduate status]

@@ -14,7 +14,7 @@ zh-Hans:
 
     - 写下本周的目标，具体到找哪类岗位、接触几家。
     - 改简历，出声练自我介绍，直到能说明白自己会做什么。
-    - 直接联系想去的单位，不干等回音。
+    - 直接联系想去的单位，别只等回音。
     - 告诉老同事、同学和亲友你在找什么，请他们引荐。
 
     需要人带，可以先找公共就业机构的免费指导，不必买课。
@@ -39,5 +39,5 @@ en:
 
     A 2014 analysis of 47 controlled studies found that people given job search training were markedly more likely to find work. Programmes that built both skills and motivation did best.
   effort: 1–2 hours a day
-  conditions: Most studies tested full group courses in Europe or America. The benefit may differ if you work alone or are looking in China.
+  conditions: Most studies tested full group courses in Europe or America. The benefit may differ if you follow the steps on your own or are looking in China.
   keywords: ["can't find a job", no replies, resume, interview tips, networking, unemployed, ghosted by recruiters, rejected applications, job seeker, out of work]

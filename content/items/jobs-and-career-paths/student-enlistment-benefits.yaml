@@ -12,13 +12,13 @@ links:
 zh-Hans:
   title: 大学生入伍，记得申请学费和升学优待
   body: |
-    大学新生、在校生或应届生参军，学费由国家补偿或减免。学籍会替你留着，退役后两年内回校即可。
+    大学新生、在校生或应届生参军，学费在限额内由国家补偿或减免。学籍会替你留着，退役后两年内回校即可。
 
     材料交给学校办理。自 2024 年秋起，每学年的上限是本专科 20000 元、研究生 25000 元；限额以内，实付学费和国家助学贷款哪个多就按哪个给。年数跟着学业走，与服役多久无关。
 
     退役后想继续读书，有这些选择：
 
-    - 专科毕业后升本科，不考文化课，由院校考查后择优录取。
+    - 专科毕业后申请升本科，不考文化课，由院校考查后择优录取。
     - 考研报“退役大学生士兵计划”，名额单列，2026 年有 532 所高校参加。
     - 不报专项的，退役 3 年内考研可在初试加 10 分。
     - 立二等功及以上的，可申请免初试。
@@ -30,7 +30,7 @@ zh-Hans:
 en:
   title: Enlisting as a student? Claim your tuition back
   body: |
-    If you enlist as a new entrant, current student or new graduate, the state refunds or waives your tuition. Your university place is held until two years after discharge.
+    If you enlist as a new entrant, current student or new graduate, the state refunds or waives your tuition up to a cap. Your university place is held until two years after discharge.
 
     Apply through your university. Since autumn 2024, the yearly cap has been ¥20,000 for diploma and bachelor's students and ¥25,000 for postgraduates. Within it, you get the higher of your actual fees or your state student loan. Payment follows years of study, not years of service.
 
@@ -38,7 +38,7 @@ en:
 
     - Diploma graduates can seek a bachelor's place without the academic exam, subject to the college's own assessment.
     - A reserved master's quota (退役大学生士兵计划) was offered by 532 universities in 2026.
-    - Outside that quota, you get 10 extra points in the first-round postgraduate exam for 3 years.
+    - Outside that quota, you get 10 extra points in the first-round postgraduate exam if you sit it within 3 years of discharge.
     - With a second-class merit or higher, you can apply to skip that exam.
 
     The Veterans Support Law secures your place and also allows a change of subject under the relevant rules.

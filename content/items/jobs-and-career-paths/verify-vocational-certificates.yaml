@@ -29,7 +29,7 @@ en:
 
     1. If it claims to be a national vocational qualification, look in the national catalogue (国家职业资格目录). If it is absent, it is not one.
     2. If it claims to be a skill grade, see whether the issuer is registered with the human resources authorities.
-    3. Enter the number on the official skills certificate search platform, not a site the seller sends you.
+    3. Enter the number on the official skills certificate search platform (技能人才评价证书查询平台), not a site the seller sends you.
 
     Be wary of guaranteed passes, promises of income from renting out the certificate, and labels such as “international”, “registered” or “senior”. In 2022 the human resources ministry ran a national campaign against bogus certificates, targeting impersonation of official bodies, inflated claims and improper fees.
   effort: About 15 minutes

@@ -16,9 +16,9 @@ zh-Hans:
 
     带退役证明去安置地的退役军人事务局，逐项问清：
 
-    - 一次性退役金：按军龄计发，立功受奖加 5%–25%。官方文章提到每年 4500 元，现行标准和地方另发的补助要问当地。
+    - 一次性退役金：按军龄计发，立功受奖加 5%–25%。官方文章提到的标准是每服役满一年计 4500 元，现行标准和地方另发的补助要问当地。
     - 社保：去窗口办接续，军龄计入工龄和缴费年限；暂时没工作可申请失业保险待遇。
-    - 做个体户：3 年内每年最多抵税 20000 元，各地可上调至多 20%。政策执行到 2027 年底，已开始享受的可用满。
+    - 做个体户：3 年内每年最多少缴税 20000 元（不发现金），各地可上调至多 20%。政策执行到 2027 年底，已开始享受的可用满。
 
     按 2024 年的《退役军人安置条例》，政府只给六类人安排工作：服役满 12 年的军士；获勋章或荣誉称号者；立三等战功、二等功及以上者；获一级表彰者；因战致残 5–8 级者；烈士子女。
   effort: 跑一两趟
@@ -31,9 +31,9 @@ en:
 
     Take your discharge papers to the veterans affairs bureau (退役军人事务局) where you are resettling, and ask about:
 
-    - The discharge grant. It is based on years served, plus 5%–25% for honours. Official articles cite ¥4,500 a year; confirm the current rate and any separate local grant.
+    - The one-off discharge grant. It is based on years served, plus 5%–25% for honours. Official articles cite ¥4,500 for each full year served; confirm the current rate and any separate local grant.
     - Social insurance. Have it transferred, as service counts towards seniority and contribution years. You can claim unemployment benefit if you have no job yet.
-    - Sole-trader tax relief of up to ¥20,000 a year for 3 years, which regions may raise by up to 20%. It runs to the end of 2027, and those already claiming can finish their term.
+    - Sole-trader tax relief of up to ¥20,000 a year for 3 years, which regions may raise by up to 20%. It reduces tax owed and is not paid in cash. The policy runs to the end of 2027, and those already claiming can finish their term.
 
     The 2024 Veterans Resettlement Regulations arrange jobs for only six groups: non-commissioned officers with 12 years of service; holders of a medal or honorary title; holders of a third-class combat merit, second-class merit or higher; holders of a first-level commendation; those with grade 5–8 combat disabilities; and children of martyrs.
   effort: One or two visits

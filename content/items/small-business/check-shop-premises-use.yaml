@@ -12,10 +12,10 @@ links:
 zh-Hans:
   title: 租店面前，确认这里准做你的生意
   body: |
-    房东肯租，不代表这间房准你营业。交押金、动装修之前自己核实，别信“以前就是饭馆”。
+    房东肯租，不代表这间房准你营业。交押金、动装修之前自己核实，上一家开过也不说明你能开。
 
     - 看产权证上的用途，再向物业要管理规约。
-    - 若是住宅，改作经营须本楼业主一户不落地同意，过半数不够。其他楼的业主能证明受影响的，也有发言权。
+    - 若是住宅，改作经营须得到本楼每一户业主的同意，过半数不够。其他楼的业主能证明受影响的，也有发言权。
     - 做餐饮，先看烟道和楼上住户，再问市场监管部门这个地址能否发证。
     - 在租约里加一句：因房屋原因拿不到证或被关停，可退租并退还押金。
 
@@ -35,5 +35,5 @@ en:
 
     Since 15 August 2026, the Ecological and Environmental Code has barred new, converted or expanded catering that gives off fumes or odours in three places: residential blocks, mixed-use blocks with no dedicated flue, and commercial floors next to a residential floor. Ignoring an order to comply means closure and a fine of ¥10,000 to ¥100,000. Under the Civil Code, neighbours can also sue to have an unapproved home conversion undone, with damages.
   effort: A few hours
-  conditions: Check even when taking over a going concern. If you have already signed, you can end the lease where the premises cannot lawfully be used through no fault of yours, but a refund may take a lawsuit with your own lawyer to pay.
+  conditions: Check even when taking over a going concern. If you have already signed, you can end the lease where the premises cannot lawfully be used through no fault of yours, but you may have to sue for a refund and pay your own lawyer.
   keywords: [commercial lease, shop location, storefront, retail unit, zoning, change of use, planning permission, business in an apartment, open a restaurant, kitchen extraction, neighbors complaining]

@@ -20,7 +20,7 @@ zh-Hans:
 
     选了公司，注册资本只写你真拿得出的数。《公司法》要求成立后 5 年内缴足，公司付不出到期欠款时还可能被提前催缴，缴进去再抽走的也得退回。
 
-    日常守住一条：货款进公司户头，家用走自己的卡，每笔往来都入账。借公司逃债、让债主严重受损的股东，要连带还债。独资开公司的更要小心，出了纠纷得由你举证两边的钱没有混过。
+    日常守住一条：货款进公司户头，家用走自己的卡，每笔往来都入账。借公司逃债、让债主严重受损的股东，要连带还债。公司只有你一个股东的更要小心，出了纠纷得由你举证两边的钱没有混过。
   effort: 几个小时
   conditions: 依据 2024 年 7 月起施行的《公司法》。请人代理记账另有长期费用，各地不一。你若以个人名义替公司担保，那笔债不受认缴额的限制。
   keywords: [个体户和公司的区别, 个体工商户, 有限责任, 无限连带责任, 注册资金填多少, 实缴, 一人公司, 公转私, 私卡收款, 对公账户, 工作室, 行号]
@@ -33,7 +33,7 @@ en:
     - General partner: a creditor may pursue any one partner for the full sum. A limited partner risks only the amount pledged.
     - Limited company (有限责任公司): liability is capped, at the price of monthly bookkeeping and tax filing.
 
-    If you form a company, register only as much capital as you can really pay. The Company Law requires it in full within 5 years. Creditors can demand it sooner if the company cannot pay debts that are due, and capital you pay in and then take out must be returned.
+    If you form a company, register only as much capital as you can really pay. The Company Law requires it in full within 5 years of formation. Creditors can demand it sooner if the company cannot pay debts that are due, and capital you pay in and then take out must be returned.
 
     Day to day, send customer payments to the company account, pay household bills from your own, and record every transfer. A shareholder who uses the company to dodge debts and seriously harms creditors becomes jointly liable. A sole shareholder must prove that the two sets of money were kept apart.
   effort: A few hours

@@ -31,11 +31,11 @@ en:
 
     The route depends on the state of the books:
 
-    - With all accounts, wages, social insurance and tax settled, use simplified deregistration (简易注销). Every investor signs a declaration, which stays on the national company register for 20 days for objections. Sole traders skip the notice and are removed if no department objects within 10 days.
+    - With all accounts, wages, social insurance and tax settled, use simplified deregistration (简易注销). Every investor signs a declaration, which stays on the national company register (国家企业信用信息公示系统) for 20 days for objections. Sole traders skip the notice and are deregistered if no department objects within 10 days.
     - With debts you can pay, liquidate first: collect what you are owed, pay what you owe, then deregister.
     - If a company cannot pay debts that are due and owes more than it owns, apply to court for bankruptcy liquidation, reorganisation or a settlement. Allow months.
 
-    Drifting makes it harder. A missed annual report puts you on the abnormal list, which bars the simplified route. A company that misses 2 years running, does not correct it and cannot be reached has its licence revoked. A legal representative who is personally responsible is then barred for 3 years from that role and from being a director, supervisor or senior manager.
+    Putting it off makes it harder. A missed annual report puts you on the abnormal list, which bars the simplified route. A company that misses 2 years running, does not correct it and cannot be reached has its licence revoked. A legal representative who is personally responsible is then barred for 3 years from that role and from being a director, supervisor or senior manager.
   effort: Weeks to months
   conditions: If you are already on the abnormal list, file the missing reports and apply for removal first. The bankruptcy route is for enterprises; personal bankruptcy, which would cover sole traders, is only piloted in a few places.
   keywords: [close my company, shut down shop, dissolve, strike off, winding up, going out of business, insolvent, cancel business license, abandoned company, director disqualification, gone bust]

@@ -29,7 +29,7 @@ en:
     - Rises and bonuses: state how much, from when and on what conditions. If you have not decided, promise nothing.
     - Loans to staff: write a separate IOU (借条) with the sum, purpose, interest, due date and repayment method, and keep it apart from wages.
 
-    The Labour Contract Law makes pay a required contract term, and an unpaid employee can go straight to court for a payment order (支付令). The Civil Code allows a spoken loan between individuals, so the IOU is prudence rather than law. Informal favours that become routine also cause disputes when you stop them, so follow the same procedure with relatives and friends.
+    The Labour Contract Law makes pay a required contract term, and an unpaid employee can go straight to court for a payment order (支付令). The Civil Code allows a spoken loan between individuals, so the IOU is a precaution and not a legal requirement. Informal favours that become routine also cause disputes when you stop them, so follow the same procedure with relatives and friends.
   effort: 5 minutes a time
-  conditions: For owners who manage their own staff and books. Paying on time and in full is a legal duty. That written records prevent disputes is experience rather than a research finding.
+  conditions: For owners who manage their own staff and books. Paying on time and in full is a legal duty. The advice to write everything down comes from experience, not research.
   keywords: [payroll, payslip, pay stub, pay raise, verbal promise, year-end bonus, commission dispute, salary advance, employee owes me money, cash in hand, paying staff by WeChat]

@@ -23,15 +23,15 @@ zh-Hans:
   conditions: 执照没注销就得报。个体户可以选择不公开年报内容，但不能不交。不想再经营的应当去注销，停报年报解决不了问题。
   keywords: [工商年报, 营业执照年检, 年审, 年报忘了报, 年报逾期, 补报, 经营异常怎么解除, 年报要钱吗, 年报短信, 市监局来电话, 周年申报, 代办年报]
 en:
-  title: File the free annual report by 30 June
+  title: File your business's free annual report by 30 June
   body: |
     Companies and sole traders must report on the previous year between 1 January and 30 June, even if they did no trade. Filing costs nothing.
 
     Submit the annual report (年报) on the national company register (国家企业信用信息公示系统). Sole traders may use paper, and start the year after opening. It goes to the market regulator, so [tax returns](app://item/file-business-tax-returns) do not count.
 
-    Miss the deadline and you appear on the public list of abnormal businesses (经营异常名录). A company may also be penalised and restricted in tenders. File the missing years, then ask your registration office to remove you. A listed company that misses 2 years in a row, does not put it right and cannot be reached at its registered address loses its licence.
+    Miss the deadline and you appear on the public list of abnormal businesses (经营异常名录). A company may also be penalised and restricted in tenders. File the missing years, then ask your registration office to remove you. A company loses its licence if it misses 2 years in a row, stays on that list without putting things right and cannot be reached at its registered address.
 
-    If a caller says you are overdue and must pay through a mini program, hang up and check for yourself. A gang tried in Jingde, Anhui took ¥98 to ¥398 each from 10,099 sole traders, and its leaders got over 10 years. If you have paid, call 110 or 96110 at once to stop the transfer.
+    If a caller says you are overdue and must pay through a mini program, hang up and check for yourself. A gang tried in Jingde, Anhui took ¥98 to ¥398 each from 10,099 sole traders, and its leaders were jailed for over 10 years. If you have paid, call 110 or 96110 at once to stop the transfer.
   effort: Once a year
   conditions: The duty lasts until you deregister. Sole traders may keep the contents private but must still file. If you have finished trading, deregister rather than let the reports lapse.
   keywords: [annual return, confirmation statement, annual inspection, renew business license, missed deadline, late filing, abnormal operations list, annual report fee, scam text, GSXT, nianbao]

@@ -21,7 +21,7 @@ zh-Hans:
 
     该办许可却没办的，《食品安全法》罚得很重：所得、食品、原料和设备一律没收；货值不满 1 万元，罚 5 万到 10 万元，达到 1 万元则罚货值的 10 到 20 倍。
   effort: 办证要几周
-  conditions: 改造场地的钱要另算。免食品许可不等于免营业执照。小作坊和摊贩卖出不合安全标准的食品，顾客同样可以索赔十倍。
+  conditions: 改造场地的钱要另算。免食品许可不等于免营业执照。小作坊和摊贩卖出不合安全标准的食品，顾客同样可以索赔价款的十倍。
   keywords: [食品经营许可证, 卫生许可证, 私房蛋糕, 家庭厨房, 朋友圈卖吃的, 摆摊卖小吃, 夜市, 外卖店, 自制腊肉, 土猪肉, 食肆牌照, 小餐饮登记]
 en:
   title: Find out which food permit you need before selling
@@ -37,5 +37,5 @@ en:
 
     The Food Safety Law is severe where a required permit is missing. Gains, food, ingredients and equipment are confiscated. The fine is ¥50,000 to ¥100,000 where the goods are worth under ¥10,000, and 10 to 20 times their value from there upwards.
   effort: Several weeks
-  conditions: Bringing premises up to standard costs extra. Exemption from a food permit is not exemption from a business licence. Customers can claim tenfold damages for unsafe food from small workshops and stalls too.
+  conditions: Bringing premises up to standard costs extra. Exemption from a food permit is not exemption from a business licence. Customers can claim ten times the price for unsafe food from small workshops and stalls too.
   keywords: [food license, hygiene certificate, home bakery, sell homemade food, cottage food, street food, night market, takeaway, food truck, open a cafe, butcher, selling cakes on WeChat]

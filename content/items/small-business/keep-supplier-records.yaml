@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 进货留凭证，便宜得反常的别要
   body: |
-    误卖了假名牌，想免赔就得证明你不知情、货的来路正当，并说出供货人。没有单据，这条路就走不通。
+    不知情卖了假名牌，想免赔就得证明货的来路正当，并说出供货人。没有单据，这条路就走不通。
 
     - 按批存档：合同、发票、转账记录，加上供货商的执照和品牌授权。谁采购谁签名。
     - 只说是“尾单”“免税货”却不给票的不收。陌生人白送你代卖的也不收，随后可能就有人来取证索赔。
@@ -27,11 +27,11 @@ en:
   body: |
     If you unknowingly sell fakes, you escape damages only by proving you bought them lawfully and naming the supplier. Without paperwork, that defence is closed.
 
-    - For each batch, file the contract, invoice, payment record, and the supplier's licence and brand authorisation. Have the buyer sign for it.
+    - For each batch, file the contract, invoice, payment record, and the supplier's licence and brand authorisation. Have whoever ordered the batch sign for it.
     - Refuse "factory surplus" or "duty-free" goods that come without receipts. Refuse free stock from strangers too, as a test purchase and a claim may follow.
     - If you suspect a fake, withdraw and seal it, then contact the brand or the market regulator (市场监管部门). Never move or destroy goods or accounts.
 
-    Knowingly selling counterfeits carries up to 3 years once gains reach ¥30,000 or sales reach ¥50,000, and 3 to 10 years at ten times those sums. Unsold stock counts at three times the sales threshold. Under a 2025 judicial interpretation, trading far below market price without good reason, or destroying evidence once found out, can establish that you knew unless you prove otherwise. When a company commits the offence, the manager responsible is punished along with the staff involved.
+    Knowingly selling counterfeits carries up to 3 years in prison once gains reach ¥30,000 or sales reach ¥50,000, and 3 to 10 years at ten times those sums. Unsold stock counts at three times the sales threshold. Under a 2025 judicial interpretation, trading far below market price without good reason, or destroying evidence once found out, can establish that you knew unless you prove otherwise. When a company commits the offence, the manager responsible is punished along with the staff involved.
   effort: Minutes per batch
   conditions: Matters most in cosmetics, alcohol, baby goods, electronics and clothing. Records can spare you damages to the brand owner but do not let you keep selling. Cases below the criminal threshold can still bring confiscation and fines.
   keywords: [knockoff, replica, fake goods, sued by a brand, trademark infringement, wholesaler, grey market, proof of purchase, innocent seller defense, consignment, "didn't know it was fake"]

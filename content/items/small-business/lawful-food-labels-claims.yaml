@@ -18,7 +18,7 @@ zh-Hans:
     - 散装食品也得写品名、日期或批号、保质期和商家信息。
     - 详情页、直播、朋友圈里，删掉“降血糖”一类的话。普通食品连保健功能也不能讲。
 
-    漏标必填项，货值不满 1 万元的罚 5000 到 5 万元，更多的罚货值 5 到 10 倍；买家还可索赔十倍价款，至少 1000 元。无碍安全、也不误导人的错别字，则是先令你改正。广告宣称疗效，依《广告法》罚广告费的 1 到 3 倍，费用难以计算的罚 10 万到 20 万元，严重的加重并可吊销执照。
+    漏标必填项，除没收食品和所得，货值不满 1 万元的罚 5000 到 5 万元，满 1 万元的罚货值 5 到 10 倍；买家还可索赔十倍价款，至少 1000 元。无碍安全、也不误导人的错别字，则是先令你改正。广告宣称疗效，依《广告法》罚广告费的 1 到 3 倍，费用难以计算的罚 10 万到 20 万元，严重的加重并可吊销执照。
 
     新标准 GB 7718-2025 于 2027 年 3 月 16 日生效，要求在单独区域醒目标出生产日期和到期日，先包好再称重或计件卖的也将纳入。印包装别囤太多。
   effort: 每批核对一次
@@ -33,9 +33,9 @@ en:
     - Loose food still needs a name, date or batch number, shelf life and trader's details.
     - Cut claims like "lowers blood sugar" from listings, livestreams and social posts. Ordinary food may not claim health functions either.
 
-    Omitting a required detail brings a fine of ¥5,000 to ¥50,000 on goods worth under ¥10,000, or 5 to 10 times their value above that. Buyers can also claim ten times the price, at least ¥1,000. A harmless typo that misleads nobody first gets an order to correct it. Advertising a cure costs 1 to 3 times the advertising spend, or ¥100,000 to ¥200,000 if that cannot be worked out. Serious cases pay more and can lose their licence.
+    Omit a required detail and the food and your gains are confiscated. The fine is ¥5,000 to ¥50,000 on goods worth under ¥10,000, or 5 to 10 times their value at ¥10,000 or more. Buyers can also claim ten times the price, at least ¥1,000. A harmless typo that misleads nobody first gets an order to correct it. Under the Advertising Law, claiming a cure brings a fine of 1 to 3 times the advertising spend, or ¥100,000 to ¥200,000 if that cannot be worked out. In serious cases the fine is higher and you can lose your business licence.
 
     A new standard, GB 7718-2025, takes effect on 16 March 2027. It requires a clear, separate panel with production and expiry dates, and extends to packed food sold by weight or piece. Avoid overstocking old packaging.
   effort: Check each batch
-  conditions: Under the current standard, prepackaged means packed in advance in a fixed, stated quantity. A bag or box does not make food weighed to order, freshly made or taken away count. Some foods and very small packs may omit certain details.
+  conditions: Under the current standard, prepackaged means packed in advance in a fixed, stated quantity. Food that is weighed to order, freshly made or sold as a takeaway does not become prepackaged just because it is in a bag or box. Some foods and very small packs may omit certain details.
   keywords: [food labeling, packaging rules, best before, use by date, ingredient list, false advertising, health claims, banned words, herbal tea, detox, tenfold compensation, live selling]

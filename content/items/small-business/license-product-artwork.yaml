@@ -17,7 +17,7 @@ zh-Hans:
     - 外包设计时，合同注明素材出处、许可范围和侵权由谁赔。
     - 卡通角色、明星照片不要擅用；标志也别仿得让人认错，那会侵犯商标权。
 
-    《著作权法》把擅自改编和照抄都列为侵权，后果除了赔钱、罚款，还可能是刑罚。按 2025 年的司法解释，为牟利印售他人的美术作品，数量满 500 份、获利满 3 万元、经营额满 5 万元，三者占一就可判 3 年以下；达到十倍，判 3 到 10 年。
+    《著作权法》把擅自改编和照抄都列为侵权，后果除了赔钱、罚款，还可能是刑罚。按 2025 年的司法解释，为牟利擅自印售他人的美术作品，数量满 500 份、获利满 3 万元、经营额满 5 万元，三者占一就可判 3 年以下；达到十倍，判 3 到 10 年。
   effort: 每张图查一次
   conditions: 图是设计师给的，卖货的人也要对外担责。只转卖别人印好的侵权品同样有风险，获利满 5 万元或销售满 10 万元可判 5 年以下。没到这些数，仍可能要赔偿。
   keywords: [图片侵权, 字体侵权, 版权, 盗图, 二创周边, 同人谷子, 动漫印花, 定制T恤, 手机壳图案, 改图算侵权吗, logo相似, 收到律师函, 智慧财产权]
@@ -31,7 +31,7 @@ en:
     - Have a designer's contract state the source of all material, the scope of the licence and who pays for infringement.
     - Do not help yourself to cartoon characters or celebrity photos. A logo close enough to confuse buyers infringes a trade mark.
 
-    The Copyright Law treats unauthorised adaptation as infringement, just like copying, and the consequences go beyond damages and fines. Under a 2025 judicial interpretation, reproducing and selling artwork for profit carries up to 3 years once you reach 500 copies, ¥30,000 in gains or ¥50,000 in turnover. At ten times any of those, it is 3 to 10 years.
+    The Copyright Law treats unauthorised adaptation as infringement, just like copying, and the consequences go beyond damages and fines. Under a 2025 judicial interpretation, reproducing and selling someone else's artwork for profit without permission carries up to 3 years in prison once you reach 500 copies, ¥30,000 in gains or ¥50,000 in turnover. At ten times any of those, it is 3 to 10 years.
   effort: Check each image
   conditions: The seller is liable even when a designer supplied the image. Reselling infringing goods made by others carries up to 5 years at ¥50,000 in gains or ¥100,000 in sales. Below these figures you can still owe damages.
   keywords: [copyright infringement, font license, fan art, merch, print on demand, T-shirt design, phone case, anime characters, royalty free, lookalike trademark, cease and desist]

@@ -20,10 +20,10 @@ zh-Hans:
 
     已经汇了款，赶紧拨 110 或 96110 止付，保存合同、聊天和转账凭证。受骗签的合同，发现后 1 年内可请求法院或仲裁机构撤销，不过赢了也未必追得回钱。
   effort: 付款前 1 小时
-  conditions: 适用于代运营、开店课程和“无货源”项目。对方确有服务、只是业绩不好的，一般按合同纠纷处理，靠协商、投诉或诉讼解决。依据是判例和警方通报，看不出骗局占多大比例。
+  conditions: 适用于代运营、开店课程和“无货源”项目。对方确有服务、只是业绩不好的，一般按合同纠纷处理，靠协商、投诉或诉讼解决。依据是法院案例和警方通报，看不出骗局占多大比例。
   keywords: [无货源电商, 跨境电商骗局, 一件代发, 淘宝代运营, 抖音小店, 店铺托管, 开店培训退费, 带货课, 提现不了, 货款被冻结, 网拍, 开网店被骗]
 en:
-  title: Stop paying when an online shop service wants more
+  title: Stop paying an online shop agency that keeps adding fees
   body: |
     "No stock needed, profit guaranteed" is common bait. When upgrade fees, advances for goods or an unfreezing charge follow, pay nothing further.
 

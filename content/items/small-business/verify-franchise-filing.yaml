@@ -17,7 +17,7 @@ zh-Hans:
     3. 索要披露文件，重点读收费明细、退保证金的条件、加盟店的数量和盈亏、近 2 年的审计摘要、近 5 年的诉讼仲裁。利润数字要问出处。
     4. 让合同写明签约后多少天内你可以单方退出。
 
-    这些都是《商业特许经营管理条例》给品牌方定的义务：首次签下加盟商后 15 日内备案，签约前书面披露 12 项信息，合同里留出冷静期。已经签了才发现对方隐瞒或造假的，你有权解约。
+    《商业特许经营管理条例》要求品牌方做到：首次签下加盟商后 15 日内备案，签约前书面披露 12 项信息，合同里留出冷静期。已经签了才发现对方隐瞒或造假的，你有权解约。
   effort: 几个小时
   conditions: 条例没有规定冷静期的天数，全看合同怎么写。有备案不等于能赚钱。对方只卖代运营或开店课程的，不一定属于特许经营。
   keywords: [奶茶店加盟, 加盟骗局, 快招公司, 加盟被骗, 加盟费能退吗, 招商, 连锁店, 区域代理, 两店一年, 品牌靠不靠谱, 割韭菜, 加盟金]
@@ -28,10 +28,10 @@ en:
 
     1. Search the franchise register (商业特许经营信息管理系统) for the full name of the contracting company.
     2. Visit its own outlets. It must run at least 2 directly, with more than 1 year of trading.
-    3. In the disclosure, read the fees, deposit refund terms, number and results of franchisees, audit summaries for 2 years and lawsuits and arbitrations for 5. Ask where profit figures come from.
+    3. In the disclosure, read the fees, deposit refund terms, number and results of franchisees, audit summaries for the last 2 years, and lawsuits and arbitrations in the last 5. Ask where profit figures come from.
     4. Have the contract state how many days you have to withdraw after signing.
 
-    The Commercial Franchise Regulations impose all of this. A franchisor must file within 15 days of its first franchise contract, disclose 12 kinds of information in writing before you sign, and include a cooling-off period. If you find afterwards that it hid or falsified information, you may terminate.
+    Under the Commercial Franchise Regulations, a franchisor must file within 15 days of its first franchise contract, disclose 12 kinds of information in writing before you sign, and include a cooling-off period. If you find afterwards that it hid or falsified information, you may terminate.
   effort: A few hours
   conditions: The regulations set no length for the cooling-off period, so the contract decides. A filing is no promise of profit. Firms that sell only shop management or courses may fall outside these rules.
   keywords: [franchise scam, franchise fee refund, bubble tea shop, chain store, is this brand legit, FDD, MOFCOM, regional agent, cancel franchise agreement, due diligence, business opportunity]
