@@ -4,7 +4,7 @@ icon: pulse-outline
 emergencyGroup: illness
 phoneNumbers: ['120']
 hasPacer: true
-relatedIds: [scenario-infant-not-breathing, scenario-adult-choking, scenario-drowning, scenario-electric-shock]
+relatedIds: [scenario-infant-not-breathing, scenario-adult-choking, scenario-drowning, scenario-electric-shock, scenario-seizure, scenario-stroke]
 itemIds: [cpr-and-aed]
 links:
   - url: https://www.msdmanuals.com/en-in/home/multimedia/figure/opening-an-airway-in-an-adult-or-child
@@ -15,15 +15,15 @@ zh-Hans:
   intro: 没学过也能救，拿不准就动手。以下用于成人和满 1 岁的孩子。
   steps:
     - command: 拍肩大喊，看有没有呼吸
-      detail: 没反应，又不喘气或只是偶尔倒气，就往下做。呼吸正常的不用按，让他侧躺并打 120。
+      detail: 最多看 10 秒：没反应，又不喘气或只是偶尔倒气，就往下做。呼吸正常的不用按，让他侧躺并打 120。
     - command: 打 120，开免提
-      detail: 旁边有人，就点名让他打电话、找 AED（除颤器）。你马上动手。
+      detail: 有旁人就点名让他打电话、找 AED（除颤器），你马上动手。只有你又没法免提：救成人先打电话，救孩子先做 1–2 分钟再打。
     - command: 双手叠放在胸口正中
       detail: 让他仰躺在地上，你跪在一侧。掌根放在两乳头中间，手臂伸直。
     - command: 用力快压，每秒 2 下
       detail: 成人压下 5–6 厘米，孩子约 5 厘米。每压一下，都让胸口完全弹回来。
     - command: 孩子或溺水的人：加上吹气
-      detail: 每压 30 下，抬起他的下巴、捏住鼻子，嘴对嘴吹 2 口。不会吹就一直压。
+      detail: 每压 30 下，让他头后仰、抬起下巴，捏住鼻子嘴对嘴吹 2 口，吹到胸口鼓起。不会吹就一直压。
     - command: AED 一到就开机
       detail: 照语音把电极片贴在裸露的胸口。分析和电击时谁都别碰他，之后立刻接着压。
     - command: 一直压到急救人员接手
@@ -40,15 +40,15 @@ en:
   intro: You need no training, and if in doubt you should start. This is for adults and children aged 1 or over.
   steps:
     - command: Tap, shout and look for breathing
-      detail: No response, and no breathing or only gasps, means carry on below. If breathing is normal, just roll them on their side and call 120.
+      detail: Take 10 seconds at most, then follow the steps below if there is no response and no breathing or only gasps. If breathing is normal, just roll them on their side and call 120.
     - command: Call 120 on speakerphone
-      detail: If others are there, pick one to call and fetch an AED (defibrillator). You start at once.
+      detail: Pick someone to call and fetch an AED (defibrillator) while you start. Alone with no speakerphone, call first for an adult, but give a child 1–2 minutes of CPR first.
     - command: Stack your hands on the centre of the chest
       detail: Lay them face up on the floor and kneel beside them. Put the heel of your hand between the nipples, arms straight.
     - command: Push hard and fast, twice a second
       detail: Go down 5–6 cm for an adult, about 5 cm for a child. Let the chest rise fully each time.
     - command: A child, or drowning? Add breaths
-      detail: After every 30 pushes, lift the chin, pinch the nose and give 2 breaths mouth to mouth. If you cannot, just keep pushing.
+      detail: After every 30 pushes, tilt the head back, lift the chin, pinch the nose and give 2 breaths mouth to mouth so that the chest rises. If you cannot, just keep pushing.
     - command: Switch on the AED as soon as it arrives
       detail: Follow its voice and stick the pads on the bare chest. Keep everyone clear while it analyses and shocks, then push again at once.
     - command: Keep going until the crew takes over

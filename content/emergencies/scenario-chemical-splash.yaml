@@ -11,18 +11,18 @@ links:
 zh-Hans:
   title: 化学品溅进眼睛或溅到身上
   shortTitle: 化学品溅到眼或皮肤
-  intro: 先冲水，再去医院。身上沾的是石灰、水泥等干粉，隔着布快速掸掉再冲。
+  intro: 先冲水，再去医院。就用最近的水龙头或淋浴。
   steps:
     - command: 马上用大量清水冲
-      detail: 用最近的水龙头或淋浴，凉水、微温水都行。别让冲下的水流到没受伤的地方。
+      detail: 皮肤上是石灰、水泥等干粉，先隔着布快速掸掉再冲。凉水、微温水都行，别让冲下的水流到没受伤的地方。
     - command: 进了眼睛：撑开眼皮冲
       detail: 歪头让伤眼在下，用缓水流从鼻侧往外冲。有隐形眼镜就边冲边摘。
     - command: 边冲边脱掉沾到的衣物
-      detail: 鞋袜也要脱，别蹭到脸。帮忙的人戴上手套，免得自己沾到。
+      detail: 鞋袜也要脱，套头的衣服尽量剪开，别蹭到脸。帮忙的人戴上手套，免得自己沾到。
     - command: 叫人打 120，水别停
       detail: 告诉接线员是什么化学品、溅到了哪里。只有你就开免提。
-    - command: 看着表，冲满 15 分钟
-      detail: 这是最短时间。救护车没到就接着冲，可以冲到 1 小时左右。
+    - command: 看着表，至少冲 15 分钟
+      detail: 救护车没到就接着冲，可以冲到 1 小时左右。
     - command: 带上包装去急诊
       detail: 拍下标签也行。眼睛溅到的，即使不疼了也要立刻看眼科。
   warnings:
@@ -34,18 +34,18 @@ zh-Hans:
 en:
   title: A chemical has splashed into eyes or on to skin
   shortTitle: Chemical in eyes or on skin
-  intro: Rinse first, hospital second. If it is a dry powder such as lime or cement, brush it off the skin with a cloth before rinsing.
+  intro: Rinse first, hospital second. Use the nearest tap or shower.
   steps:
     - command: Flood it with running water now
-      detail: Use the nearest tap or shower, cool or lukewarm. Keep the run-off away from unhurt skin.
+      detail: First brush any dry powder, such as lime or cement, off the skin with a cloth. Use cool or lukewarm water and keep the run-off away from unhurt skin.
     - command: In an eye? Hold the lids open and rinse
       detail: Tilt the head with that eye lowest and run gentle water from the nose outwards. Take out contact lenses as you rinse.
     - command: Strip off splashed clothes as you rinse
-      detail: Include shoes and socks, and keep them off the face. Helpers should wear gloves.
+      detail: Include shoes and socks, and if you can, cut off tops so they do not touch the face. Helpers should wear gloves.
     - command: Have someone call 120 while you rinse
       detail: Say what the chemical is and where it landed. Alone, use speakerphone.
     - command: Rinse for at least 15 minutes by the clock
-      detail: That is the minimum. Carry on until the ambulance comes, for up to about 1 hour.
+      detail: Carry on until the ambulance comes, for up to about 1 hour.
     - command: Take the container to hospital
       detail: A photo of the label will do. A splashed eye needs an eye doctor at once, even if it no longer hurts.
   warnings:

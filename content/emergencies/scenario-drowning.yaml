@@ -12,14 +12,16 @@ zh-Hans:
   steps:
     - command: 大声喊人，打电话求救
       detail: 让旁人分头打 120 和 110，说清在哪段岸边。只有你就开免提。
-    - command: 扔漂浮物，或伸长竿
+    - command: 留在岸上，扔漂浮物或伸长竿
       detail: 救生圈、盖紧的空桶、绳子、树枝都行。拉人时趴低，别被带下水。
     - command: 上岸后拍肩喊他，看呼吸
       detail: 呼吸正常就侧躺、保暖。叫不醒，又不喘气或只倒气，马上做下面两步。
     - command: 没正常呼吸：先吹 2 口气
-      detail: 让他仰躺，抬下巴、捏鼻子，嘴对嘴吹到胸口鼓起；婴儿连口鼻一起包住。不会吹就直接按压。
+      detail: 让他仰躺、头后仰，抬下巴、捏鼻子，嘴对嘴吹到胸口鼓起。婴儿的头放平，连口鼻一起包住吹。
     - command: 压 30 下，吹 2 口
-      detail: 压胸口正中，每秒 2 下，深约 5 厘米，婴儿约 4 厘米。反复做到他正常呼吸或急救人员接手。
+      detail: 压胸口正中，每秒 2 下，成人深 5–6 厘米，孩子约 5 厘米，婴儿约 4 厘米。不会吹就一直压。
+    - command: 不停重复，有 AED 就用
+      detail: 做到他正常呼吸或急救人员接手。有人取来 AED（除颤器），就擦干胸口，开机照语音做。
     - command: 救醒了也要去医院
       detail: 脱掉湿衣、裹暖，让他侧躺着等车。一直留意呼吸。
   warnings:
@@ -34,18 +36,20 @@ en:
   steps:
     - command: Shout for help and call 120 and 110
       detail: Get others to make the calls and say exactly where you are. Alone, use speakerphone.
-    - command: Throw a float or reach with a pole
-      detail: A lifebuoy, sealed empty container, rope or branch will do. Lie low as you pull so you are not dragged in.
-    - command: Once they are out, check for breathing
+    - command: Stay on land and use a float or a pole
+      detail: Throw a lifebuoy, sealed empty container or rope, or reach with a branch. Lie low as you pull so you are not dragged in.
+    - command: Once out, tap, shout and check breathing
       detail: If it is normal, keep them warm on their side. If they are unresponsive and only gasping or not breathing, do the next two steps.
     - command: No normal breathing? Give 2 breaths first
-      detail: Lay them face up, lift the chin, pinch the nose and blow until the chest rises (cover a baby's mouth and nose). If you cannot, go straight to pushing.
+      detail: Lay them face up, tilt the head back, lift the chin, pinch the nose and blow into the mouth until the chest rises. Keep a baby's head level and cover both mouth and nose.
     - command: Give 30 chest pushes, then 2 breaths
-      detail: Push mid-chest twice a second, about 5 cm deep or 4 cm for a baby. Repeat until they breathe normally or help takes over.
+      detail: Push mid-chest twice a second, 5–6 cm deep for an adult, about 5 cm for a child or 4 cm for a baby. If you cannot give breaths, just keep pushing.
+    - command: Keep going, and use an AED if one comes
+      detail: Continue until they breathe normally or help takes over. If someone brings an AED (defibrillator), dry the chest, switch it on and follow its voice.
     - command: Get them to hospital even if they recover
       detail: Take off wet clothes, wrap them up and keep them on their side. Watch their breathing until the ambulance comes.
   warnings:
     - Do not jump in or form a human chain.
-    - Do not hang them upside down or press the belly to drain water.
+    - Do not hang them upside down or press the belly to drain water. It delays CPR.
     - Do not walk on to ice to reach someone who has fallen through.
   keywords: [drown, drowned, near drowning, fell in the water, fell in river, fell in lake, fell in pond, fell in pool, child under water, under water in the bath, face down in water, pulled from the water, swimmer in trouble, swept out to sea, overboard, fell through ice, inhaled water, water rescue]

@@ -8,15 +8,15 @@ itemIds: [electric-shock-first-aid, cpr-and-aed, cool-burns-with-water]
 zh-Hans:
   title: 有人触电了
   shortTitle: 触电
-  intro: 先别碰他。如果是高压线或变压器，退远打 119 和 120，等供电部门断电。
+  intro: 他可能还连着电，你一碰也会触电。
   steps:
-    - command: 拉下总闸，或拔掉插头
-      detail: 手要干燥，脚别踩水。同时喊人打 120。
+    - command: 别碰他，先拉总闸或拔插头
+      detail: 手要干燥，脚别踩水，同时喊人打 120。如果是高压线或变压器，退远打 119 和 120，等供电部门断电。
     - command: 断不了电：用干燥木棍拨开
       detail: 站在干燥处，用干的木棍或塑料杆把电线拨离他。这个办法仅限家用电。
     - command: 确定没电了，再上前叫他
       detail: 看他有没有反应、呼吸是否正常。还没人打 120，就开免提打。
-    - command: 叫不醒且呼吸异常：心肺复苏
+    - command: 叫不醒、没正常呼吸：心肺复苏
       detail: 让他仰躺，用力压胸口正中，每秒 2 下，孩子每 30 下加吹 2 口气。有 AED（除颤器）就开机照做。
     - command: 呼吸正常：躺着等救护车
       detail: 没醒就让他侧躺。有烧伤，在远离电源处用凉水冲 20 分钟，再盖上干净的布。
@@ -31,10 +31,10 @@ zh-Hans:
 en:
   title: Someone has had an electric shock
   shortTitle: Electric shock
-  intro: Do not touch them yet. If it is a power line or transformer, stay well back, call 119 and 120, and wait for the supply to be cut.
+  intro: The current may still be flowing, and touching them could shock you too.
   steps:
-    - command: Switch off at the mains or pull the plug
-      detail: Keep your hands dry and your feet out of water. Shout for someone to call 120.
+    - command: Don't touch them. Cut the power first
+      detail: With dry hands and feet, switch off at the mains or pull the plug, and have someone call 120. For a power line or transformer, stay well back, call 119 and 120, and wait for the supply to be cut.
     - command: Can't cut the power? Use a dry wooden stick
       detail: Stand somewhere dry and push the wire off them with dry wood or plastic. This is for household current only.
     - command: Go to them only once the current is off

@@ -3,15 +3,15 @@ theme: safety
 icon: speedometer-outline
 emergencyGroup: hazard
 phoneNumbers: ['119', '120']
-relatedIds: [scenario-carbon-monoxide, scenario-building-fire, scenario-burn-or-scald]
+relatedIds: [scenario-carbon-monoxide, scenario-building-fire, scenario-burn-or-scald, scenario-cardiac-arrest]
 itemIds: [gas-leak-first-steps]
 zh-Hans:
   title: 家里闻到了燃气味
   shortTitle: 闻到燃气味
   intro: 别在屋里打电话，到室外再用手机。一点火花就可能引爆。
   steps:
-    - command: 别碰任何开关和明火
-      detail: 灯和电器开着的就让它开着。气味很浓或已经头晕，什么都别管，直接带人出去。
+    - command: 屋里禁用开关、明火和电话
+      detail: 灯和电器保持原样，别开也别关。气味很浓或已经头晕，什么都别管，直接带人出去。
     - command: 关上燃气阀门
       detail: 管道气关家里的总阀，罐装气关瓶口的阀。一时找不到就先撤。
     - command: 顺手推开门窗
@@ -33,7 +33,7 @@ en:
   shortTitle: Smell of gas
   intro: Do not call from indoors. One spark can ignite the gas, so use your phone only once you are outside.
   steps:
-    - command: Touch no switches and light no flames
+    - command: No switches, flames or phone calls indoors
       detail: Leave lights and appliances as they are. If the smell is strong or anyone is dizzy, get everyone straight out.
     - command: Turn off the gas
       detail: Close your home's main valve, or the valve on the cylinder. If you cannot find it quickly, leave.

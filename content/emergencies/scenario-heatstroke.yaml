@@ -3,7 +3,7 @@ theme: safety
 icon: sunny-outline
 emergencyGroup: illness
 phoneNumbers: ['120']
-relatedIds: [scenario-cardiac-arrest, scenario-seizure, scenario-stroke]
+relatedIds: [scenario-cardiac-arrest, scenario-seizure, scenario-stroke, scenario-infant-not-breathing, scenario-low-blood-sugar]
 itemIds: [heatstroke-first-aid, cpr-and-aed]
 zh-Hans:
   title: 大热天有人头晕、犯迷糊
@@ -20,8 +20,8 @@ zh-Hans:
       detail: 小口慢慢喝凉的运动饮料或淡盐水，没有就喝凉水。
     - command: 守着他，看有没有好转
       detail: 呕吐或昏睡就让他侧躺。吐了、越来越重，或 1 小时还没缓过来，都要送医。
-    - command: 叫不醒且呼吸异常：心肺复苏
-      detail: 把他移出水、平放在地。双手叠在胸口正中用力压，每秒 2 下，直到急救人员接手。
+    - command: 叫不醒、没正常呼吸：心肺复苏
+      detail: 把他移出水、平放在地，用力压胸口正中，每秒 2 下，直到急救人员接手。孩子每 30 下加吹 2 口气。
   warnings:
     - 不要给神志不清的人灌水、灌药。
     - 不要等救护车到了才降温。
@@ -33,7 +33,7 @@ en:
   intro: Confusion may mean heatstroke, even if they are still sweating. Cooling cannot wait.
   steps:
     - command: Get them into shade and remove outer clothes
-      detail: Use a tree or an air-conditioned room, whichever is nearer.
+      detail: Move them under trees or into an air-conditioned room, whichever is nearer.
     - command: Confused or burning hot? Call 120
       detail: Call too for slurred speech, a seizure or unconsciousness. Use speakerphone and cool them as you talk.
     - command: Keep soaking them with cold water and fanning
@@ -41,11 +41,11 @@ en:
     - command: Give a drink only if they are fully alert
       detail: Offer slow sips of a cool sports drink or lightly salted water. Plain water will do.
     - command: Stay and watch for improvement
-      detail: Roll them on their side if they vomit or get drowsy. Vomiting, getting worse or no recovery in 1 hour means hospital.
+      detail: Roll them on their side if they vomit or get drowsy. Get them to hospital if they vomit, get worse or have not recovered in 1 hour.
     - command: Unresponsive, not breathing normally? CPR
-      detail: Get them out of any water and flat on the ground. Push hard on the centre of the chest, twice a second, until help takes over.
+      detail: Lay them flat, out of any water, and push hard on the centre of the chest, twice a second, until help takes over. Give a child 2 breaths after every 30 pushes.
   warnings:
-    - Do not give drink or medicine to anyone who is confused.
+    - Do not give drinks or medicine to anyone who is confused.
     - Do not wait for the ambulance before cooling.
     - Do not give alcohol or very sugary drinks.
   keywords: [heatstroke, heat stroke, sunstroke, heat exhaustion, heat illness, hyperthermia, overheated, fainted in the heat, collapsed in the sun, too much sun, sick from the heat, hot dry skin, stopped sweating, left in hot car, runner collapsed, heat cramps]

@@ -10,8 +10,8 @@ zh-Hans:
   shortTitle: 婴儿噎住、哭不出
   intro: 还能大声哭、用力咳，就守着让他咳。哭不出声、咳不动或脸发紫，马上动手。
   steps:
-    - command: 让宝宝趴在你的前臂上
-      detail: 手托下巴，别掐脖子，让头低于身体。同时喊人打 120，没人就开免提。
+    - command: 哭不出声：让宝宝趴在你前臂上
+      detail: 前臂搁在大腿上，手托下巴、别掐脖子，让头低于身体。同时喊人打 120，没人就开免提。
     - command: 用力拍背 5 下
       detail: 用掌根，拍在两块肩胛骨中间。
     - command: 没出来：翻身压胸 5 下
@@ -21,7 +21,7 @@ zh-Hans:
     - command: 没反应了：心肺复苏
       detail: 平放在桌面或地上，用掌根压胸口正中 30 下。深约 4 厘米，每秒 2 下。
     - command: 看一眼嘴里，再吹 2 口
-      detail: 看得见的东西才取，然后用嘴包住口鼻轻吹。压 30 下、吹 2 口，做到急救人员接手。
+      detail: 看得见的东西才取，再把头放平、下巴稍抬，用嘴包住口鼻轻吹。压 30 下、吹 2 口，做到急救人员接手。
   warnings:
     - 不要压宝宝的肚子。
     - 不要伸手指去抠看不见的东西。
@@ -32,8 +32,8 @@ en:
   shortTitle: Baby choking, can't cry
   intro: If the baby can cry loudly or cough hard, watch and let them cough. If they are silent, coughing weakly or turning blue, act now.
   steps:
-    - command: Lay the baby face down along your forearm
-      detail: Hold the jaw, not the throat, with the head lower than the body. Shout for someone to call 120, or use speakerphone.
+    - command: Can't cry? Lay them face down on your forearm
+      detail: Rest your arm on your thigh and hold the jaw, not the throat, with the head lower than the body. Shout for someone to call 120, or use speakerphone.
     - command: Give 5 firm back blows
       detail: Strike between the shoulder blades with the heel of your hand.
     - command: Still stuck? Turn over for 5 chest thrusts
@@ -43,9 +43,9 @@ en:
     - command: Unresponsive? Start CPR
       detail: Lay the baby on a table or the floor and push mid-chest 30 times with the heel of one hand. Go about 4 cm deep, twice a second.
     - command: Look in the mouth, then give 2 breaths
-      detail: Remove only what you can see, then cover the mouth and nose with your mouth and blow gently. Repeat 30 pushes and 2 breaths until help takes over.
+      detail: Remove only what you can see, then keep the head level, lift the chin slightly and blow gently with your mouth sealed over the mouth and nose. Repeat 30 pushes and 2 breaths until help takes over.
   warnings:
     - Do not press on the baby's belly.
     - Do not poke for something you cannot see.
-    - Do not shake the baby upside down or give water.
+    - Do not dangle or shake the baby, or try to wash it down with water.
   keywords: [infant choking, newborn choking, baby choked, baby Heimlich, infant Heimlich, choking on milk, choking on formula, choking on spit-up, choking on a toy, baby choking on food, stuck in baby's throat, baby can't cry, baby can't breathe, baby turning blue, baby going purple, baby gagging, baby blocked airway, baby back slaps]

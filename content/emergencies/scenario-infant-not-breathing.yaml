@@ -4,7 +4,7 @@ icon: fitness-outline
 emergencyGroup: child
 phoneNumbers: ['120']
 hasPacer: true
-relatedIds: [scenario-infant-choking, scenario-cardiac-arrest, scenario-newborn-danger-signs]
+relatedIds: [scenario-infant-choking, scenario-cardiac-arrest, scenario-newborn-danger-signs, scenario-drowning, scenario-seizure]
 itemIds: [infant-cpr]
 zh-Hans:
   title: 婴儿没反应，没有正常呼吸
@@ -12,7 +12,7 @@ zh-Hans:
   intro: 以下用于不满 1 岁的宝宝。按压和吹气都要做，拿不准就开始。
   steps:
     - command: 拍脚底，看有没有呼吸
-      detail: 没反应，又不喘气或只是偶尔倒气，就往下做。呼吸正常的不用按，侧抱着打 120。
+      detail: 最多看 10 秒：没反应，又不喘气或只是偶尔倒气，就往下做。呼吸正常的不用按，侧抱着打 120。
     - command: 打 120，开免提
       detail: 有别人就让他打，你马上动手。只有你又没法免提，先做 1–2 分钟再打。
     - command: 两个拇指放在胸口正中
@@ -20,9 +20,11 @@ zh-Hans:
     - command: 快压 30 下
       detail: 压下约 4 厘米，每秒 2 下。每次都让胸口弹回来。
     - command: 包住口鼻，轻吹 2 口
-      detail: 头放平，下巴稍抬，吹到胸口微微鼓起就够。嘴里有看得见的东西先取出。
+      detail: 嘴里有看得见的东西先取出。头放平，下巴稍抬，吹到胸口微微鼓起就够。
     - command: 压 30 吹 2，不停重复
-      detail: 两个人配合就改成压 15 下、吹 2 口。做到宝宝正常呼吸或急救人员接手。
+      detail: 两个人配合就改成压 15 下、吹 2 口，实在不会吹就一直压。做到宝宝正常呼吸或急救人员接手。
+    - command: 有 AED：开机照语音做
+      detail: 让别人去取 AED（除颤器），你别停手。电极片胸前、背后各贴一片，没有儿童的就用成人的。
   warnings:
     - 不要摇晃宝宝。
     - 不要把头使劲往后仰，或用力猛吹。
@@ -35,17 +37,19 @@ en:
   intro: This is for babies under 1. They need both pushes and breaths, and if in doubt you should start.
   steps:
     - command: Tap the foot and look for breathing
-      detail: No response, and no breathing or only gasps, means carry on below. If breathing is normal, just hold the baby on their side and call 120.
+      detail: Take 10 seconds at most, then follow the steps below if there is no response and no breathing or only gasps. If breathing is normal, just hold the baby on their side and call 120.
     - command: Call 120 on speakerphone
       detail: If someone else can call, start at once. Alone with no speakerphone, give 1–2 minutes of CPR before calling.
     - command: Put both thumbs on the centre of the chest
-      detail: Lay the baby face up on a table or the floor and circle the chest with your hands. If they do not reach, use the heel of one hand.
+      detail: Lay the baby face up on a table or the floor and circle the chest with your hands. If your hands do not reach round, use the heel of one hand.
     - command: Push fast 30 times
       detail: Go about 4 cm deep, twice a second. Let the chest rise each time.
     - command: Give 2 gentle breaths over mouth and nose
-      detail: Keep the head level, lift the chin slightly and blow just until the chest rises. First remove anything you can see in the mouth.
+      detail: First remove anything you can see in the mouth. Keep the head level, lift the chin slightly, seal your lips over mouth and nose and blow just until the chest rises.
     - command: Keep repeating 30 pushes and 2 breaths
-      detail: With two rescuers, use 15 pushes to 2 breaths. Continue until the baby breathes normally or the crew takes over.
+      detail: With two rescuers, use 15 pushes to 2 breaths, and if you really cannot give breaths, keep pushing. Continue until the baby breathes normally or the crew takes over.
+    - command: AED nearby? Switch it on and follow its voice
+      detail: Keep going while someone else fetches the AED (defibrillator). Put one pad on the chest and one on the back, using adult pads if there are no child ones.
   warnings:
     - Do not shake the baby.
     - Do not tip the head far back or blow hard.

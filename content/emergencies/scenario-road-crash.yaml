@@ -3,11 +3,11 @@ theme: housing
 icon: car-outline
 emergencyGroup: injury
 phoneNumbers: ['120', '122', '119']
-relatedIds: [scenario-severe-bleeding, scenario-cardiac-arrest, scenario-flood]
+relatedIds: [scenario-severe-bleeding, scenario-cardiac-arrest, scenario-flood, scenario-infant-not-breathing, scenario-burn-or-scald]
 itemIds: [road-crash-first-steps, stop-severe-bleeding, cpr-and-aed, immobilize-suspected-fracture]
 links:
-  - url: https://www.td.gov.hk/en/road_safety/road_users_code/index/chapter_10_emergencies/first_aid_on_the_road_/index.html
-    label: { zh-Hans: 香港运输署：道路上的急救（英文）, en: 'Hong Kong Transport Department: first aid on the road' }
+  - url: https://jtgl.beijing.gov.cn/jgj/jgxx/flfg/fl/205308/index.html
+    label: { zh-Hans: 《道路交通安全法》第六十八、七十条, en: 'Road Traffic Safety Law, articles 68 and 70 (in Chinese)' }
 zh-Hans:
   title: 出车祸了，有人受伤
   shortTitle: 车祸有人受伤
@@ -18,9 +18,11 @@ zh-Hans:
     - command: 打 120，开免提
       detail: 说清位置、行车方向和几人受伤。有人被卡住，或车冒烟、漏油，再打 119。
     - command: 大出血：用力压住
-      detail: 垫上衣物压紧，别松手。四肢压不住，就在上臂或大腿根缠宽布条，插棍绞到血停。
-    - command: 叫不醒且呼吸异常：心肺复苏
+      detail: 垫上衣物压紧，别松手。四肢压不住，就在上臂或大腿根缠宽布条，插棍绞到血停，记下时间，别再松开。
+    - command: 叫不醒、没正常呼吸：心肺复苏
       detail: 护着头颈把他平放到安全的地面。双手叠在胸口正中用力压，每秒 2 下。
+    - command: 昏迷但呼吸正常：盯住呼吸
+      detail: 呕吐或口鼻流血时，托稳头颈，让头和身体一起转成侧躺。有帮手就两个人一起翻。
     - command: 其他伤者留在原位
       detail: 扶稳头颈，盖衣保暖，伤肢保持原样。只有起火、来车等危险逼近时才搬。
     - command: 打 122，等交警
@@ -42,9 +44,11 @@ en:
     - command: Call 120 on speakerphone
       detail: Give the location, direction of travel and number hurt. Call 119 too if anyone is trapped or there is smoke or leaking fuel.
     - command: Heavy bleeding? Press hard on it
-      detail: Use clothing and do not let go. If a limb still pours, tie wide cloth high on the arm or thigh and twist it with a stick until it stops.
+      detail: Use clothing and do not let go. If a limb still pours, tie wide cloth high on the arm or thigh, twist it with a stick until the bleeding stops, note the time and leave it tight.
     - command: Unresponsive, not breathing normally? CPR
       detail: Supporting the head and neck, lay them flat on safe ground. Push hard on the centre of the chest, twice a second.
+    - command: Unconscious but breathing normally? Watch
+      detail: If they vomit or bleed from the mouth or nose, roll them on their side with the head, neck and body in line. Use a helper if there is one.
     - command: Leave other casualties where they are
       detail: Steady the head and neck, keep them warm and leave injured limbs as they lie. Move them only from immediate danger such as fire or traffic.
     - command: Call 122 and wait for the traffic police

@@ -11,7 +11,7 @@ zh-Hans:
   intro: 先压住，再做别的。没有干净的布，就直接用手。
   steps:
     - command: 用力压住伤口，别松手
-      detail: 垫上毛巾或衣服，把体重压上去。伤口里插着东西，就压它的两旁。
+      detail: 垫上毛巾或衣服，把体重压上去。伤口里插着东西，就压它的两旁，别让它晃动。
     - command: 打 120，让他躺下
       detail: 叫旁人打，或者开免提。给他盖件衣服保暖。
     - command: 胳膊或腿压不住：扎止血带
@@ -20,10 +20,10 @@ zh-Hans:
       detail: 把棍子固定住，再疼也别松。脖子和躯干不能扎，只能一直压。
     - command: 胸部伤口别封死
       detail: 冒泡或嘶嘶响时，按压也要留缝。腹部有内脏露出，只盖干净湿布，别塞回去。
-    - command: 叫不醒且呼吸异常：心肺复苏
+    - command: 叫不醒、没正常呼吸：心肺复苏
       detail: 双手叠在胸口正中用力压，每秒 2 下。让另一个人继续压住伤口。
     - command: 有断指：止血后包好带上
-      detail: 裹上干净湿布，封进塑料袋，再连袋放进冰水。断指不能直接碰冰或泡水。
+      detail: 给断指裹上干净湿布，封进塑料袋，再连袋放进冰水。断指不能直接碰冰或泡水。
     - command: 吐血：打 120，侧躺等
       detail: 拉柏油样黑便又头晕、出冷汗，也要叫车。只有黑便，当天去急诊。
   warnings:
@@ -38,7 +38,7 @@ en:
   intro: Pressure comes before everything else. With no clean cloth, use your hands.
   steps:
     - command: Press hard on the wound and hold
-      detail: Use a towel or clothing and lean your weight on it. If something is stuck in the wound, press on either side.
+      detail: Use a towel or clothing and lean your weight on it. If something is stuck in the wound, press on either side and keep it from moving.
     - command: Call 120 and lay them down
       detail: Have someone else call, or use speakerphone. Cover them to keep them warm.
     - command: Arm or leg still pouring? Use a tourniquet
@@ -49,8 +49,8 @@ en:
       detail: If it bubbles or hisses, leave a gap even while pressing. Cover exposed organs in the belly with a clean damp cloth, without pushing them in.
     - command: Unresponsive, not breathing normally? CPR
       detail: Push hard on the centre of the chest with both hands, twice a second. Have someone else keep pressing the wound.
-    - command: Severed finger? Stop the blood, then pack it
-      detail: Seal it in a bag inside a clean damp cloth, and put the bag in iced water. It must not touch the ice or water.
+    - command: Severed finger? Stop the bleeding first
+      detail: Wrap the finger in a clean damp cloth, seal it in a plastic bag and bring the bag in iced water. The finger must not touch the ice or water.
     - command: Vomiting blood? Call 120
       detail: Lay them on their side. Black, tarry stools need the emergency department today, or 120 if there is dizziness or a cold sweat.
   warnings:

@@ -21,12 +21,13 @@ zh-Hans:
     - command: 记住蛇的样子
       detail: 隔得够远才拍照。蛇跑了就算了，别为它耽误送医。
     - command: 一路盯着呼吸
-      detail: 呕吐或昏睡就侧躺。叫不醒且呼吸异常，就放平他，用力压胸口正中，每秒 2 下。
+      detail: 呕吐或昏睡就侧躺。叫不醒、没正常呼吸，就放平他，用力压胸口正中，每秒 2 下。
   warnings:
     - 不要割开、挤压伤口或用嘴吸。
     - 不要用绳子或止血带勒。
     - 不要冰敷、揉搓或敷草药。
     - 不要去抓蛇、打蛇。
+    - 不要喝酒，也别吃阿司匹林或布洛芬止痛。
   keywords: [蛇咬, 蛇咬伤, 蛇伤, 毒蛇, 蛇毒, 被蛇咬到, 抗蛇毒血清, 蛇毒血清, 两个牙印, 五步蛇, 银环蛇, 眼镜蛇, 竹叶青蛇, 蝮蛇, 烙铁头蛇, 饭铲头, 雨伞节, 龟壳花, 青竹蛇]
 en:
   title: Someone has been bitten by a snake
@@ -44,10 +45,11 @@ en:
     - command: Remember what the snake looked like
       detail: Take a photo only from a safe distance. If it has gone, lose no time looking.
     - command: Watch their breathing all the way
-      detail: Roll them on their side if sick or drowsy. If unresponsive and not breathing normally, lay them flat and push hard mid-chest, twice a second.
+      detail: Roll them on their side if they vomit or get drowsy. If unresponsive and not breathing normally, lay them flat and push hard mid-chest, twice a second.
   warnings:
     - Do not cut, squeeze or suck the wound.
     - Do not tie a cord or tourniquet round the limb.
     - Do not rub it or apply ice or herbs.
     - Do not try to catch or kill the snake.
+    - Do not drink alcohol, or take aspirin or ibuprofen for the pain.
   keywords: [snakebite, snake bite, snake bit me, bit by a snake, venomous snake, poisonous snake, venom, antivenom, antivenin, fang marks, suck out venom, cobra, viper, pit viper, krait, adder, rattlesnake]

@@ -16,11 +16,13 @@ zh-Hans:
     - command: 现在就告诉一个人
       detail: 当面说、打电话、发消息都行。一句就够：“我有轻生的念头，请来陪陪我。”
     - command: 拨打 12356
-      detail: 这是全国心理援助热线，不用先想好怎么说。没人接又等不了，就打 120 或 110。
+      detail: 这是全国心理援助热线，不用先想好怎么说。有的地方不是全天接听，没人接又等不了，就打 120 或 110。
     - command: 离危险的东西远一点
       detail: 把可能伤到自己的东西交给别人，去一个安全、有人的地方。
     - command: 担心别人：直接问，听他说
       detail: 可以问：“你是不是想到了自杀？”这样问不会让他更想去做。
+    - command: 他说想过：陪他打 12356
+      detail: 先别走开，把可能伤到他的东西收走。
     - command: 留下来，一起去看医生
       detail: 接下来几个小时待在一起，再去精神科或急诊。他已有准备或突然联系不上，马上打 110。
   warnings:
@@ -39,11 +41,13 @@ en:
     - command: Tell one person now
       detail: Speak, ring or send a message. "I'm having thoughts of suicide, please come and be with me" is enough.
     - command: Call 12356
-      detail: This is the national support line (心理援助热线), and you need not know what to say. If nobody answers and it cannot wait, call 120 or 110.
+      detail: This is the national support line (心理援助热线), and you need not know what to say. Hours vary by area, so if nobody answers and it cannot wait, call 120 or 110.
     - command: Move away from anything dangerous
       detail: Hand over whatever you could hurt yourself with. Go somewhere safe where there are other people.
     - command: Worried about someone? Ask, then listen
       detail: You can say, "Are you thinking about suicide?" Asking does not make those thoughts stronger.
+    - command: If they say yes, call 12356 together
+      detail: Stay with them, and remove anything they could hurt themselves with.
     - command: Stay together and get to a doctor
       detail: Spend the next few hours together and go to a psychiatrist or emergency department. If they have prepared to act or cannot be reached, call 110.
   warnings:
