@@ -1,5 +1,6 @@
 import type { Config } from 'tailwindcss';
 import { COLORS } from './src/theme/colors';
+import { MAX_WIDTHS } from './src/theme/metrics';
 import { TEXT_VARIANTS } from './src/theme/typography';
 
 // The classes refer to variables; src/theme/createTokens.ts gives them their values at run time.
@@ -12,6 +13,9 @@ const fontSize = Object.fromEntries<[string, string]>(
     [`var(--font-size-${name})`, `var(--line-height-${name})`],
   ]),
 );
+const maxWidth = Object.fromEntries(
+  Object.entries(MAX_WIDTHS).map(([name, width]) => [name, `${width}px`]),
+);
 
 export default {
   content: ['./src/**/*.{ts,tsx}'],
@@ -23,7 +27,7 @@ export default {
     fontSize,
     extend: {
       borderRadius: { badge: '6px', control: '10px', card: '14px', sheet: '20px' },
-      maxWidth: { dialog: '400px', sheet: '520px', reading: '720px', wide: '1080px' },
+      maxWidth,
     },
   },
 } satisfies Config;

@@ -21,6 +21,10 @@
       textarea {
         outline: none;
       }
+      /* Metro resolves Platform.select to `native`, which gives sortable rows an opaque shadow. */
+      [class*='r-boxShadow'] {
+        box-shadow: none !important;
+      }
       .system-banner {
         position: fixed;
         inset: 12px 12px auto;

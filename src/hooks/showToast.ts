@@ -14,7 +14,6 @@ export interface ToastContent {
 /** Shows `content` in the app's ToastHost and announces it to screen readers. */
 export function showToast(content: ToastContent): void {
   Toast.show({
-    type: 'message',
     props: content,
     visibilityTime: content.action ? VISIBLE_WITH_ACTION_MS : VISIBLE_MS,
   });

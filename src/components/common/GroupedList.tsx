@@ -1,10 +1,14 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorName } from '@/theme/colors';
+import { MAX_WIDTHS, MOTION_DURATION_MS } from '@/theme/metrics';
 import { SectionTitle } from './Section';
 import { Text } from './Text';
+
+const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 
 export interface ListSection<Row> {
   key: string;
@@ -20,6 +24,8 @@ interface GroupedListProps<Row> {
   renderRow: (row: Row) => ReactNode;
   /** `joined` rows share one bordered card per section. `separate` rows draw their own cards. */
   rowStyle?: 'joined' | 'separate';
+  /** Slides rows to their new positions when one is moved or removed. */
+  isAnimated?: boolean;
   header?: ReactElement;
   emptyView?: ReactElement;
 }
@@ -37,6 +43,7 @@ export function GroupedList<Row>({
   getRowKey,
   renderRow,
   rowStyle = 'joined',
+  isAnimated = false,
   header,
   emptyView,
 }: GroupedListProps<Row>): ReactNode {
@@ -78,7 +85,7 @@ export function GroupedList<Row>({
   }
 
   return (
-    <FlatList
+    <Animated.FlatList
       data={cells}
       renderItem={({ item }) => renderCell(item)}
       ListHeaderComponent={header}
@@ -88,7 +95,18 @@ export function GroupedList<Row>({
       windowSize={9}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName="w-full max-w-reading grow self-center px-4"
+      contentContainerStyle={styles.content}
+      itemLayoutAnimation={isAnimated ? ROW_TRANSITION : undefined}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_WIDTHS.reading,
+    paddingHorizontal: 16,
+  },
+});

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsCompact } from '@/hooks/useLayout';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {
@@ -17,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   getLabel,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+  const columnCount = useIsCompact() && values.length === 4 ? 2 : values.length;
   return (
     <View role="radiogroup" className="flex-row flex-wrap rounded-card bg-border p-0.5">
       {values.map(value => {
@@ -31,7 +33,7 @@ export function SegmentedControl<Value extends string>({
               'min-h-11 grow items-center justify-center rounded-xl px-2 active:opacity-60',
               isSelected && 'bg-page',
             )}
-            style={{ minWidth: `${Math.floor(99 / values.length)}%` }}
+            style={{ minWidth: `${Math.floor(99 / columnCount)}%` }}
           >
             <Text weight="semibold" color={isSelected ? 'primary' : 'secondary'}>
               {getLabel(value)}

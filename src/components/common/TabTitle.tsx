@@ -15,7 +15,7 @@ export function TabTitle({
 }: PropsWithChildren<TabTitleProps>): ReactNode {
   return (
     <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-2 pt-2">
-      <View className="shrink">
+      <View className="min-w-[32%] flex-1">
         {overline && (
           <Text variant="caption" color="tertiary">
             {overline}

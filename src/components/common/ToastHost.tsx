@@ -12,10 +12,10 @@ import { TextButton } from './TextButton';
 /** Keeps a toast above the tab bar and footers. */
 const BOTTOM_OFFSET = 84;
 
+// `success` is the library's default type. It is also rendered, without props, before the first toast.
 const TOAST_RENDERERS = {
-  message: ({ props, isVisible }: ToastConfigParams<ToastContent>) => (
-    <ToastView {...props} isVisible={isVisible} />
-  ),
+  success: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
+    props.message && <ToastView {...props} isVisible={isVisible} />,
 };
 
 /** Draws the toasts of `showToast`, and reports each failed save with one. */

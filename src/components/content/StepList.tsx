@@ -6,14 +6,19 @@ import type { Scenario } from '@/domain/content/types';
 import { useIsCompact } from '@/hooks/useLayout';
 import { Text } from '../common/Text';
 
+const ORDINARY_VARIANTS = { command: 'heading', detail: 'row' } as const;
+const EMERGENCY_VARIANTS = { command: 'hero', detail: 'large' } as const;
+const COMPACT_EMERGENCY_VARIANTS = { command: 'large', detail: 'heading' } as const;
+
 /** A scenario's numbered steps, in large type for an emergency. */
 export function StepList({ scenario }: { scenario: Scenario }): ReactNode {
   const { steps, isEmergency } = scenario;
-  const isStacked = useIsCompact() && isEmergency;
+  const emergencyVariants = useIsCompact() ? COMPACT_EMERGENCY_VARIANTS : EMERGENCY_VARIANTS;
+  const variants = isEmergency ? emergencyVariants : ORDINARY_VARIANTS;
   return (
     <View className={isEmergency ? 'gap-6' : 'gap-4'}>
       {steps.map(splitStep).map(({ command, detail }, index) => (
-        <View key={command} accessible className={isStacked ? 'gap-2' : 'flex-row gap-3'}>
+        <View key={command} accessible className="flex-row gap-3">
           <View
             className={clsx(
               'items-center justify-center self-start rounded-full',
@@ -30,11 +35,11 @@ export function StepList({ scenario }: { scenario: Scenario }): ReactNode {
               {index + 1}
             </Text>
           </View>
-          <View className="shrink gap-1 pt-[3px]">
-            <Text variant={isEmergency ? 'hero' : 'heading'} weight="bold">
+          <View className="flex-1 gap-1 pt-[3px]">
+            <Text variant={variants.command} weight="bold">
               {command}
             </Text>
-            <Text variant={isEmergency ? 'large' : 'row'} color="secondary">
+            <Text variant={variants.detail} color="secondary">
               {detail}
             </Text>
           </View>

@@ -29,7 +29,7 @@ export function CallButtons({ phoneNumbers, isOnBanner = false }: CallButtonsPro
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {phoneNumbers.map(phone => {
           const callLabel = t('emergency.call', { number: phone.number });
           return (
@@ -41,7 +41,7 @@ export function CallButtons({ phoneNumbers, isOnBanner = false }: CallButtonsPro
                 links.openUrl(`tel:${phone.number}`).catch(() => setFailedPhone(phone))
               }
               className={clsx(
-                'min-h-14 shrink grow content-center items-center justify-center rounded-card px-1.5 py-1.5 active:opacity-80',
+                'min-h-14 max-w-full grow content-center items-center justify-center rounded-card px-1.5 py-1.5 active:opacity-80',
                 isSingle && 'flex-row flex-wrap gap-x-2',
                 isOnBanner ? 'bg-on-emergency' : 'bg-emergency',
               )}
@@ -60,7 +60,6 @@ export function CallButtons({ phoneNumbers, isOnBanner = false }: CallButtonsPro
               <Text
                 variant={isCompact ? 'badge' : 'caption'}
                 color={color}
-                numberOfLines={1}
                 maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
               >
                 {phone.label}

@@ -2,11 +2,7 @@ import { getItems, type Library } from './library';
 import type { AdviceItem, EmergencyScenario, OrdinaryScenario, PhoneNumber } from './types';
 
 /** Free, quick items with strong evidence that apply to nearly everyone. */
-const FIRST_STEP_IDS = [
-  'cancel-unused-auto-renewals',
-  'limit-app-permissions',
-  'audit-cards-in-your-name',
-];
+const FIRST_STEP_IDS = ['limit-app-permissions', 'review-phone-plan', 'make-if-then-plans'];
 
 const COMMON_SCENARIO_IDS = [
   'scenario-renting-a-home',

@@ -18,7 +18,9 @@ import {
   type Timestamp,
 } from './types';
 
-const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
+/** `toISOString` uses another format for later years. */
+const MAX_YEAR = 9999;
+const DATE_TIME_PATTERN = /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
 
 /** Converts an ISO 8601 date-time with any UTC offset to a Timestamp, and other values to undefined. */
 function normalizeTimestamp(value: unknown): Timestamp | null | undefined {
@@ -29,7 +31,7 @@ function normalizeTimestamp(value: unknown): Timestamp | null | undefined {
     return undefined;
   }
   const date = parseISO(value);
-  return isValid(date) ? date.toISOString() : undefined;
+  return isValid(date) && date.getUTCFullYear() <= MAX_YEAR ? date.toISOString() : undefined;
 }
 
 const text = string().strict().required();

@@ -4,8 +4,8 @@ export const chapters = defineStrings({
   en: {
     summary: '{{chapterCount}} chapters · {{itemCount}} tips',
     articles: 'Articles',
-    articleCount_one: '{{count}} read',
-    articleCount_other: '{{count}} reads',
+    articleCount_one: '{{count}} article',
+    articleCount_other: '{{count}} articles',
     glossary: 'Glossary',
     termCount_one: '{{count}} term',
     termCount_other: '{{count}} terms',

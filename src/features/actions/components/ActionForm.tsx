@@ -16,6 +16,7 @@ import { createActionFormSchema } from '@/domain/actions/formSchema';
 import { getEntry } from '@/domain/content/library';
 import { countCodePoints, MAX_NOTE_LENGTH } from '@/domain/records/textLimits';
 import { ACTION_STATUSES, type ActionEntry } from '@/domain/records/types';
+import { showErrorToast } from '@/hooks/showToast';
 import { useActionCommands } from '@/hooks/useActionCommands';
 import { useServices } from '@/hooks/useAppContext';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
@@ -46,11 +47,17 @@ export function ActionForm({ entry, isSaved, onSaved }: ActionFormProps): ReactN
   });
   useDiscardGuard(formState.isDirty && !isSaved);
 
-  const submitForm = handleSubmit(async fields => {
-    if (await saveAction(entry, fields)) {
-      onSaved();
-    }
-  });
+  const reminderError = t('reminders.inPast');
+  const noteError = t('actions.noteTooLong', { limit: MAX_NOTE_LENGTH });
+  const submitForm = handleSubmit(
+    async fields => {
+      if (await saveAction(entry, fields)) {
+        onSaved();
+      }
+    },
+    // The invalid field can be scrolled out of view.
+    errors => showErrorToast(errors.note ? noteError : reminderError),
+  );
 
   return (
     <>
@@ -86,7 +93,7 @@ export function ActionForm({ entry, isSaved, onSaved }: ActionFormProps): ReactN
                   isDone={watch('status') === 'done'}
                   onChange={field.onChange}
                 />
-                {fieldState.invalid && <FieldError message={t('reminders.inPast')} />}
+                {fieldState.invalid && <FieldError message={reminderError} />}
                 {field.value && <ReminderNotice entryId={entry.id} />}
               </Section>
             )}
@@ -101,11 +108,7 @@ export function ActionForm({ entry, isSaved, onSaved }: ActionFormProps): ReactN
                 placeholder={t('actions.notePlaceholder')}
                 value={field.value}
                 counter={`${countCodePoints(field.value)} / ${MAX_NOTE_LENGTH}`}
-                error={
-                  fieldState.invalid
-                    ? t('actions.noteTooLong', { limit: MAX_NOTE_LENGTH })
-                    : undefined
-                }
+                error={fieldState.invalid ? noteError : undefined}
                 onChangeText={field.onChange}
               />
             )}

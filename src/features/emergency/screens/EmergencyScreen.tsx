@@ -22,6 +22,9 @@ import { EmergencyBanner } from '../components/EmergencyBanner';
 export function EmergencyScreen({ emergency }: { emergency: EmergencyScenario }): ReactNode {
   const t = useTranslator();
   const isCompact = useIsCompact();
+  // In large text the intro follows the steps, so that the first one stays in view. A hazard's
+  // intro always leads, because it says to get out before calling.
+  const isIntroFirst = !isCompact || emergency.emergencyGroup === 'hazard';
   const intro = <Text color="secondary">{emergency.intro}</Text>;
   return (
     <View className="flex-1 bg-page">
@@ -32,12 +35,11 @@ export function EmergencyScreen({ emergency }: { emergency: EmergencyScenario })
       <ScrollBody columnClassName="max-w-reading px-5" contentContainerClassName="pt-3">
         <View className="gap-1.5">
           <Heading variant={isCompact ? 'heading' : 'title'}>{emergency.title}</Heading>
-          {/* In large text the intro follows the steps, so that the first one stays in view. */}
-          {!isCompact && intro}
+          {isIntroFirst && intro}
         </View>
         <StepList scenario={emergency} />
         <WarningList warnings={emergency.warnings} />
-        {isCompact && intro}
+        {!isIntroFirst && intro}
         <LinkSection title={t('emergency.related')} contentIds={emergency.relatedIds} />
         <LinkSection title={t('emergency.background')} contentIds={emergency.itemIds} />
         <EntrySources entry={emergency} />

@@ -10,6 +10,8 @@ import { Section } from '@/components/common/Section';
 import { TextButton } from '@/components/common/TextButton';
 import { getDueActions } from '@/domain/actions/queries';
 import { getFirstSteps } from '@/domain/content/suggestions';
+import type { AdviceItem } from '@/domain/content/types';
+import type { ActionEntry } from '@/domain/records/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { useVisibleActions } from '@/hooks/useRecords';
@@ -23,12 +25,14 @@ export function NextSteps({ now }: { now: Date }): ReactNode {
   const navigation = useAppNavigation();
   const entries = useVisibleActions();
   const dueEntries = getDueActions(entries).slice(0, DUE_ACTION_COUNT);
+  const firstSteps = getFirstSteps(library);
+  const isSuggesting = useIsSuggesting(entries, firstSteps);
 
-  if (useIsSuggesting(entries.length === 0)) {
+  if (isSuggesting) {
     return (
       <Section title={t('home.firstSteps')}>
         <RowGroup>
-          {getFirstSteps(library).map(item => (
+          {firstSteps.map(item => (
             <AddableItemRow key={item.id} item={item} now={now} />
           ))}
         </RowGroup>
@@ -67,10 +71,14 @@ export function NextSteps({ now }: { now: Date }): ReactNode {
 }
 
 /** Stays true until Home loses focus, so that adding one suggestion does not remove the other two. */
-function useIsSuggesting(isListEmpty: boolean): boolean {
+function useIsSuggesting(entries: ActionEntry[], suggestions: AdviceItem[]): boolean {
+  const isListEmpty = entries.length === 0;
+  const hasOnlySuggestions = entries.every(entry =>
+    suggestions.some(item => item.id === entry.contentId),
+  );
   const isFocused = useIsFocused();
   const [wasSuggesting, setWasSuggesting] = useState(isListEmpty);
-  const isSuggesting = isListEmpty || (wasSuggesting && isFocused);
+  const isSuggesting = isListEmpty || (wasSuggesting && isFocused && hasOnlySuggestions);
   if (isSuggesting !== wasSuggesting) {
     setWasSuggesting(isSuggesting);
   }

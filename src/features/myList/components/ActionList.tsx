@@ -29,6 +29,7 @@ export function ActionList({ header }: { header: ReactElement }): ReactNode {
 
   return (
     <GroupedList
+      isAnimated
       rowStyle="separate"
       sections={sections}
       getRowKey={entry => entry.id}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/common/Card';
@@ -12,7 +13,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { useIsSelected } from '@/hooks/useOpenContent';
 import { useFavoriteGroups } from '@/hooks/useRecords';
-import { clsx } from 'clsx';
 import { EmptyListView } from './EmptyListView';
 
 export function FavoriteList({ header }: { header: ReactElement }): ReactNode {

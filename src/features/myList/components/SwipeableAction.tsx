@@ -15,7 +15,7 @@ interface SwipeableActionProps {
 }
 
 /** An action that a left swipe moves aside to reveal Delete. Screen readers use the row's own delete action. */
-export const SwipeableAction = memo(function SwipeableAction({
+export const SwipeableAction = memo(function SwipeableActionRow({
   entry,
   now,
 }: SwipeableActionProps): ReactNode {

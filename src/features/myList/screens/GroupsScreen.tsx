@@ -13,8 +13,8 @@ import { createGroup, moveGroup } from '@/domain/favorites';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
 import { useFavoriteGroups } from '@/hooks/useRecords';
-import { GroupEditorSheet } from '../components/GroupEditorSheet';
 import { DefaultGroupCard, GroupCard } from '../components/GroupCard';
+import { GroupEditorSheet } from '../components/GroupEditorSheet';
 
 export function GroupsScreen(): ReactNode {
   const t = useTranslator();

@@ -1,13 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { CheckMark } from '@/components/common/CheckMark';
+import { Text } from '@/components/common/Text';
 import { LANGUAGES } from '@/domain/content/types';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useLanguage } from '@/hooks/useLanguage';
 import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { FONT_FAMILIES } from '@/theme/typography';
-import { CheckMark } from '@/components/common/CheckMark';
-import { Text } from '@/components/common/Text';
 
 export function LanguageOptions(): ReactNode {
   const { updateSettings } = useAppStore();

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { TintedIcon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { Footer, Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { TopBar } from '@/components/common/TopBar';
-import { Card } from '@/components/common/Card';
 import { EntrySources } from '@/components/content/EntrySources';
 import { EntryTitle } from '@/components/content/EntryTitle';
 import { ReadingBody } from '@/components/content/ReadingBody';
