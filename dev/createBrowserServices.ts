@@ -1,8 +1,8 @@
-import { toBlob } from 'html-to-image';
 import type { Services } from '@/services/types';
 import type { PreviewOptions } from './previewOptions';
 import { browserDevice } from './services/device';
-import { browserFiles, cacheBlob, downloadFile } from './services/files';
+import { browserFiles } from './services/files';
+import { browserImageCapture, createBrowserPhotos, createBrowserSharing } from './services/images';
 import { createBrowserReminders } from './services/reminders';
 import { showSystemBanner } from './services/showSystemBanner';
 import { createBrowserStorage } from './services/storage';
@@ -26,39 +26,9 @@ export function createBrowserServices(options: PreviewOptions): Services {
       clearSnapshot: async () => localStorage.removeItem(SNAPSHOT_KEY),
     },
     files: browserFiles,
-    sharing: {
-      async shareFiles(uris) {
-        if (options.isFailing('share')) {
-          throw new Error('shareFiles failed because of fail=share');
-        }
-        uris.forEach(downloadFile);
-        return 'shared';
-      },
-    },
-    imageCapture: {
-      async captureView(view, size, fileName) {
-        const blob =
-          view instanceof HTMLElement &&
-          (await toBlob(view, {
-            canvasWidth: size.width,
-            canvasHeight: size.height,
-            pixelRatio: 1,
-          }));
-        if (!blob) {
-          throw new Error(`Capture of ${fileName} produced no image`);
-        }
-        return cacheBlob(fileName, blob);
-      },
-    },
-    photos: {
-      async saveImage(uri) {
-        if (options.isDenied('photos')) {
-          return 'denied';
-        }
-        downloadFile(uri);
-        return 'saved';
-      },
-    },
+    sharing: createBrowserSharing(options),
+    imageCapture: browserImageCapture,
+    photos: createBrowserPhotos(options),
     links: {
       async openUrl(url) {
         if (!url.startsWith('tel:')) {
