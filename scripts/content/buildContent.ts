@@ -2,8 +2,10 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { checkReferences } from './checkReferences';
 import { compileContent } from './compileContent';
+import { compileSearchTables } from './compileSearchTables';
 import { ContentError } from './ContentError';
 import { convertToTraditional } from './convertToTraditional';
+import { readSearchVocabulary } from './readSearchVocabulary';
 import { readSources } from './readSources';
 
 const SOURCE_DIRECTORY = 'content';
@@ -12,6 +14,7 @@ const OUTPUT_DIRECTORY = 'src/content';
 function buildContent(): void {
   const sources = readSources(SOURCE_DIRECTORY);
   checkReferences(sources);
+  const vocabulary = readSearchVocabulary(path.join(SOURCE_DIRECTORY, 'search-synonyms.yaml'));
 
   const english = compileContent(sources, 'en');
   const simplifiedJson = JSON.stringify(compileContent(sources, 'zh-Hans'));
@@ -19,6 +22,7 @@ function buildContent(): void {
     'zh-Hans.json': simplifiedJson,
     'zh-Hant.json': convertToTraditional(simplifiedJson, sources.traditionalOverrides),
     'en.json': JSON.stringify(english),
+    'searchTables.json': JSON.stringify(compileSearchTables(simplifiedJson, vocabulary)),
   };
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

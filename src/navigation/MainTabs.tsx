@@ -11,6 +11,7 @@ import { MyListScreen } from '@/features/myList/screens/MyListScreen';
 import { ScenarioListScreen } from '@/features/scenarios/screens/ScenarioListScreen';
 import type { StackRoutes, TabRoutes } from '@/hooks/useAppNavigation';
 import { useIsWide } from '@/hooks/useLayout';
+import { useSearchIndexPreload } from '@/hooks/useSearchIndex';
 import { renderListDetailLayout } from './ListDetailLayout';
 import { TabBar } from './TabBar';
 
@@ -21,6 +22,7 @@ const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props}
 
 export function MainTabs(): ReactNode {
   const isWide = useIsWide();
+  useSearchIndexPreload();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

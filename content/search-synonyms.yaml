@@ -1,0 +1,327 @@
+# Query vocabulary for search; see docs/search.md. Each line is a comma-separated list. Write
+# Chinese in Simplified characters. An English word also stands for its regular inflections.
+
+# Words that frame a question. They are not searched for unless the query has no other word.
+stopWords:
+  - 的, 了, 吗, 呢, 吧, 啊, 呀, 么, 啥, 咋, 着, 得, 我, 你, 他, 她, 它, 们, 是, 在, 有, 和, 跟, 与, 或, 把, 被, 给, 让, 就, 都, 也, 又, 很, 太, 挺, 个, 这, 那, 该, 能, 要, 会, 想, 去, 到, 说, 才, 再, 从, 往, 对, 但, 谁, 哪, 几, 人
+  - 怎么, 怎么办, 怎么样, 怎么回事, 怎么做, 怎么处理, 怎样, 咋办, 咋整, 如何, 什么, 为什么, 做什么, 什么时候, 哪些, 哪里, 哪个, 哪儿, 多少, 多久, 请问, 点算, 点样
+  - 是不是, 能不能, 要不要, 会不会, 该不该, 有没有, 可不可以, 算不算, 好不好, 行不行, 用不用, 是否, 可以, 应该, 需要, 有必要, 还能, 还是, 还要, 注意, 注意事项, 办法, 方法, 合适, 比较, 比较好
+  - 一下, 一个, 一点, 一些, 一直, 有点, 总是, 老是, 天天, 最近, 现在, 今天, 昨天, 刚才, 刚刚, 已经, 的时候, 但是, 可是, 而且, 因为, 所以, 如果, 然后, 特别, 非常, 真的, 好像, 感觉, 觉得, 到底, 非要, 厉害, 知道, 不知道
+  - 技巧, 攻略, 妙招, 秘诀, 窍门, 推荐, 大全, 步骤, 流程, 危害, 好处, 原因, 之前, 之后, 以后, 越来越, 出来, 起来
+  - a, an, the, i, me, my, we, our, you, your, he, him, his, she, her, it, they, them, their, this, that, these, those, there, s, m, re, ve, ll, d, im, ive
+  - am, is, are, was, were, be, been, do, does, did, have, has, had, get, got, can, could, should, would, might, must, shall
+  - of, to, in, on, at, for, from, by, with, about, as, into, and, or, but, if, so, than, then, when, while, because
+  - what, how, why, where, who, which, just, really, very, actually, even, still, any, some, something, now, please, need, ok, okay, best, tips, advice, lots of, a lot, all the time, how many, how much, how long, how often, anymore, idea, trick, every, terrible, awful
+  - 北京, 上海, 广州, 深圳, 杭州, 成都, 武汉, 南京, 重庆, 天津, 台北, beijing, shanghai, guangzhou, shenzhen
+
+# Words for who is affected. They count for less, and never put an emergency first on their own.
+personWords:
+  - 有人, 别人, 自己, 家人, 家里人, 朋友, 同事, 室友, 邻居, 宝宝, 婴儿, 新生儿, 孩子, 小孩, 小朋友, 儿童, 娃, 儿子, 女儿, 大人, 孕妇, 产妇
+  - 老人, 老年人, 长辈, 长者, 父母, 爸妈, 爸, 妈, 爸爸, 妈妈, 父亲, 母亲, 爷爷, 奶奶, 外公, 外婆, 姥姥, 姥爷, 阿公, 阿嬷, 公公, 婆婆, 老伴, 老公, 老婆, 丈夫, 妻子, 先生, 太太, 男朋友, 女朋友, 男友, 女友, 哥哥, 姐姐, 弟弟, 妹妹
+  - someone, somebody, person, people, friend, baby, infant, newborn, toddler, child, children, kid, son, daughter, adult, elderly, senior
+  - parent, mom, mum, mother, dad, father, grandma, grandpa, grandmother, grandfather, granny, grandad, husband, wife, boyfriend, girlfriend, partner, brother, sister
+
+# "a, b" makes each word find the others. "a, b => c" makes a and b find c, but not the reverse.
+synonyms:
+  # People
+  - 孩子, 小孩, 小朋友, 儿童
+  - 宝宝, 婴儿, 新生儿
+  - 娃, 娃娃, 小宝, 二宝, 宝贝, 幼儿, bb => 宝宝, 孩子
+  - 儿子, 女儿, 闺女, 孙子, 孙女, 细路, 国中生, 国小 => 孩子
+  - 老人, 老年人, 长辈, 长者
+  - 爷爷, 奶奶, 外公, 外婆, 姥姥, 姥爷, 阿公, 阿嬷, 公公, 婆婆, 老头, 老太太, 老伴 => 老人
+  - 父母, 爸妈
+  - 爸, 妈, 爸爸, 妈妈, 老爸, 老妈, 父亲, 母亲, 继父, 继母, 后妈 => 爸妈, 父母
+  - 老公, 丈夫, 先生, 老婆, 妻子, 太太, 媳妇, 爱人, 另一半 => 老公, 老婆, 配偶, 伴侣
+  - 男友, 女友, 男朋友, 女朋友, 对象 => 男朋友, 女朋友, 对象, 伴侣
+  - 前夫, 前妻, 前男友, 前女友 => 前任
+  - 两口子, 两公婆 => 夫妻
+  - 闺蜜, 哥们, 室友, 舍友, 同学 => 朋友
+  - 公司, 单位, 老板, 雇主, 厂里
+  - 领导, 上司, 主管, 经理
+  - 医生, 大夫, 医师
+  - child, children, kid, toddler
+  - son, daughter, boy, girl, teenager => child, kid, teen
+  - baby, infant, newborn
+  - year old => child, toddler
+  - month old, week old, day old => baby, newborn
+  - mom, mum, mother, dad, father, stepdad, stepfather => mom, mum, dad, parent
+  - grandma, grandpa, grandmother, grandfather, granny, grandad, gran, nan => grandma, elderly, older
+  - husband, wife, spouse, partner, boyfriend, girlfriend
+  - roommate, flatmate, buddy, classmate => friend
+  - boss, employer, manager, company, supervisor
+  - lawyer, attorney, solicitor
+  - police, cop
+
+  # Negation and irregular forms
+  - can't, cannot, cant, won't, wont, don't, dont, isn't, isnt, doesn't, doesnt, hasn't, haven't, didn't, couldn't, not, never, unable, barely => can't, won't, don't, not
+  - 没有, 没 => 没, 没有
+  - wanna => want
+  - die, dying, died, dead, death
+  - fall, fell, fallen
+  - bite, bit, bitten
+  - drink, drank
+  - eat, ate, eaten
+  - take, took, taken
+  - break, broke, broken
+  - lose, lost
+  - steal, stole, stolen, theft
+  - pay, paid
+  - buy, bought, purchase
+  - sell, sold
+  - keep, kept
+  - lend, lent, loan
+  - feel, felt
+  - sleep, slept, asleep
+  - sting, stung
+  - swell, swollen, puffy
+  - tooth, teeth, dental
+  - foot, feet
+  - myself, himself, herself, themselves, yourself
+
+  # Signs of danger
+  - 疼, 痛
+  - 晕倒, 昏倒, 昏迷, 晕过去, 昏过去, 晕厥, 昏厥, 栽倒, 倒下, 倒在地上, 休克 => 晕倒, 昏迷, 倒地
+  - 没反应, 没有反应, 没知觉, 没有知觉, 失去知觉, 失去意识, 没有意识, 一动不动, 醒不过来, 推不醒, 不醒 => 没反应, 叫不醒, 没意识
+  - 不呼吸, 没呼吸, 没有呼吸, 断气, 不出气 => 没呼吸, 没有呼吸
+  - 心脏不跳, 心脏停, 没有心跳, 摸不到脉, 没有脉搏 => 没心跳
+  - 喘不上气, 喘不过气, 喘不上来气, 上不来气, 透不过气, 吸不上气, 不能呼吸, 无法呼吸, 呼吸不了, 呼吸费劲, 呼吸急促, 憋气, 憋得慌 => 呼吸困难, 喘不上气
+  - 发紫, 发青, 青紫, 发乌, 变紫, 紫了, 乌了 => 发紫, 发青
+  - 喉咙, 嗓子, 咽喉, 气管
+  - 噎, 噎住, 卡住, 堵住, 哽住, 卡到, 梗住 => 噎住, 卡住
+  - 胸口, 心口, 胸部, 前胸, 左胸, 心窝 => 胸口, 心口
+  - 心脏难受, 心脏不舒服, 胸口难受, 胸口不舒服 => 胸闷
+  - 冷汗, 虚汗, 大汗, 冒汗 => 冷汗
+  - 讲话, 说话
+  - 说不出话, 讲不出话, 不会说话, 说不了话, 含糊, 不利索, 吐字不清, 舌头发硬 => 说不清话, 口齿不清
+  - 歪, 斜, 垮, 耷拉 => 歪
+  - 半边, 一边, 一侧, 半身, 单侧, 左边, 右边 => 半边, 一侧
+  - 没力气, 没力, 没劲, 无力, 使不上劲, 拿不住, 握不住, 抬不动, 不听使唤 => 无力, 没劲, 抬不起来
+  - 偏瘫, 面瘫 => 半身不遂, 脸歪
+  - 流血, 出血, 淌血, 有血, 见血, 多血, 是血, 血一直 => 流血, 出血
+  - 划伤, 划破, 磕破, 摔破, 撞破, 割破, 割到, 切到, 口子, 砍到, 捅伤 => 割伤, 伤口
+  - 抽搐, 抽动, 抽筋, 痉挛, 抽过去 => 抽搐
+  - 疹子, 红疹, 疙瘩, 荨麻疹, 风团 => 起疹, 风团, 过敏
+  - 全身, 浑身, 满身
+  - 蜇, 蛰, 螫, 叮
+  - 摔倒, 跌倒, 滑倒, 绊倒, 摔跤, 踩空, 摔下, 掉下来, 滚下 => 摔倒, 跌倒
+  - 吞, 咽, 咽下, 吞下, 吃进, 吃下 => 吞, 误吞
+  - 一整瓶, 一整盒, 几十片, 一把药, 很多药 => 药物过量
+  - 河里, 江里, 湖里, 海里, 水库, 池塘, 井里 => 水里, 落水
+  - 溅到, 溅进, 弄到, 弄进, 喷到, 泼到, 洒到 => 溅到, 溅进
+  - 滚烫, 发烫, 高烧, 高热, 发热, 低烧, 烧到 => 发烧
+  - 开水, 滚水, 沸水, 热水, 暖壶 => 开水, 热水
+  - 着火, 起火, 失火, 烧着, 冒火, 火烧 => 着火, 起火
+  - 黑烟, 冒烟, 浓烟
+  - 燃气, 煤气, 天然气, 瓦斯, 液化气
+  - 炉子, 煤炉, 炭盆, 火盆 => 煤炉, 炭火
+  - 摇, 晃
+  - 迷糊, 糊涂, 说胡话, 神志不清, 意识模糊 => 迷糊, 糊涂
+  - 找不到路, 走丢, 走失, 迷路
+  - 怀孕, 孕妇, 孕期, 有喜, 怀上, 孕 => 怀孕, 孕妇, 孕期
+  - 宫缩, 阵痛, 临产, 发动了 => 要生了
+  - 肚子里的宝宝, 肚子里的孩子, 胎儿 => 胎儿, 胎动
+  - 去死, 死了算了, 不如死, 怎么死, 死掉, 活够, 活腻, 不想活, 不想再活, 不活了, 生无可恋, 想解脱, 了结, 自尽, 上吊, 轻生, 结束一切, 结束这一切, 离开这个世界, 离开人世, 不想醒, 不想再醒, 想烧炭, 想跳河, 天台 => 不想活了, 自杀, 轻生
+  - 意义, 意思, 盼头
+  - 伤害自己, 划自己, 割自己, 划手, 割手腕 => 自残
+  - 揍, 殴打, 动手, 动粗, 耳光, 巴掌, 踹, 踢我, 施暴, 拳打脚踢, 毒打, 暴打, 挨打, 被打 => 打我, 被打, 动手
+  - 弄死我, 杀了我, 打死我, 砍我, 恐吓 => 杀我, 威胁
+  - 锁在家, 关在家, 不让出门, 不让我出门 => 家暴
+  - 强暴, 强奸, 侵犯, 强迫发生, 性骚扰, 乱摸, 摸我, 被摸, 咸猪手 => 性侵, 猥亵
+  - 救命, 救人, 抢救 => 急救, 心肺复苏, 叫不醒
+  - unconscious, unresponsive, fainted, passed out, keeled over, knocked out, not moving => unconscious, unresponsive, collapsed
+  - gasping, breathless, wheezing => can't breathe, wheezing
+  - limp, floppy
+  - blue, purple
+  - stuck, lodged, trapped
+  - slurred, mumbling, garbled, talking funny, can't talk, can't speak => slurred speech, slurring
+  - droop, lopsided, sagging, crooked
+  - left side, right side, one side, half of => one side
+  - hurt, pain, ache, sore, painful
+  - bleed, blood, bled
+  - sliced, slashed, gash => cut, gash
+  - having a fit, fitting, convulsing, jerking, spasm => seizure
+  - tripped, slipped, tumbled => fell, slipped
+  - shrimp, prawn, crab, seafood => shellfish
+  - poured, spilled, spilt, splashed
+  - scald, scorched, hot pan, hot stove, hot water, hot oil => scald, burn
+  - pill, tablet, medicine, medication, meds, drug
+  - whole bottle, whole pack, od => overdose
+  - vomit, throw up, throwing up, threw up, puke
+  - smell, stink, reek, odour, odor
+  - dizzy, lightheaded, woozy, giddy
+  - shaky, shaking, trembling
+  - wasted, hammered, intoxicated => drunk
+  - in labor, in labour, having contractions, minutes apart => going into labour
+  - baby move, baby not moving => fetal movement, not kicking, not responding
+  - own life, ending things, ending it, way to die, not worth living, worth living, point in living, point of living, tired of living, off without me, do this anymore, take it anymore, hang myself, not wake up again, kms => suicide, suicidal
+  - hurt myself, harm myself, hurt herself, hurt himself, slit => self-harm
+  - hit, beat, beaten, slap, punch, smack, shove
+  - hurts me, kicks me, attacked me, violent => hits me, violent
+  - choked me, strangle => strangled
+  - kill me, safe at home => threatens me, afraid to go home
+  - scared, afraid, frightened, terrified, fear
+  - forced me to have sex, forced sex, touched me, sexually assaulted => raped, sexual assault
+
+  # Health
+  - 肚子, 腹部, 肚
+  - 拉肚子, 腹泻, 拉稀, 闹肚子, 窜稀
+  - 大便, 便便, 粪便, 拉屎
+  - 小便, 尿尿, 撒尿 => 尿, 小便
+  - 想吐, 恶心, 反胃
+  - 月经, 大姨妈, 姨妈, 例假, 生理期, 经期
+  - 止痛药, 止疼药, 止疼片, 止痛片, 去痛片
+  - 输液, 挂水, 吊水, 吊针, 点滴, 吊瓶
+  - 手术, 开刀
+  - 疫苗, 预防针
+  - 体检, 健检, 健康检查, 身体检查
+  - 癌症, 肿瘤
+  - 减肥, 瘦身, 减重, 减脂, 变瘦
+  - 太胖, 长胖, 发胖, 发福, 赘肉, 啤酒肚, 小肚子, 脂肪肝 => 减肥, 体重
+  - 运动, 锻炼, 健身
+  - 抽烟, 吸烟, 抽菸, 香烟
+  - 菸 => 烟
+  - 喝酒, 饮酒
+  - 睡不着, 失眠, 睡不好, 难入睡
+  - 犯困, 瞌睡, 想睡, 嗜睡
+  - 累, 疲劳, 疲惫, 乏力, 没精神
+  - 抑郁, 忧郁, 郁闷, 低落, 难过
+  - 焦虑, 紧张, 不安, 心烦
+  - 生气, 发火, 发脾气, 暴躁
+  - 痴呆, 失智, 阿尔茨海默, 阿兹海默, 脑退化, 不认识人, 不认人
+  - 忘事, 健忘, 记性差, 记不住
+  - 避孕套, 安全套, 保险套, 套套
+  - 母乳, 奶水, 喂奶, 哺乳
+  - 身心科 => 精神科, 心理
+  - 咨商 => 咨询
+  - 复健 => 康复
+  - 洗肾 => 透析
+  - 健保 => 医保
+  - 三酸甘油酯 => 甘油三酯
+  - 爱滋 => 艾滋
+  - b肝, b型肝炎 => 乙肝
+  - c肝, c型肝炎 => 丙肝
+  - 超音波 => 超声
+  - 电脑断层 => ct
+  - 维他命 => 维生素
+  - 优格, 优酪乳 => 酸奶
+  - 副食品 => 辅食
+  - 重训, 撸铁 => 力量训练
+  - 身障, 残障, 身心障碍, 伤残人士 => 残疾
+  - stomach, tummy, belly, abdominal
+  - pee, urine, wee
+  - poo, poop, stool
+  - diarrhoea, diarrhea
+  - fever, temperature, feverish
+  - vaccine, vaccination, shot, jab, immunisation, immunization
+  - tylenol, panadol, acetaminophen, calpol => paracetamol
+  - advil, motrin, nurofen => ibuprofen
+  - doctor, gp, physician
+  - pregnant, pregnancy
+  - exercise, workout, work out, in shape, get fit
+  - overweight, obese, obesity, chubby
+  - tired, exhausted, fatigue, drained, worn out
+  - burned out, burnt out, burn out => burnout, exhausted
+  - sad, depressed, unhappy, miserable, hopeless
+  - anxious, anxiety, nervous, worried
+  - angry, anger, temper, furious
+  - lonely, loneliness, isolated
+  - focus, concentrate, attention
+  - alcohol, booze, beer, wine, liquor
+  - allergy, allergic
+
+  # Work and money
+  - 工资, 薪水, 薪资, 工钱, 薪酬, 出粮
+  - 裁员, 辞退, 开除, 解雇, 资遣, 炒鱿鱼, 被炒, 被裁, 被开, 被优化, 劝退, 别来了, 不用来了 => 裁员, 辞退
+  - 辞职, 离职, 辞工, 不干了
+  - 失业, 没工作, 丢了工作, 下岗, 待业
+  - 找工作, 求职, 应聘, 揾工
+  - 简历, 履历
+  - 合同, 合约, 契约, 协议
+  - 赔偿, 赔钱, 索赔, 补偿, 求偿
+  - 劳保 => 社保
+  - 劳退, 退休金, 年金, 强积金 => 养老金
+  - 劳基法 => 劳动法, 劳动合同
+  - 职灾 => 工伤
+  - 特休 => 年假
+  - 给付, 津贴, 补助, 补贴
+  - 被骗, 受骗, 上当, 诈骗, 被坑, 忽悠
+  - 欠钱, 欠债, 负债, 欠款, 债务
+  - 还不起, 还不上, 还不出, 没钱还
+  - 花呗, 借呗, 白条, 微粒贷, 信贷 => 网贷, 分期
+  - 退钱, 退款, 退费
+  - 跑路, 倒闭, 关门, 关店
+  - 商家, 卖家, 店家
+  - 淘宝, 拼多多, 京东, 虾皮, 闲鱼, 网路购物, 网上买 => 网购
+  - 存钱, 攒钱, 储蓄
+  - 炒股, 股票, 股市
+  - 开店, 做生意, 创业, 做买卖
+  - 地摊, 摆摊
+  - 走神, 分心, 不专心, 注意力, 专注, 看不进去
+  - wage, salary, paycheck, paycheque, pay
+  - got fired, been fired, was fired, being fired, fired me, sacked, let me go, let go, laid off, layoff, redundant, terminated => dismissal, laid off, sacked
+  - quit, resign
+  - job, work
+  - cv, resume
+  - vacation, holiday, pto, annual leave
+  - scam, fraud, conned, swindled, ripped off, scammer
+  - dodgy, suspicious, sketchy, fishy
+  - refund, money back
+  - debt, owe
+  - college, university, uni
+
+  # Home, family, travel and law
+  - 租房, 租屋, 租房子
+  - 房租, 租金
+  - 房东, 屋主, 包租公, 包租婆
+  - 中介, 仲介, 房仲
+  - 房贷, 月供, 按揭
+  - 首付, 头期款, 首期
+  - 建商 => 开发商
+  - 管理费, 管委会 => 物业
+  - 电动车, 电瓶车, 电驴, 电单车
+  - 机车 => 摩托车, 电动车
+  - 自行车, 单车, 脚踏车
+  - 头盔, 安全帽
+  - 汽座 => 安全座椅
+  - 出租车, 计程车, 的士
+  - 捷运 => 地铁
+  - 出国, 国外, 境外, 海外
+  - 日本, 韩国, 泰国, 越南, 新加坡, 东南亚, 美国, 加拿大, 英国, 欧洲, 澳洲 => 出国, 境外
+  - 旅游, 旅行
+  - 网路 => 网络, 网上
+  - 简讯 => 短信
+  - 连结 => 链接
+  - 软体, 应用程式 => 软件, app
+  - 影片 => 视频
+  - 个资 => 个人信息
+  - 帐号, 帐户, 账号, 账户
+  - 抖音, 快手, 小红书, b站 => 短视频, 刷手机
+  - 手游, 网游, 电玩, 打电动 => 游戏
+  - 出轨, 外遇, 劈腿, 婚外情, 小三
+  - 过不下去 => 离婚
+  - 吵架, 争吵, 吵嘴, 拌嘴
+  - 欺负, 霸凌, 欺凌
+  - 去世, 过世, 往生, 离世, 死亡, 身故
+  - 照顾, 照护, 伺候, 护理, 看护
+  - 养老院, 安养院, 敬老院, 老人院, 护理之家
+  - 礼仪社, 葬仪社 => 殡葬
+  - 犯法, 违法, 犯罪, 坐牢, 判刑
+  - 起诉, 打官司, 提告, 诉讼
+  - 报警, 报案
+  - 警察, 公安, 派出所, 民警
+  - 丢了, 弄丢, 丢失, 遗失, 不见了
+  - flat, apartment
+  - house, home
+  - lease, tenancy, rental agreement
+  - abroad, overseas, another country, foreign
+  - japan, korea, thailand, vietnam, singapore, america, canada, europe => abroad
+  - phone, mobile, cellphone, smartphone, iphone
+  - tiktok, instagram, youtube, facebook => social media, scrolling
+  - cheated on, unfaithful, infidelity => affair
+  - argue, argument, quarrel, bicker
+  - bully, picked on
+  - passed away => died, death
+  - nappy, diaper
+  - licence, license
+  - illegal, unlawful, against the law, crime

@@ -1,0 +1,130 @@
+import type { Library } from '../content/library';
+import type { ContentEntry } from '../content/types';
+import { getBodyText, getKeywords, getTitles } from './entryText';
+import { findMatches } from './findMatches';
+import { foldText } from './text';
+import type { Pattern, Postings, SearchTables } from './types';
+
+/** A title is also a phrase, so it gets the sum of both weights. */
+const FIELD_WEIGHTS = { titles: 0.5, phrases: 1, bodies: 0.25 };
+/** BM25's b parameter. */
+const LENGTH_NORMALIZATION = 0.5;
+const IDF_SMOOTHING = 5;
+/** Scales the IDF of a pattern that is in no title or keyword: it is rare, but not a subject. */
+const INCIDENTAL_IDF_FACTOR = 0.7;
+const MAX_CACHE_SIZE = 1000;
+
+/** One field of all entries as a single folded string, so that one scan finds a pattern. */
+interface Field {
+  text: string;
+  /** Entry `i` occupies `offsets[i]` to `offsets[i + 1]`, including a final line feed. */
+  offsets: number[];
+  weight: number;
+}
+
+export interface SearchIndex {
+  library: Library;
+  tables: SearchTables;
+  entries: ContentEntry[];
+  titles: Field;
+  /** Titles and keywords, one on each line. */
+  phrases: Field;
+  bodies: Field;
+  postingsCache: Map<string, Postings>;
+  vocabularyCache: Map<string, string[]>;
+}
+
+/** Only folds the library's text. The postings of a pattern are computed on first use. */
+export function createSearchIndex(library: Library, tables: SearchTables): SearchIndex {
+  const entries = [...library.entriesById.values()];
+
+  function createField(weight: number, getText: (entry: ContentEntry) => string): Field {
+    const texts = entries.map(getText);
+    const offsets = [0];
+    texts.forEach((text, entryIndex) => offsets.push(offsets[entryIndex] + text.length + 1));
+    const joinedText = texts.join('\n');
+    const text =
+      library.language === 'zh-Hant'
+        ? foldText(joinedText, tables.simplifiedByTraditional)
+        : joinedText.toLowerCase();
+    return { text, offsets, weight };
+  }
+
+  return {
+    library,
+    tables,
+    entries,
+    titles: createField(FIELD_WEIGHTS.titles, entry => getTitles(entry).join('\n')),
+    phrases: createField(FIELD_WEIGHTS.phrases, entry =>
+      getTitles(entry).concat(getKeywords(entry)).join('\n'),
+    ),
+    bodies: createField(FIELD_WEIGHTS.bodies, getBodyText),
+    postingsCache: new Map(),
+    vocabularyCache: new Map(),
+  };
+}
+
+export function getPostings(index: SearchIndex, pattern: Pattern): Postings {
+  return getCached(index.postingsCache, `${pattern.mode}:${pattern.text}`, () => {
+    const frequenciesByEntry = new Map<number, number>();
+    addFrequencies(frequenciesByEntry, index.titles, pattern);
+    addFrequencies(frequenciesByEntry, index.phrases, pattern);
+    const isInPhrases = frequenciesByEntry.size > 0;
+    addFrequencies(frequenciesByEntry, index.bodies, pattern);
+    const isIncidental = !isInPhrases && frequenciesByEntry.size > 0;
+    const idf = Math.log(1 + index.entries.length / (frequenciesByEntry.size + IDF_SMOOTHING));
+    return {
+      entryIndexes: [...frequenciesByEntry.keys()],
+      frequencies: [...frequenciesByEntry.values()].map(frequency => frequency / (frequency + 1)),
+      idf: isIncidental ? idf * INCIDENTAL_IDF_FACTOR : idf,
+    };
+  });
+}
+
+/** Returns the folded titles and keywords of one entry. */
+export function getPhrases({ phrases }: SearchIndex, entryIndex: number): string[] {
+  return phrases.text
+    .slice(phrases.offsets[entryIndex], phrases.offsets[entryIndex + 1] - 1)
+    .split('\n');
+}
+
+/** Returns the distinct matches of `regExpSource` in titles and keywords, most frequent first. */
+export function findVocabulary(index: SearchIndex, regExpSource: string): string[] {
+  return getCached(index.vocabularyCache, regExpSource, () => {
+    const counts = new Map<string, number>();
+    for (const word of index.phrases.text.match(new RegExp(regExpSource, 'g')) ?? []) {
+      counts.set(word, (counts.get(word) ?? 0) + 1);
+    }
+    return [...counts].sort((first, second) => second[1] - first[1]).map(pair => pair[0]);
+  });
+}
+
+function addFrequencies(
+  frequenciesByEntry: Map<number, number>,
+  { text, offsets, weight }: Field,
+  pattern: Pattern,
+): void {
+  const averageLength = text.length / (offsets.length - 1);
+  let entryIndex = 0;
+  for (const { start } of findMatches(text, pattern)) {
+    while (offsets[entryIndex + 1] <= start) {
+      entryIndex++;
+    }
+    const lengthRatio = (offsets[entryIndex + 1] - offsets[entryIndex]) / averageLength;
+    const frequency = weight / (1 + LENGTH_NORMALIZATION * (lengthRatio - 1));
+    frequenciesByEntry.set(entryIndex, (frequenciesByEntry.get(entryIndex) ?? 0) + frequency);
+  }
+}
+
+function getCached<Value>(
+  cache: Map<string, Value>,
+  key: string,
+  computeValue: () => Value,
+): Value {
+  const value = cache.get(key) ?? computeValue();
+  if (cache.size >= MAX_CACHE_SIZE) {
+    cache.clear();
+  }
+  cache.set(key, value);
+  return value;
+}
