@@ -25,7 +25,7 @@ zh-Hans:
 en:
   title: Check for a tax refund each March to June
   body: |
-    Tax withheld during the year may be too much, and filing is how you get it back. Check especially if you changed jobs, worked part of the year or missed a deduction.
+    Too much tax may have been withheld during the year, and filing is how you get it back. Check especially if you changed jobs, worked part of the year or missed a deduction.
 
     Open the annual settlement (年度汇算) in the official tax app (个人所得税). Confirm your wages, freelance fees, author's payments and royalties, then go through the seven extra deductions:
 
@@ -33,7 +33,7 @@ en:
     - Housing: rent or mortgage interest, but never both.
     - Other: continuing education and major medical bills.
 
-    The app recalculates the whole year. If it shows that you owe tax, failing to file is unlawful. A 2023 notice excuses you when that income totals ¥120,000 or less, or you owe ¥400 or less. The exemption runs to the end of 2027.
+    The app recalculates the whole year and shows a refund or a balance to pay. If it shows that you owe tax, failing to file is unlawful. A 2023 notice excuses you when that income totals ¥120,000 or less, or you owe ¥400 or less. The exemption runs to the end of 2027.
   effort: Under 20 minutes
   conditions: For mainland taxpayers with any of these four kinds of income. If you are excused from filing but have overpaid, you still need to file to claim the refund.
   keywords: [tax return, tax rebate, IIT, individual income tax, annual reconciliation, overpaid tax, tax relief, PAYE, withholding, filing deadline, claim rent deduction]

@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: 股票被套，别为了回本越跌越买
   body: |
-    补仓拉低了成本价，也让更多的钱系在同一只股票上。买入前就定好何时退出，到了那一步，亏着也照办。
+    补仓拉低了成本价，也让更多的钱押在同一只股票上。买入前就定好何时退出，到了那一步，亏着也照办。
 
     把买它的理由、最多投多少、出现什么情况就卖，一起写下来。想加钱时问自己：假如手里一股都没有，今天还愿意按这个价买吗？如果唯一的理由是想解套，就别加。
 
@@ -17,7 +17,7 @@ zh-Hans:
   conditions: 说的是个股。研究观察的是早年的美国账户，税费与 A 股不同；它没有检验预设卖出规则的效果，也给不出该在跌多少时止损。
   keywords: [套牢, 摊平, 摊低成本, 割肉, 止损, 停损, 死扛, 股票亏了怎么办, 要不要补仓, 抄底, 沟货, 处置效应]
 en:
-  title: Do not buy more of a loser just to break even
+  title: Do not buy more of a falling share just to break even
   body: |
     Averaging down lowers your cost per share but ties more money to the same company. Decide your exit before you buy, and follow it even at a loss.
 

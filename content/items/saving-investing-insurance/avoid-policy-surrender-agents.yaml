@@ -31,5 +31,5 @@ en:
 
     In 2026, five national agencies warned that “full refund” (全额退保) advertising is false. The Ningxia regulator reports that agents take 30%–50% of the refund and demand penalties from clients who back out.
   effort: One or two visits
-  conditions: For people past the cooling-off period who want out or cannot keep paying. An ordinary surrender returns the cash value, and complaining does not guarantee more. Within the cooling-off period you can recover nearly everything yourself.
+  conditions: For people past the cooling-off period who want out or cannot keep paying. An ordinary surrender returns the cash value, and complaining does not guarantee a full refund. Within the cooling-off period you can recover nearly everything yourself.
   keywords: [surrender policy, cancel life insurance, refund scam, claims management company, mis-selling, "can't afford premiums", insurance complaint, ombudsman, cash in policy, surrender agent, policy lapse]

@@ -25,7 +25,7 @@ zh-Hans:
 en:
   title: Cancel an unwanted policy in the cooling-off period
   body: |
-    Life and health policies longer than a year can be cancelled at almost no cost during the cooling-off period (犹豫期). Bought at a bank, you have 15 days and lose ¥10 at most.
+    Life and health policies longer than a year can be cancelled at almost no cost during the cooling-off period (犹豫期). If you bought at a bank, you have 15 days and lose ¥10 at most.
 
     1. Find the clause now and note the last day. For bank sales, the clock starts when you sign for the policy and includes weekends and holidays.
     2. Read the terms. When the insurer makes its follow-up call, say so if anything is unclear. Do not simply answer yes.

@@ -6,7 +6,7 @@ links:
   - url: https://www.gov.cn/zhengce/zhengceku/2021-01/12/content_5579193.htm
     label: { zh-Hans: 关于规范短期健康保险业务的通知, en: 'Notice on short-term health insurance, 2021 (in Chinese)' }
 zh-Hans:
-  title: 保险只买家里赔不起的风险
+  title: 家里承担不起的损失，才买保险
   body: |
     投保前问一句：这事真发生了，存款够不够付？付不起的才交给保险，付得起的自己承担。
 

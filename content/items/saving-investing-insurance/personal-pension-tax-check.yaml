@@ -20,24 +20,24 @@ zh-Hans:
 
     - 彻底失去劳动能力，或移居境外。
     - 正在领低保。
-    - 近 2 年里领失业金满 12 个月。
-    - 近 12 个月，自己、配偶或未成年孩子看病，医保目录内自付的钱超过本省上年人均可支配收入。
+    - 近 2 年里领失业金累计满 12 个月。
+    - 近 12 个月，自己、配偶或未成年孩子看病，报销后在医保目录内自付的钱，合计超过本省上年人均可支配收入。
   effort: 算一次税
-  conditions: 不要存应急的钱。账户里的产品得自己挑，有的会亏本。上述金额没有计入投资收益和资金被占用的年头，不能当成收益率。
+  conditions: 不要存应急的钱。本来不缴个税的人，取出时照样要缴 3%，反而多付一笔税。账户里的产品得自己挑，有的会亏本。上述金额没有计入投资收益和资金被占用的年头，不能当成收益率。
   keywords: [个人养老金划算吗, 养老金账户, 银行让开户, 每年一万二, 节税, 退税, 个人养老金能取吗, 提前支取, 第三支柱, 税延养老, 开户送红包]
 en:
   title: Check your tax band before funding a personal pension
   body: |
     A personal pension (个人养老金) is deductible going in, taxed at 3% coming out and usually locked until retirement. If you pay no income tax, or only 3%, the deduction gains you nothing.
 
-    Look up your annual taxable income after deductions: up to ¥36,000 is the 3% band. You can deduct ¥12,000 a year. If all of it falls in one band, the saving after withdrawal tax on the capital is ¥840 at 10%, ¥2,040 at 20% and ¥3,240 at 30%. Straddling bands reduces it: on taxable income of ¥40,000, you save just ¥280.
+    Look up your annual taxable income after deductions: up to ¥36,000 is the 3% band. You can deduct up to ¥12,000 a year. If you pay in the full amount and it all falls in one band, the saving after withdrawal tax on the capital is ¥840 at 10%, ¥2,040 at 20% and ¥3,240 at 30%. Straddling bands reduces it: on taxable income of ¥40,000, you save just ¥280.
 
     Current rules allow early withdrawal only if one of these applies:
 
     - You have lost all ability to work, or are settling outside the mainland.
     - You receive the minimum living allowance (低保).
-    - You drew unemployment benefit for 12 months of the past 2 years.
-    - In the past 12 months, your share of insurance-listed medical costs for yourself, a spouse or a minor child exceeded the province's disposable income per head for the previous year.
+    - You drew unemployment benefit for a total of at least 12 months in the past 2 years.
+    - In the past 12 months, what you paid after reimbursement for treatment on the state insurance list, for yourself, a spouse or a minor child, exceeded the province's disposable income per head for the previous year.
   effort: One calculation
-  conditions: Never use it for emergency savings. You pick the investments and some can lose money. The figures ignore returns and the years your money is tied up, so they are not a rate of return.
+  conditions: Never use it for emergency savings. If you pay no income tax now, the 3% on withdrawal still applies and is an extra cost. You pick the investments and some can lose money. The figures ignore returns and the years your money is tied up, so they are not a rate of return.
   keywords: [private pension, third pillar, IRA, SIPP, tax relief, tax-deferred account, retirement account, is it worth it, early access, marginal tax rate, tax bracket]

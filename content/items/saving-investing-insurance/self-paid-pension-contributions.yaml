@@ -10,7 +10,7 @@ links:
   - url: https://www.gov.cn/yaowen/liebiao/202409/content_6974294.htm
     label: { zh-Hans: 关于渐进式延迟退休的决定, en: 'Decision on raising the retirement age (in Chinese)' }
 zh-Hans:
-  title: 自己缴养老保险，先保年限再提档
+  title: 自己缴养老保险，缴够年限比提档要紧
   body: |
     自费参加职工养老保险，钱有限就选最低档，优先缴够年数。提高档次能多领，但多付的钱回本慢得多。
 
@@ -26,7 +26,7 @@ zh-Hans:
   conditions: 针对自由职业者、个体户等灵活就业人员，有单位的由单位依法参保。实领金额随地区、记账利率和退休年龄而变。最低档也吃力的，可先缴城乡居民养老保险。
   keywords: [灵活就业社保, 自己交社保划算吗, 社保选哪个档, 交60还是100, 退休能领多少, 几年回本, 自由职业养老, 个体户社保, 退休金, 最低缴费年限, 没工作交社保]
 en:
-  title: Paying your own pension? Put years before tier
+  title: Funding your own pension? Build up years before paying more
   body: |
     If you fund your own state employee pension on a limited budget, take the lowest tier and build up the years. A higher tier pays more, but the extra takes much longer to recoup.
 

@@ -18,7 +18,7 @@ zh-Hans:
 
     很多账号凭一条短信就能重设密码，所以号码排在最前面，这个次序来自经验。美国联邦通信委员会还提醒：哪怕觉得只是落在了哪里，也先把手机锁上。
   effort: 十几分钟
-  conditions: 遗失和被偷都适用。远程上锁要靠事先开启的查找功能，用不了就直接做下一步。
+  conditions: 遗失和被偷都适用。远程上锁要靠事先开启的查找功能，用不了就直接做下一步。抹掉数据后，没有备份的内容就找不回来了。
   keywords: [手机被偷, 手机不见了, 手机掉了, 找不到手机, 停机, 补卡, 查找我的 iPhone, 冻结微信, 支付宝挂失, 手机落在出租车, 手机遗失, 电话被抢]
 en:
   title: Lost your phone? Suspend the SIM first
@@ -31,7 +31,7 @@ en:
     4. Report it to the police with the model and IMEI, the handset's unique number, and keep the receipt.
     5. Ask your bank to freeze any linked cards that are at risk.
 
-    The number comes first because a single text can reset so many accounts; the order is based on experience. The US Federal Communications Commission adds that you should lock the phone even if you think you have only mislaid it.
+    Suspending the SIM comes first because a single text can reset so many accounts; the order is based on experience. The US Federal Communications Commission adds that you should lock the phone even if you think you have only mislaid it.
   effort: 10–20 minutes
-  conditions: For a phone that is lost or stolen. Remote locking needs the finder service to have been switched on beforehand; if it fails, go straight to the next step.
+  conditions: For a phone that is lost or stolen. Remote locking needs the finder service to have been switched on beforehand; if it fails, go straight to the next step. Erasing the phone destroys anything that was not backed up.
   keywords: [phone stolen, missing mobile, lost cell phone, pickpocketed, phone snatched, Find My iPhone, block SIM card, remote wipe, left phone in taxi, freeze WeChat, lock Alipay, "can't find my phone"]

@@ -6,7 +6,7 @@ links:
   - url: https://www.miit.gov.cn/zwgk/zcwj/flfg/art/2020/art_0cff75e226764dc7b811cd4e954415c5.html
     label: { zh-Hans: 《电信服务规范》号码冻结时限, en: 'Telecom service standards on number reuse (in Chinese)' }
   - url: https://wxb.xzdw.gov.cn/wlaq/aqdt/202404/t20240408_456634.html
-    label: { zh-Hans: 三大运营商的销号提醒（2024）, en: 'Network advice on giving up a number, 2024 (in Chinese)' }
+    label: { zh-Hans: 三大运营商的销号提醒（2024）, en: 'Advice from mobile networks on giving up a number, 2024 (in Chinese)' }
   - url: https://www.miit.gov.cn/jgsj/xgj/fwjd/art/2025/art_1bcadc32bf8141a8b616db8eaadba2e9.html
     label: { zh-Hans: 工信部通告：二次号码焕新, en: 'Ministry notice on recycled numbers, 2025 (in Chinese)' }
 zh-Hans:
@@ -21,7 +21,7 @@ zh-Hans:
     3. 不再需要的账号，顺手销掉。
     4. 旧号多保留一两个月，哪家还发来短信，就补改哪家。
 
-    90 天是《电信服务规范》定的最短冻结期。三大运营商的客服 2024 年对媒体表示，下一位号主确实可能靠短信进入前任的账号。
+    90 天是《电信服务规范》定的最短冻结期。三大运营商的客服 2024 年对媒体表示，下一位号主确实可能靠短信验证码登进原号主的账号。
 
     反过来，你的新号若是别人用过的，可以在运营商 App 里用“二次号码焕新”清掉从前的绑定。
   effort: 一两个小时

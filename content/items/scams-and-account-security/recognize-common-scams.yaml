@@ -38,8 +38,8 @@ en:
 
     - Paid online "tasks" (刷单), sometimes demanded before a date: you advance more and more, and cannot withdraw it.
     - Investment groups: a small early profit, then a "tax" to get your money out.
-    - Online loans: a deposit or some account activity is needed before the payout.
-    - "Customer service": a subscription, credit, parcel or flight problem that needs a meeting app. Sharing your screen exposes your passwords and codes.
+    - Online loans: you must first pay a deposit, or transfer money to "build a bank record".
+    - "Customer service": a supposed problem with a subscription, your credit file, a parcel or a flight, and a meeting app to install so they can "fix" it. Sharing your screen exposes your passwords and codes.
     - "Police" or "the embassy": real officers take no statements by phone and have no "safe account". A real embassy will not put you through to police in China.
     - An online partner: never able to meet, often in urgent need of money.
 

@@ -20,7 +20,7 @@ zh-Hans:
 
     四川内江 2025 年有个判例：一位女士没读合同就刷了脸，成了共同借款人，被判一同偿还 6 万多元本金。
   effort: 当场拒绝
-  conditions: 说的是你本人参与了刷脸或签字的情形，中介被判刑也不能免掉这笔债。身份被盗用、银行又证明不了是你本人办理的，结果可能不同，所以丢了身份证要报警并留回执。
+  conditions: 说的是你本人参与了刷脸或签字的情形，中介被判刑也不能免掉这笔债。身份被盗用、银行又证明不了是你本人办理的，结果可能不同，所以丢了身份证要马上报警、挂失，并留好回执。
   keywords: [AB 贷, 被贷款, 帮朋友贷款, 贷款见证人, 紧急联系人, 担保人变借款人, 助贷中介, 借名贷款, 增信加分, 人脸识别贷款, 朋友不还贷款, 作保]
 en:
   title: Do not scan your face for someone else's loan
@@ -31,7 +31,7 @@ en:
 
     If it has already happened, save the messages and transfers, tell the police, ring the lender on its official number and check your credit report. Under the Civil Code, you can have the contract set aside only if the bank knew or should have known of the deceit, and you must sue within 1 year of finding out. Otherwise you repay, then sue the person who took the money.
 
-    In a 2025 case in Neijiang, Sichuan, a woman scanned her face without reading the contract. She was held to be a joint borrower, liable for over ¥60,000.
+    In a 2025 case in Neijiang, Sichuan, a woman scanned her face without reading the contract. The court held her to be a co-borrower, jointly liable for over ¥60,000 of unpaid principal.
   effort: Just say no
-  conditions: This covers loans where you did the scan or signed, and the debt stands even if the broker is jailed. It can be different if your identity was stolen and the bank cannot prove you took part, so report a lost ID and keep the receipt.
+  conditions: This covers loans where you did the scan or signed, and the debt stands even if the broker is jailed. It can be different if your identity was stolen and the bank cannot prove you took part, so report a lost ID to the police at once, have it registered as lost and keep the receipt.
   keywords: [AB loan, loan in my name, co-signer, cosign for a friend, guarantor scam, loan witness, loan broker, tricked into a loan, facial verification, friend has bad credit, friend not repaying, straw borrower]

@@ -39,7 +39,7 @@ en:
 
     Those figures come from a 2018 speech on illegal fundraising by Guo Shuqing, then China's chief banking regulator. They are a rule of thumb and have no legal force.
 
-    Two other documents do. The 2018 asset management rules (资管新规) bar financial firms from guaranteeing either your capital or your return, and from covering a failed product with their own money. Under the regulation on illegal fundraising (非法集资), people who put money into such a scheme bear their own losses, so expect no bailout.
+    Two other documents are legally binding. The 2018 asset management rules (资管新规) bar financial firms from guaranteeing either your capital or your return, and from covering a failed product with their own money. Under the regulation on illegal fundraising (非法集资), people who put money into such a scheme bear their own losses, so expect no bailout.
   effort: Just say no
   conditions: This is about investment products and firms that promise a return, not bank deposits. A product offering less than 6% can still lose money.
   keywords: [Ponzi scheme, investment scam, too good to be true, risk free profit, high yield, capital protected, get rich quick, P2P lending, wealth management, stock tips group, pension scam, is this investment legit]

@@ -14,12 +14,12 @@ zh-Hans:
 
     依《个人信息保护法》第四十七条，信息已经用不着、保存期满、服务关闭或你收回了同意，企业就该自行删除。第五十条还要求它设有方便的申请渠道，不答应就得给出理由。
 
-    处理旧手机则要靠自己：逐个退出并解绑账号，最后恢复出厂设置。
+    旧手机卖掉或换下之前，要自己清理：逐个退出并解绑账号，最后恢复出厂设置。
   effort: 写一份申请
   conditions: 删除权只管对方手里的数据，追不回已经外泄的。企业说依法还须保存的，请它写明依据和期限。
-  keywords: [删除个人资料, 注销账号, 销号, 隐私泄露, 导出我的数据, 信息有误, 平台不给删, 被遗忘权, 个保法, 卖旧手机, 删除个资, 查阅资料要求]
+  keywords: [删除个人资料, 注销后还发短信, 销号, 隐私泄露, 导出我的数据, 信息有误, 平台不给删, 被遗忘权, 个保法, 卖旧手机, 删除个资, 查阅资料要求]
 en:
-  title: Ask for your data to be deleted when you leave
+  title: After closing an account, ask for your data to be deleted
   body: |
     Closing an account does not necessarily erase your data, so ask for deletion separately. You can also see what a company holds, get a copy and have it corrected.
 
@@ -27,7 +27,7 @@ en:
 
     Under article 47 of the Personal Information Protection Law (个人信息保护法), a company should delete data unprompted once it is no longer needed, the retention period ends, the service closes or you withdraw consent. Article 50 requires an easy way to apply, and reasons for any refusal.
 
-    An old phone is your own job. Sign out of and unlink each account, then do a factory reset.
+    Before selling or replacing a phone, clear it yourself: sign out of and unlink each account, then do a factory reset.
   effort: One request
   conditions: The right reaches only data that the company holds, and cannot recall what has leaked. If it says the law requires it to keep something, ask for the rule and the period in writing.
   keywords: [delete my data, right to be forgotten, right to erasure, subject access request, close account, deactivate account, download my data, correct my details, PIPL, GDPR in China, selling old phone, privacy complaint]

@@ -8,7 +8,7 @@ links:
   - url: https://chinajob.mohrss.gov.cn/h5/c/2026-05-18/543038.shtml
     label: { zh-Hans: 五部门“培训贷”风险提示, en: 'Official warning on training loans, 2026 (in Chinese)' }
   - url: https://www.court.gov.cn/zixun/xiangqing/249051.html
-    label: { zh-Hans: 最高法：民间借贷利率保护上限, en: 'Supreme Court cap on private loan interest (in Chinese)' }
+    label: { zh-Hans: 最高法：民间借贷利率保护上限, en: "Supreme People's Court cap on private loan interest (in Chinese)" }
 zh-Hans:
   title: 要你先掏钱的工作，不要去
   body: |
@@ -28,7 +28,7 @@ zh-Hans:
 en:
   title: Turn down any job that asks you to pay first
   body: |
-    Leave if a recruiter wants money, your ID card, a training loan or new recruits before you start. An employer has no right to take a deposit.
+    Walk away if you must pay, hand over your ID card, borrow for training or recruit others before you start. An employer has no right to take a deposit.
 
     - Deposits, uniform fees or holding your ID: the Labour Contract Law bans them all. An employer that takes money must return it, and faces a fine of ¥500–2,000 per worker.
     - Agency fees: these must be refunded if no job results. Agencies cannot take deposits or keep documents either.

@@ -7,6 +7,8 @@ links:
     label: { zh-Hans: 《消费者权益保护法》第八、十条, en: 'Consumer Protection Law, articles 8 and 10 (in Chinese)' }
   - url: https://www.gov.cn/zhengce/zhengceku/202403/content_6940159.htm
     label: { zh-Hans: 《消费者权益保护法实施条例》第九、十条, en: 'Consumer Protection Law implementing regulation, articles 9 and 10 (in Chinese)' }
+  - url: https://www.gov.cn/gongbao/content/2012/content_2231695.htm
+    label: { zh-Hans: 《家电维修服务业管理办法》, en: 'Appliance repair service measures, 2012 (in Chinese)' }
 zh-Hans:
   title: 请人维修，谈好价钱再让他动手
   body: |
@@ -23,7 +25,7 @@ zh-Hans:
 en:
   title: Agree the price before a repair begins
   body: |
-    Once the machine is in pieces, you are in no position to bargain. First get it in writing what will be fixed, which parts replaced and the total cost.
+    Once the machine is in pieces, you are in no position to bargain. First get a written note of what will be fixed, which parts will be replaced and the total cost.
 
     Stay and watch the work. If something extra comes up, ask for a new price and approve it before it is done. Afterwards keep three things: the itemised repair slip, the invoice (发票) and the old parts. If you are overcharged, call the 12315 consumer line with these to hand before thinking about court.
 

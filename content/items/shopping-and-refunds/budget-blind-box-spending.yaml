@@ -21,9 +21,9 @@ zh-Hans:
 en:
   title: Set a budget for blind boxes and stop when it is gone
   body: |
-    Spend only what you can afford to lose, and add nothing when you miss. Sellers need not guarantee a rare item or cap your spending, so stopping is up to you.
+    Spend only what you can afford to lose, and do not buy more if you miss the one you wanted. Sellers need not guarantee a rare item or cap your spending, so stopping is up to you.
 
-    Before buying a blind box (盲盒), find the rules, the odds and how many limited editions were issued. Online, opening a box ends your seven-day right of return if the seller warned you clearly and you confirmed it for that order. A pre-ticked box does not count.
+    Before buying a blind box (盲盒), find the rules, the odds and how many limited editions were issued. Online, opening a box ends your seven-day right of return if the seller warned you clearly and you confirmed it for that order. A confirmation ticked for you by default does not count.
 
     Record the rules page and the unboxing. You have grounds to complain if the odds were not published, the real odds differ from those shown, or the box is empty.
 

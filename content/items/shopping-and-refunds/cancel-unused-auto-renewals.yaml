@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: 把不再用的会员自动续费关掉
   body: |
-    你忘了的会员，扣款可不会忘。花 10–20 分钟清一遍，以后要用再手动买。
+    早已不用的会员，可能每个月还在扣钱。花 10–20 分钟清一遍，以后要用再手动买。
 
     扣费协议分散在几个地方，光卸载 App 停不掉，要逐个打开：
 
@@ -25,7 +25,7 @@ zh-Hans:
 en:
   title: Cancel the subscriptions you no longer use
   body: |
-    A membership you have forgotten still takes your money. Spend 10–20 minutes clearing them out, and renew by hand when you need one.
+    Memberships you have forgotten may still be taking your money. Spend 10–20 minutes clearing them out, and renew by hand when you need one.
 
     Deleting an app does not stop the payments, and the agreements sit in several places:
 

@@ -20,14 +20,14 @@ zh-Hans:
 
     2026 年官方通报的一个直播间，把玻璃、塑料和染色石头当天然翡翠卖，附送的“国检证书”也是伪造的。
 
-    真货也不等于存款。售价里含有转卖时不退的消费税：不含增值税满 1 万元的手表税率 20%，金银铂金首饰和钻石 5%，其余珠宝玉石 10%。急用钱去典当，利息之外，每月费用最高还要 4.2%。金饰回收通常不计工费，二手网站的标价也不代表卖得掉。
+    真货也不等于存款。售价里含有转卖时不退的消费税：不含增值税满 1 万元的手表税率 20%，金银铂金首饰和钻石 5%，其余珠宝玉石 10%。急用钱去典当，利息之外，每月还要交费，最高是借款额的 4.2%。金饰回收通常不计工费，二手网站的标价也不代表卖得掉。
   effort: 几分钟
   conditions: 按克买卖的投资金条不在此列。各类藏品将来涨不涨，没有官方统计可依；检测报告说明的是材质，不担保价钱。
   keywords: [翡翠真假, 玉镯, 和田玉, 文玩, 鉴定证书查询, 钻戒保值吗, 劳力士, 黄金首饰回收, 直播间买玉, 收藏升值, 当铺, 水晶真假]
 en:
   title: Treat jewellery as spending, and verify its certificate
   body: |
-    Buy jade, beads, watches and designer toys because you like them, never paying extra because they will "hold their value". With gems, also check the laboratory behind the certificate.
+    Buy jade, beads, watches and designer toys because you like them, and never pay extra in the hope that they will "hold their value". With gems, also check the laboratory behind the certificate.
 
     - Look for the CMA accreditation mark and number on the report.
     - On the issuing market regulator's website, confirm that the laboratory is listed and its accreditation is current.
@@ -35,7 +35,7 @@ en:
 
     In a case published in 2026, a livestream sold glass, plastic and dyed stone as natural jadeite, complete with forged "national" certificates.
 
-    Even the real thing is not savings. The price includes consumption tax that is not refunded on resale: 20% on watches of ¥10,000 or more before VAT, 5% on diamonds and gold, silver or platinum jewellery, and 10% on other gems. Pawnshops can charge up to 4.2% a month on top of interest. Gold buyers usually pay nothing for workmanship, and second-hand asking prices are not sale prices.
+    Even the real thing is not savings. The price includes consumption tax that is not refunded on resale: 20% on watches of ¥10,000 or more before VAT, 5% on diamonds and gold, silver or platinum jewellery, and 10% on other gems. Pawnshops can charge up to 4.2% of the loan each month on top of interest. Gold buyers usually pay nothing for workmanship, and second-hand asking prices are not sale prices.
   effort: A few minutes
   conditions: Investment gold bars sold by weight are a different matter. No official statistics show whether collectables gain value, and a test report identifies the material without vouching for the price.
   keywords: [jewelry, fake jade, jade bangle, gem certificate, appraisal, diamond resale value, Rolex investment, luxury watch, collectibles, selling gold, pawn shop, is it real]

@@ -23,7 +23,7 @@ zh-Hans:
   conditions: 花点小钱娱乐，或当作礼物、纪念都无妨，这里也不评判信仰和习俗。两个实验各自规模都不大。
   keywords: [塔罗牌, 星座运势, 八字, 风水, 大师改命, 招财手串, 犯太岁, 本命年, 消灾法事, 开光, 占卜准吗, 紫微斗数, 玄学, 水逆]
 en:
-  title: Do not pay for fortunes or lucky charms to guide you
+  title: Do not rely on fortune-tellers or pay for lucky charms
   body: |
     There is no reliable evidence that readings predict the future or that crystals and charms change your luck. Do not let them decide a resignation, a marriage or an investment.
 

@@ -6,7 +6,7 @@ links:
   - url: https://mzj.nc.gov.cn/ncsmzj/flcp/202111/5dccc1a5da89434e94a62f8ea0e5887e.shtml
     label: { zh-Hans: 双色球游戏规则第十四条, en: 'Double Colour Ball rules, article 14 (in Chinese)' }
 zh-Hans:
-  title: 别指望彩票赚钱，平均算注定亏
+  title: 别指望彩票赚钱，长期平均是亏的
   body: |
     彩票卖出的钱只有一部分拿来发奖，买的人整体上一定是输的。双色球每花 100 元，平均只回来 51 元。
 

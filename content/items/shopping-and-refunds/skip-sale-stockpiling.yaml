@@ -23,9 +23,9 @@ zh-Hans:
 en:
   title: Judge a sale by the usual price, not the crossed-out one
   body: |
-    Perhaps nobody ever paid the crossed-out "original price". The only useful comparison is the unit price you normally pay.
+    The crossed-out "original price" may be one that nobody ever paid. The only useful comparison is the unit price you normally pay.
 
-    Keep a note of what your regular purchases cost. Before buying extra, ask whether it is really cheaper, whether it will keep and whether you are sure to finish it. One "no" means do not stock up. Expired goods, lost space and using more because there is plenty all eat into the discount.
+    Keep a note of what your regular purchases cost. Before buying extra, ask whether it is really cheaper, whether it will keep and whether you are sure to finish it. If any answer is no, do not stock up. Expired goods, lost space and using more because there is plenty all eat into the discount.
 
     In 1974 the psychologists Tversky and Kahneman described anchoring: the first number you see pulls later estimates towards it. After ¥999, a price of ¥499 looks a better bargain than it is.
 

@@ -6,9 +6,9 @@ links:
   - url: https://flk.npc.gov.cn/detail?id=7b5a76d0461745a08d3f964916b87ef3
     label: { zh-Hans: 《食品安全法》第一百四十八条, en: 'Food Safety Law, article 148 (in Chinese)' }
 zh-Hans:
-  title: 食品过期变质，可以索赔十倍价款
+  title: 买到过期变质食品，可索赔十倍价款
   body: |
-    食品不符合安全标准，退款之外还能要十倍价款，最少一千元。先别扔、别洗，它就是证据。
+    买到的食品不符合安全标准，退款之外还能要十倍价款，最少一千元。先别扔、别洗，它就是证据。
 
     1. 把食品、问题所在、包装上的日期和购买凭证拍在一起，实物原样留着。
     2. 向商家或厂家提出赔偿。你选了哪家，哪家就得先赔，不能互相推。
@@ -23,7 +23,7 @@ zh-Hans:
 en:
   title: Claim ten times the price for unsafe food
   body: |
-    If food fails safety standards, you can claim ten times its price on top of a refund, with a minimum of ¥1,000. Do not bin it or wash it, because it is your evidence.
+    If you are sold food that fails safety standards, you can claim ten times its price on top of a refund, with a minimum of ¥1,000. Do not bin it or wash it, because it is your evidence.
 
     1. Photograph the food, the problem, the date on the packet and the receipt together, and keep everything as it is.
     2. Claim from either the seller or the maker. Whichever you choose must pay first and cannot send you to the other.

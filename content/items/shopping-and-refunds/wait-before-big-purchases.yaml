@@ -21,14 +21,14 @@ zh-Hans:
 
     退货权有规章保障；“等一天”则只是常用的办法，能替你省下多少，并没有研究测过。
   effort: 等 24 小时
-  conditions: 急用的必需品不必等。法定的无理由退货针对网购，且要求商品完好；在实体店买的，要看店家自己的承诺。
+  conditions: 急用的必需品不必等。法定的无理由退货针对网购，且要求商品完好；在实体店买的，要看店家自己的承诺。四类之外还有少数商品，商家事先说明、你下单时也确认了不能退的，同样不适用。
   keywords: [冲动消费, 剁手, 买了后悔, 七天无理由, 怎么退货, 退货运费谁出, 拆封能退吗, 购物冷静期, 管不住手, 淘宝退款, 鉴赏期, 犹豫期]
 en:
   title: Wait a day before any big purchase you do not need
   body: |
     Leave it in the basket, and pay only if you still want it after 24 hours. If you regret an online order, most goods can go back within seven days of delivery, no reason needed.
 
-    While you decide whether to keep something, keep it undamaged and hold on to the packaging and accessories. Apply from the order page before the time runs out. You will usually pay the return postage.
+    While you make up your mind, avoid damaging the item and hold on to the packaging and accessories. Apply from the order page before the time runs out. You will usually pay the return postage.
 
     The seven-day returns rule (七日无理由退货) leaves out four kinds of goods, so think harder before buying these:
 
@@ -39,5 +39,5 @@ en:
 
     The right to return is set by regulation. Waiting a day is simply a common habit, and no study has measured how much it saves.
   effort: Wait 24 hours
-  conditions: There is no need to delay urgent essentials. The legal right covers online orders returned in good condition; in a physical shop it depends on the shop's own policy.
+  conditions: There is no need to delay urgent essentials. The legal right covers online orders returned in good condition; in a physical shop it depends on the shop's own policy. A few goods beyond the four kinds can also be excluded, if the seller said so and you confirmed it when ordering.
   keywords: [impulse buying, "buyer's remorse", return policy, cooling-off period, changed my mind, send it back, return shipping, overspending, shopping cart, Taobao refund, 7-day return, sleep on it]
