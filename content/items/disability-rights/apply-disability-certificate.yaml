@@ -24,10 +24,10 @@ en:
     Most disability benefits require a certificate (残疾人证). If an impairment remains after treatment, apply to the county Disabled Persons' Federation (残联) where your household is registered.
 
     1. Bring your household register, ID card and 3 two-inch photos on a white background.
-    2. Attend an assessment at a designated hospital or centre. You usually pay for this and the photos, with relief for hardship. The certificate is free.
+    2. Attend an assessment at a designated hospital or centre. You usually pay for this and the photos, but can ask for a reduction or waiver if money is short. The certificate is free.
     3. If you qualify, a notice is posted in your community for 5 working days, and the federation has 10 working days to complete its review.
 
     Rules in force since 2018 cover physical, visual, hearing, speech, intellectual, psychiatric and multiple disabilities, each in four grades. The certificate is renewed every 10 years. To dispute the result, ask the city federation for reassessment within 10 working days.
   effort: A few visits
-  conditions: Applying is voluntary and benefits vary widely by province, so check them first. A work-injury or forensic grade is no substitute. If it is cancelled because you no longer qualify, you must wait a year to reapply.
+  conditions: Applying is voluntary and benefits vary widely by province, so check them first. A work-injury or forensic grade is no substitute. If your certificate is cancelled because you no longer qualify, you must wait a year to reapply.
   keywords: [disability card, register as disabled, disability ID, handicap, eligibility, after a stroke, amputation, deaf, blind, CDPF, canjizheng]

@@ -31,7 +31,7 @@ en:
     3. Apply for legal aid. Disabled people who can show that they have no regular means of support skip the means check.
     4. If that fails, applicants can sue, while employees go to labour arbitration first.
 
-    These rights come from articles 38 and 64 of the Law on the Protection of Persons with Disabilities. A first trial is allowed 3 months under the summary procedure or 6 under the ordinary one, and can run longer. A private lawyer costs thousands to tens of thousands of yuan, normally yours to pay even if you win.
+    These rights come from articles 38 and 64 of the Law on the Protection of Persons with Disabilities. Weigh the cost before suing. The court has 3 months to decide under the summary procedure or 6 under the ordinary one, and this can be extended. A private lawyer costs thousands to tens of thousands of yuan, normally yours to pay even if you win.
   effort: Possibly months
   conditions: Unequal treatment in social insurance, benefits, leave and professional titles is banned too. The hard part is proving that disability was the reason; a rejection alone is rarely enough.
   keywords: [discrimination, ableism, rejected for disability, offer withdrawn, failed probation, paid less, passed over, unfair treatment, equal opportunities, employment tribunal, labor rights]

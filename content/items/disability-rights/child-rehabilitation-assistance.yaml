@@ -21,7 +21,7 @@ zh-Hans:
     依据是国务院 2018 年建立的残疾儿童康复救助制度，涵盖肢体、智力、视力、听力、言语等类别。具体项目和额度看本地办法。
   effort: 交一次申请
   conditions: 全国范围内保的是低保等经济困难家庭的孩子，以及孤儿、福利机构儿童和特困儿童。有些地方放宽了收入和年龄限制，不符合也值得问一声。
-  keywords: [自闭症, 自闭症补贴, 脑瘫, 发育迟缓, 唐氏, 人工耳蜗, 孩子不会说话, 干预费用, 康复补助, 早疗, 谱系, 特殊儿童]
+  keywords: [自闭症, 自闭症补贴, 脑瘫, 发育迟缓, 唐氏, 人工耳蜗, 孩子不会说话, 干预费用, 康复补助, 早疗, 谱系, 特殊儿童, 康复费太贵]
 en:
   title: Apply before age 7 for a child's rehabilitation funding
   body: |
@@ -36,4 +36,4 @@ en:
     The State Council set up the scheme (残疾儿童康复救助) in 2018. It includes physical, intellectual, visual, hearing and speech disabilities, and local rules fix the services and amounts.
   effort: One application
   conditions: Nationally it covers children in low-income households, orphans, and those in welfare homes or extreme hardship. Some areas relax the income and age limits, so ask even if you seem not to qualify.
-  keywords: [autistic child, ASD, cerebral palsy, developmental delay, Down syndrome, cochlear implant, speech therapy, early intervention, special needs, therapy costs, toddler]
+  keywords: [autistic child, ASD, cerebral palsy, developmental delay, Down syndrome, cochlear implant, speech therapy, early intervention, special needs, therapy costs, toddler, "can't afford therapy"]

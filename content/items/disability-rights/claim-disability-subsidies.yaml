@@ -24,7 +24,7 @@ zh-Hans:
 en:
   title: Claim the disability living and care allowances
   body: |
-    There are two national allowances, one based on household income and one on severity of disability. If you meet both tests, you can have both.
+    There are two national disability allowances, one based on household income and one on severity of disability. If you meet both tests, you can have both.
 
     See which applies:
 
@@ -35,5 +35,5 @@ en:
 
     The State Council created the scheme in 2015 and left the amounts to provinces. They differ greatly, so ask for the current local rate.
   effort: One visit
-  conditions: You need a disability certificate first. People at grade 3 or 4 whose household is not on the minimum living allowance fall outside the national scheme, but ask whether yours is wider.
+  conditions: You need a disability certificate first. People at grade 3 or 4 whose household is not on the minimum living allowance fall outside the national scheme, but ask whether your area covers more people.
   keywords: [disability benefit, disability payment, monthly subsidy, nursing subsidy, attendance allowance, severe disability, dibao, bedridden, financial help, carer, caregiver]

@@ -10,9 +10,9 @@ links:
 zh-Hans:
   title: 求职时，残疾人证可以是加分项
   body: |
-    残疾员工招得不够的单位，每年要缴一笔就业保障金。录用持证的你能让它少缴，面试时可以主动提。
+    残疾员工招得不够的单位，每年要缴一笔就业保障金。你有残疾人证，单位录用你就能少缴，面试时可以主动提。
 
-    《残疾人就业条例》定的最低比例是 1.5%，各省可以更高。每缺一人，缴费基数是该单位上一年的人均年薪；2027 年底前，视完成情况按 50% 或 90% 征收。持一级、二级证的员工，一人顶两个名额。
+    《残疾人就业条例》要求残疾员工至少占职工总数的 1.5%，各省可以定得更高。每缺一人，应缴额是该单位上一年的人均年薪。2027 年底前有优惠：比例达到 1% 的缴 50%，不到 1% 的缴 90%。持一级、二级证的员工，一人顶两个名额。
 
     要计入名额，必须是真用工：有编制或合同期不短于 1 年，工资达到当地最低标准，社保缴足。谈条件时，这三样也正是你该要的。
   effort: 面试时提一句
@@ -23,7 +23,7 @@ en:
   body: |
     Employers with too few disabled staff pay a yearly levy (残保金). Hiring a certificate holder cuts that bill, which is worth mentioning at interview.
 
-    The national quota is at least 1.5% of staff, and provinces can set more. Each unfilled place is charged at the employer's average annual wage for the previous year, reduced until the end of 2027 to 50% or 90% of that, depending on how close it comes. An employee certified at grade 1 or 2 counts as two.
+    The national quota is at least 1.5% of staff, and provinces can set more. Each unfilled place is charged at the employer's average annual wage for the previous year. Until the end of 2027, an employer pays 50% of that if at least 1% of its staff are disabled, and 90% otherwise. An employee certified at grade 1 or 2 counts as two.
 
     You count only if the job is real: an established post or a contract of at least 1 year, at least the local minimum wage, and full social insurance. Those are the three things to insist on.
   effort: One remark

@@ -30,6 +30,6 @@ en:
 
     - Disabled pupils in mainstream classes (随班就读) may be given flexible academic expectations. Cite article 23 if you are pressed to withdraw over marks.
     - If a child of compulsory school age needs dedicated care and cannot attend, the bureau must arrange home teaching (送教上门) or remote lessons, with full enrolment.
-  effort: Apply and assess
+  effort: Form, assessment
   conditions: The child must still meet the legal admission conditions, and vocational schools have entry standards. The recommended placement may not be your first choice.
   keywords: [school refused my child, special education, special needs, SEN, inclusion, inclusive education, autism at school, excluded, home tuition, enrollment, wheelchair at school]

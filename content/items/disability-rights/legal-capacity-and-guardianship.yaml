@@ -14,7 +14,7 @@ zh-Hans:
 
     带上诊断证明，向他住所地的基层法院递申请。法院不收受理费，原则上 30 天审结；需要鉴定的会更久，费用一般由申请人出。日后好转，可以申请恢复。
 
-    按《民法典》，本人清醒时可以书面选定监护人。没选的，配偶排第一，父母和子女第二，别的近亲属第三；外人或机构想担任，须得到民政部门或村（居）委会认可。争执不下，请这些单位或法院指定。
+    按《民法典》，本人在有完全行为能力时，可以事先书面选定监护人。没选的，配偶排第一，父母和子女第二，别的近亲属第三；外人或机构想担任，须得到民政部门或村（居）委会认可。争执不下，请这些单位或法院指定。
 
     当监护人也要担责。被监护人造成损害，赔款先从他的财产里出，缺口由你补。尽了职可以少赔，但托给亲戚或机构照看，卸不掉这份责任。
   effort: 一个月起
@@ -25,7 +25,7 @@ en:
   body: |
     Only a court can declare that an adult lacks legal capacity (民事行为能力). If you sign for them or sell their home without authority, it may not stand.
 
-    Apply, with the medical diagnosis, to the local court where they live. There is no filing fee and a ruling is normally due in 30 days. An expert assessment takes longer and is usually at your expense. Capacity can be restored if they improve.
+    Apply, with the medical diagnosis, to the local court where they live. There is no filing fee and a ruling is normally due in 30 days. An expert assessment takes longer and is usually at your expense. If they improve, the court can be asked to restore their capacity.
 
     Under the Civil Code, a capable adult can name a future guardian in writing. Otherwise the order is spouse, then parents or children, other close relatives, and finally others approved by the residents' or village committee or civil affairs office. Those bodies or a court settle disputes.
 

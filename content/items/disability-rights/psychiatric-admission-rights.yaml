@@ -9,28 +9,28 @@ links:
 zh-Hans:
   title: 精神科住院，原则上要本人同意
   body: |
-    不能只凭家人或单位的要求就强制住院。前提是确诊严重精神障碍，并且有伤害自己或他人的行为或危险。
+    不能只凭家人或单位的要求，就让人住进精神病院。强制住院的前提是确诊严重精神障碍，并且有伤害自己或他人的行为或危险。
 
     《精神卫生法》对两种情形的规定不同：
 
-    - 危险针对自己：由监护人决定，监护人不点头，医院就不能收治。
+    - 危险针对自己：由监护人决定，监护人不点头，医院就不能强制收治。
     - 危险针对他人：本人或监护人不认可，可在拿到诊断后 3 日内要求换两名精神科医生重新诊断；仍不服，可自行找有资质的机构鉴定。
 
-    复诊或鉴定不能确认属于严重精神障碍，或者认为不必住院，医院就不能强留。明知没病还把人送去治疗的，要负赔偿责任。
+    再次诊断或鉴定不能确认属于严重精神障碍，或者认为不必住院，医院就不能强留。明知没病还把人送去治疗的，要负赔偿责任。
 
     送诊的门槛则低得多。疑似患者有自伤或伤人的危险时，近亲属、单位和警方应马上制止并送医，医院必须接诊。
   effort: 记住 3 日期限
   conditions: 被送去诊断不等于必须住院。上述再次诊断和鉴定的程序，是为“危害他人”这种情形设的。
-  keywords: [被精神病, 强制送医, 被家人送进精神病院, 非自愿住院, 不肯住院, 封闭病房, 想出院, 精神分裂, 躁狂, 抑郁症住院, 思觉失调, 强制就医]
+  keywords: [被精神病, 强制送医, 被家人送进精神病院, 非自愿住院, 不肯住院, 封闭病房, 想出院, 精神分裂, 躁狂, 抑郁症住院, 思觉失调, 强制就医, 家人发病不肯看病]
 en:
   title: Psychiatric admission normally needs your consent
   body: |
-    Nobody can be kept in a psychiatric hospital just because family or an employer asks. It takes a diagnosed severe mental disorder, plus harm or a risk of harm to self or others.
+    Nobody can be kept in a psychiatric hospital just because family or an employer asks. Compulsory admission requires a diagnosed severe mental disorder, plus harm or a risk of harm to self or others.
 
     The Mental Health Law treats the two risks differently:
 
-    - Risk to self: the guardian decides, and the hospital cannot admit without their agreement.
-    - Risk to others: within 3 days of receiving the diagnosis, the patient or guardian can demand a fresh one (再次诊断) from two different psychiatrists, and after that can commission an accredited independent assessment.
+    - Risk to self: the guardian decides, and the hospital cannot admit an unwilling patient without the guardian's agreement.
+    - Risk to others: within 3 days of receiving the diagnosis, the patient or guardian can demand a fresh one (再次诊断) from two other psychiatrists, and after that can commission an accredited independent assessment.
 
     If either finds that a severe disorder is not established or admission is unnecessary, the hospital cannot hold the person. Anyone who knowingly has a well person committed is liable for damages.
 

@@ -19,7 +19,7 @@ zh-Hans:
   conditions: 试验规模小，对象是 65 岁以上、日坐至少 6 小时的人，年轻人是否同样获益不确定。受试者的轮椅都经过适配，单换垫子未必有此效果。
   keywords: [褥疮, 压力性损伤, 防褥疮坐垫, 屁股坐烂了, 屁股发红, 破皮, 气垫, 轮椅怎么选, 截瘫护理, 瘫痪老人, 轮椅座垫]
 en:
-  title: Use a pressure-relief cushion and check skin daily
+  title: In a wheelchair, use a pressure-relief cushion and check skin daily
   body: |
     Sitting in a wheelchair all day can cause pressure ulcers. Prevention takes a chair that fits, a pressure-relieving cushion and a daily skin check.
 

@@ -6,7 +6,7 @@ links:
   - url: https://www.beijing.gov.cn/zhengce/zhengcefagui/qtwj/202504/t20250402_4053713.html
     label: { zh-Hans: 《法律援助法》, en: 'Legal Aid Law (in Chinese)' }
 zh-Hans:
-  title: 请不起律师，打 12348 申请法援
+  title: 请不起律师，打 12348 申请法律援助
   body: |
     经济困难的人可以申请法律援助，律师不收你的钱。先拨 12348，问自己的事在不在范围内。
 
@@ -26,7 +26,7 @@ zh-Hans:
 en:
   title: Call 12348 for legal aid if you cannot afford a lawyer
   body: |
-    People on low incomes can apply for a lawyer at no charge. Ring 12348 first to ask whether your case qualifies.
+    If you are short of money, you can apply for legal aid and get a lawyer at no charge. Ring 12348 first to ask whether your case qualifies.
 
     Apply at a legal aid centre (法律援助中心) or public legal service centre. You declare your finances truthfully yourself, with no certificate from your home town.
 

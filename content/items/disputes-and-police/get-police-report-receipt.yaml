@@ -20,20 +20,20 @@ zh-Hans:
 
     这些期限出自公安部的办案程序规定。按《刑事诉讼法》第一百一十三条，检察院认为警方的理由站不住并发出通知后，警方必须立案。
   effort: 当场问一句
-  conditions: 上述复议、复核针对刑事案件。一般的打架、小额失窃属治安案件，应在 30 日内办结，经批准可加 30 日，鉴定时间另计。邻里矛盾可能只作调解。对民警态度不满，找警务督察。
+  conditions: 上述复议、复核针对刑事案件。一般的打架、小额失窃属治安案件，应自受理起 30 日内办结，重大复杂的经批准可加 30 日，鉴定时间另计。邻里矛盾可能只作调解。对民警态度不满，找警务督察。
   keywords: [报警没人管, 警察不立案, 派出所不受理, 报警回执, 报案证明, 案子没进展, 报警后多久处理, 投诉警察, '110', 三联单, 报案纸, 吃案]
 en:
-  title: Get a police receipt and challenge a refusal in 7 days
+  title: Get a police receipt, and appeal within 7 days if no case is opened
   body: |
     Before leaving the police station, ask for the case receipt (受案回执) and note the number and unit. You will need it for every follow-up.
 
     If you report a crime as its victim and the police decide not to open a case, they must give you written notice (不予立案通知书) within 3 days. To challenge it:
 
     1. Within 7 days of receiving it, ask the same police authority to reconsider (复议). It has 30 days to decide.
-    2. Within 7 days of receiving that decision, ask the next level up for a review (复核), which also has 30 days. Complex cases can take up to 30 more.
+    2. Within 7 days of receiving that decision, ask the next level up for a review (复核), which also has 30 days. Serious, complex cases can take up to 30 days longer.
     3. Without waiting for either, you can ask the procuratorate (检察院) to examine the refusal.
 
     The deadlines come from the Ministry of Public Security's procedure rules. Under article 113 of the Criminal Procedure Law, prosecutors who reject the police's reasons can require them to open the case.
   effort: Ask on the spot
-  conditions: These appeals are for criminal cases. Minor fights and petty theft are public order cases, due in 30 days plus 30 with approval, not counting expert assessments. Quarrels with neighbours may only be mediated. Take complaints about conduct to police inspectors (督察).
+  conditions: These appeals are for criminal cases. Minor fights and petty theft are public order cases, to be closed within 30 days of acceptance. Serious, complex ones may get 30 more with approval, and time for expert assessments is not counted. Quarrels with neighbours may only be mediated. Take complaints about conduct to police inspectors (督察).
   keywords: [police report, "police won't help", crime reference number, case not filed, no investigation, report a crime, proof of report, complain about police, case stalled, '110']

@@ -12,7 +12,7 @@ zh-Hans:
   body: |
     普通民事纠纷的时效是 3 年，劳动仲裁只有 1 年。拖过了期，只要对方提出这一点，你有理也可能输。
 
-    赶在到期前，用微信、邮件或挂号信向对方要一次，并保存记录，民事时效就重新起算 3 年。对方承诺还钱，或者你起诉、申请仲裁，效果相同。已经过期的，光催没用，要设法让他再次同意还，之后他便不能以过期为由赖账。
+    赶在到期前，用微信、邮件或挂号信向对方要一次，并保存记录，3 年的民事时效就从头算起。对方承诺还钱，或者你起诉、申请仲裁，效果相同。已经过期的，光催没用，要设法让他再次同意还，之后他便不能以过期为由赖账。
 
     按《民法典》，计时从你知道或理应知道权益受损、该向谁要时开始；分期还的债看末期的到期日；最长保护 20 年。这些期限，双方不能私下约定改动。
 
@@ -29,7 +29,7 @@ en:
 
     Under the Civil Code, the limitation period (诉讼时效) starts when you knew, or should have known, of the loss and who was responsible. For instalments it starts at the last due date. The outer limit is 20 years, and you cannot change these periods by agreement.
 
-    Unpaid wages escape the 1-year limit while you still work there. Once the job ends, apply within 1 year.
+    The 1-year limit does not apply to unpaid wages while you are still in the job. Once the job ends, apply within 1 year.
   effort: One message
   conditions: No limit applies to claims for child, parent or spousal support, the return of real estate or registered goods, or stopping a continuing wrong. Localities count time differently for double pay owed when there was no written contract.
   keywords: [statute of limitations, time-barred, too late to sue, old debt, expired IOU, chase a debt, demand letter, back pay, labor arbitration, owed money for years]

@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     对方欠钱再没道理，你一扣人、闯门或伤人，被抓的就是你，钱也不会因此回来。
 
-    被单位欠薪或辞退，向劳动监察投诉或申请劳动仲裁，两样都免费；个人之间的债，到法院起诉。做好等几个月的准备。据人社部统计，2024 年有 65.4 万名劳动者经劳动监察拿回工资，合计 86.5 亿元。
+    被单位欠薪，向劳动监察投诉或申请劳动仲裁，两样都免费；对辞退不服，申请仲裁；个人之间的债，到法院起诉。做好等几个月的准备。据人社部统计，2024 年有 65.4 万名劳动者经劳动监察拿回工资，合计 86.5 亿元。
 
     《刑法》第二百三十八条明确把为索债而关人算作非法拘禁，刑期最高 3 年，出现重伤或死亡则重得多。即使不到犯罪的程度，不让人走、强行进屋或搜身，也会被拘留 5–15 日并罚款。报复杀人，最高是死刑。
   effort: 通常几个月
@@ -25,9 +25,9 @@ en:
   body: |
     However badly you were cheated, holding someone, forcing your way in or hurting them makes you the offender. It will not bring the money back.
 
-    For unpaid wages or dismissal, complain to the labour inspectorate (劳动监察) or apply for labour arbitration. Both are free. For a private debt, sue. Expect to wait some months. Ministry figures show that in 2024 inspectors recovered ¥8.65 billion in wages for 654,000 workers.
+    For unpaid wages, complain to the labour inspectorate (劳动监察) or apply for labour arbitration. Both are free. Take a dismissal to arbitration, and a private debt to court. Expect to wait some months. Ministry figures show that in 2024 inspectors recovered ¥8.65 billion in wages for 654,000 workers.
 
-    Article 238 of the Criminal Law treats confining a debtor as unlawful detention, with up to 3 years in prison and far more if they are seriously hurt or die. Even below the criminal threshold, stopping someone from leaving, entering their home or searching them brings 5–15 days' detention and a fine. A revenge killing can carry the death penalty.
+    Article 238 of the Criminal Law treats confining a debtor as unlawful detention, with up to 3 years in prison and far more if they are seriously hurt or die. Even below the criminal threshold, stopping someone from leaving, forcing your way into their home or searching them brings 5–15 days' detention and a fine. A revenge killing can carry the death penalty.
   effort: A few months
   conditions: Student interns and people hired by an individual or household usually cannot use labour arbitration and must sue; interns can also ask their college to step in. Winning does not guarantee that the money can be collected.
   keywords: [revenge, get even, debt collection, "won't pay me", wage theft, fired, sacked, confront debtor, false imprisonment, ripped off, labor complaint]

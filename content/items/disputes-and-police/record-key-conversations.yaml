@@ -21,11 +21,11 @@ zh-Hans:
   conditions: 说的是民事诉讼，刑事、行政案件的规则不同。真实性存疑的录音不能独自定案，最好有转账、聊天记录等佐证。
   keywords: [偷录, 偷偷录音犯法吗, 录音能当证据吗, 通话录音, 口头承诺, 没有借条, HR 谈话, 对方不认账, 录音笔, 取证, 搜证]
 en:
-  title: Record talks about debts, damages or dismissal
+  title: Record conversations about debts, damages or dismissal
   body: |
     You may record a conversation that you take part in. A civil court will not reject it merely because the other person did not know.
 
-    Start before the first word and stop after the last. Work in names, the matter, the amount and the dates, so that an outsider could follow it. Do not edit the file, and do not sell or wipe the phone, because the court will want the original device.
+    Start before the first word and stop after the last. Mention names, the subject, the amount and the dates, so that an outsider could follow it. Do not edit the file, and do not sell or wipe the phone, because the court will want the original device.
 
     Article 106 of the Supreme People's Court's civil procedure interpretation excludes evidence obtained by prohibited means, by seriously infringing someone's rights or by a serious breach of public morals. So no bugging, no entering someone's home and no threats to make them talk.
 

@@ -12,16 +12,16 @@ links:
 zh-Hans:
   title: 走不掉可以自卫，危险一停就收手
   body: |
-    正在挨打又脱不了身，法律允许你还击。只对施暴的人出手，他确实放弃或打不动了，你就停。
+    正在挨打又脱不了身，法律允许你还击。只对施暴的人出手，他确实放弃或已无力伤人，你就停。
 
     事后马上报警，在安全的前提下留在现场，记下哪里有摄像头、谁看见了。正式讯问前尽量找好律师，费用少则几千元，付不起可申请法律援助。
 
     按《刑法》第二十条和 2020 年的指导意见，还击明显超出需要，而且造成重伤或死亡，两点都占才是防卫过当。面对正在发生的杀人、抢劫、强奸、绑架等严重暴力，即使致对方死亡也不担刑责。
 
-    认定需要时间。最高检的指导案例中，一名学生遭 9 人围殴时用刀刺成 3 人重伤，先被刑拘，检察院认定是防卫后才获释。
+    认定需要时间。最高检的指导案例中，一名学生遭 9 人围殴时持刀反击，致 3 人重伤，先被刑拘，检察院认定是防卫后才获释。
   effort: 事后配合调查
   conditions: 能安全退开时，仍以退开报警为先。双方斗气互殴、侵害结束后追打，或明知对方只是轻微冒犯却下致命重手，都不是防卫。保护正在受害的他人，适用同样的规则。
-  keywords: [正当防卫, 被打能还手吗, 还手算互殴吗, 反杀, 被人围殴, 防身, 还手被拘留, 无限防卫, 昆山案, 被袭击, 自卫伤人]
+  keywords: [正当防卫, 被打能还手吗, 还手算互殴吗, 反杀, 被人围殴, 防身, 还手被拘留, 无限防卫, 昆山案, 被袭击, 自卫伤人, 被人打了]
 en:
   title: Defend yourself if trapped, and stop when they stop
   body: |
@@ -34,4 +34,4 @@ en:
     Being cleared takes time. In one guiding case, a student set upon by 9 people seriously wounded 3 with a knife, and was held until prosecutors ruled it self-defence.
   effort: An inquiry follows
   conditions: Leaving and calling the police still comes first when you can do so safely. Mutual brawls, blows after the attack has ended and deadly force against a plainly trivial wrong are not defence. The same rules apply when protecting someone else.
-  keywords: [self-defense, can I hit back, reasonable force, excessive force, attacked, jumped, beaten up, stand your ground, arrested for fighting back, justifiable defence]
+  keywords: [self-defense, can I hit back, reasonable force, excessive force, attacked, jumped, beaten up, stand your ground, arrested for fighting back, justifiable defence, someone hit me]

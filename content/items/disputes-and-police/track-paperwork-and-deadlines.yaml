@@ -18,12 +18,12 @@ zh-Hans:
 
     把日子记进日历，到期就问办到了哪一步。别送礼求关照，给办案人员好处可能构成行贿。
 
-    很多期限是公开可查的。比如公安部规定，决定不立案后 3 日内要书面通知控告人；你有 7 日可以提复议，警方须在 30 日内给出结论。
+    很多期限是公开可查的。比如公安部规定，刑事案件决定不立案后 3 日内要书面通知控告人；你有 7 日可以提复议，警方须在 30 日内给出结论。
   effort: 多问三句话
   conditions: 这是办事经验，没有研究检验过，不保证办成，也改变不了对方的态度。各机构期限不同；急诊按病情轻重排队，属于正当的先后安排。
   keywords: [踢皮球, 办事难, 一直拖着, 没人管, 不作为, 窗口态度差, 怎么催进度, 投诉, 找关系, 书面答复, 陈情, 公家机关]
 en:
-  title: When an office stalls, ask for paper and a date
+  title: When an office stalls, ask for a receipt and a deadline
   body: |
     The person behind the counter follows a procedure and is judged on it. A receipt and a due date often achieve more than telling your story again.
 
@@ -35,7 +35,7 @@ en:
 
     Put the date in your calendar, and when it comes ask what stage the matter has reached. Do not offer gifts: giving one to a case officer can be bribery.
 
-    Many deadlines are published. Police rules, for example, require written notice to a complainant within 3 days of declining to open a case. You then have 7 days to seek reconsideration, and they have 30 to decide.
+    Many deadlines are published. Police rules, for example, require written notice to a complainant within 3 days of declining to open a criminal case. You then have 7 days to seek reconsideration, and they have 30 days to decide.
   effort: Three questions
   conditions: This is practical experience, untested by research. It will not guarantee success or better manners. Deadlines differ between bodies, and an emergency department properly sees the sickest first.
   keywords: [bureaucracy, red tape, runaround, no response, fobbed off, rude official, follow up, complaint, application delayed, civil servant, guanxi]

@@ -18,10 +18,10 @@ zh-Hans:
 
     《治安管理处罚法》和《刑法》分两类处理：
 
-    - 针对个人：当众侮辱、诽谤或反复发恐吓消息，最多拘留 5 日或罚款 1000 元，较重的拘留可达 10 日，构成犯罪的最高 3 年。
-    - 扰乱秩序：故意传谣一般拘留 5–10 日。假的灾情、疫情、警情引起严重混乱的，最高 3 年，后果严重的 3–7 年。
+    - 针对个人：当众侮辱、诽谤或反复发恐吓消息，拘留最多 5 日或罚款最多 1000 元，较重的拘留 5–10 日；构成侮辱罪、诽谤罪的，最高判 3 年。
+    - 扰乱秩序：故意传谣一般拘留 5–10 日。假的灾情、疫情、警情引起严重混乱的，最高判 3 年，后果严重的 3–7 年。
   effort: 发之前停一下
-  conditions: 转发受罚的前提是故意或明知，但事后很难说清自己不知情。想追究别人的侮辱罪、诽谤罪，通常得自己收集证据向法院起诉。
+  conditions: 转发受罚的前提是故意或明知，这时“不是我编的”不能免责。想追究别人的侮辱罪、诽谤罪，通常得自己收集证据向法院起诉。
   keywords: [骂人犯法吗, 微信群, 朋友圈, 小道消息, 假新闻, 谣言, P 图, 对喷, 人身攻击, 挂人, 毁谤, 假讯息, 转发犯法吗]
 en:
   title: Do not post insults or forward unchecked rumours
@@ -32,8 +32,8 @@ en:
 
     The Public Security Penalties Law and Criminal Law treat two kinds of case:
 
-    - Against a person: public insults, defamation or repeated threats bring up to 5 days' detention or a fine of up to ¥1,000, and up to 10 days in worse cases. The criminal maximum is 3 years.
-    - Against public order: deliberately spreading rumours normally brings 5–10 days. False emergencies that cause serious disruption carry up to 3 years, or 3–7 with grave consequences.
+    - Against a person: public insults, defamation or repeated threats bring up to 5 days' detention or a fine of up to ¥1,000, and 5–10 days in worse cases. Criminal insult or defamation carries up to 3 years.
+    - Against public order: deliberately spreading rumours normally brings 5–10 days. False reports of disasters, outbreaks or police incidents that cause serious disruption carry up to 3 years, or 3–7 with grave consequences.
   effort: Pause first
-  conditions: Forwarding is punishable when deliberate or knowing, but ignorance can be hard to show afterwards. To pursue someone for criminal insult or defamation, you normally gather the evidence and go to court yourself.
+  conditions: Forwarding a rumour is punishable when you do it deliberately or know it is false, even if someone else made it up. To pursue someone for criminal insult or defamation, you normally gather the evidence and go to court yourself.
   keywords: [rumor, fake news, misinformation, repost, WeChat group, Weibo, libel, slander, swearing online, deepfake, Photoshop, gossip]

@@ -21,7 +21,7 @@ zh-Hans:
 en:
   title: Never lend your ID card or use someone else's
   body: |
-    Whatever is done with your ID card leads back to you. Lending it and posing as its owner are both offences.
+    Whatever is done with your ID card leads back to you. Lending yours and using someone else's are both offences.
 
     Refuse even close friends. Once the card leaves your hands, a company or bank account can appear in your name. Use your own for hotels, trains and internet cafés. When you must hand over a photocopy, write on it the one purpose it is for.
 

@@ -16,7 +16,7 @@ zh-Hans:
 
     在阳台放个烟灰缸和垃圾桶，并跟孩子、客人讲明白。喝了酒或正在气头上，离窗口远一点。
 
-    《治安管理处罚法》第四十三条的起步处罚是最多 5 日拘留或最多 1000 元罚款，严重的关 10–15 日。构成高空抛物罪，刑期最高 1 年。
+    按《治安管理处罚法》第四十三条，一般处最多 5 日拘留或最多 1000 元罚款，严重的拘留 10–15 日。构成高空抛物罪，刑期最高 1 年。
 
     一旦有人伤亡，适用的是重得多的罪名。最高法公布过一案：一名住户喝酒后将瓶子和杯子从 21 层抛向操场，一个 13 岁的孩子因此重伤，抛物者获刑 10 年。
   effort: 不费时间
@@ -29,9 +29,9 @@ en:
 
     Keep an ashtray and a bin on the balcony, and make the rule clear to children and guests. Stay away from the window when you are drunk or furious.
 
-    Article 43 of the Public Security Penalties Law starts at up to 5 days' detention or a fine of up to ¥1,000, rising to 10–15 days in serious cases. The crime of throwing from a height (高空抛物罪) carries up to 1 year.
+    Article 43 of the Public Security Penalties Law provides for up to 5 days' detention or a fine of up to ¥1,000, rising to 10–15 days in serious cases. The crime of throwing from a height (高空抛物罪) carries up to 1 year.
 
-    Injury or death brings far heavier charges. In one case published by the Supreme People's Court, a resident who had been drinking threw a bottle and a glass from the 21st floor onto a playground. A 13-year-old was seriously hurt, and the sentence was 10 years.
+    Injury or death brings far heavier charges. In one case published by the Supreme People's Court, a resident who had been drinking threw a bottle and a glass from the 21st floor onto a sports ground. A 13-year-old was seriously hurt, and the sentence was 10 years.
   effort: No time at all
   conditions: Applies to homes, offices and any other high place, even if only cars or other property are at risk. Compensation for any damage is owed on top of the penalty.
   keywords: [falling objects, high-rise littering, cigarette butt, trash, garbage, upstairs neighbour, child dropped something, hit a car, apartment block, tower block]

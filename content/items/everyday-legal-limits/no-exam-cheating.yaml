@@ -10,7 +10,7 @@ links:
   - url: https://www.gov.cn/gongbao/content/2012/content_2169156.htm
     label: { zh-Hans: 《国家教育考试违规处理办法》, en: 'Rules on misconduct in national exams (in Chinese)' }
 zh-Hans:
-  title: 国家考试里替考、传答案是犯罪
+  title: 国家考试别替考、别找枪手、别传答案
   body: |
     在法定的国家考试中，枪手和请枪手的人都可能被判刑。把买到的答案转给同学，也可能构成犯罪。
 
@@ -23,13 +23,13 @@ zh-Hans:
   conditions: 校内期末考、企业招聘笔试不属于这类考试，但使用窃听窃照设备或建群散发作弊信息，可能触犯其他罪名。在校生参与替考还可能被开除。
   keywords: [代考, 包过班, 买答案, 考前密卷, 泄题, 科目一作弊, 教资, 二建, 隐形耳机, 作弊被抓, 出猫, 请枪]
 en:
-  title: Stand-ins and answer selling in state exams are crimes
+  title: In state exams, never use or be a stand-in, or pass on answers
   body: |
     In a statutory state exam, both a stand-in and the candidate who hires one can be convicted. So can someone who passes bought answers to a classmate.
 
     This covers university and postgraduate entrance, civil service and driving tests, and qualifications such as teaching, medicine and construction. Avoid “guaranteed pass” courses and groups selling papers, and leave devices outside.
 
-    Under the Criminal Law, impersonation brings short-term custody, supervision or a fine. Organising cheating or supplying equipment or answers carries up to 3 years, or 3–7 if serious, even when the answers are inaccurate. In one published case, 18 candidates who hired stand-ins each got 2–4 months, and those who had become civil servants were dismissed.
+    Under the Criminal Law, impersonation brings short-term custody, supervision or a fine. Organising cheating or supplying equipment or answers carries up to 3 years, or 3–7 if serious, even when the answers are inaccurate. In one published case, 18 candidates who hired stand-ins each got 2–4 months' custody, and those who had become civil servants were dismissed.
 
     Merely copying is not a crime, but it voids your result. Receiving answers by device can bar you from education exams for 1–3 years, and cheating in a driving test bars you for a year.
   effort: No time at all

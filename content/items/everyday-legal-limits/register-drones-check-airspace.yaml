@@ -17,7 +17,7 @@ zh-Hans:
     2024 年起施行的无人机飞行管理条例和《治安管理处罚法》规定：
 
     - 未登记：最多罚 200 元，严重的 2000 元到 2 万元。
-    - 擅闯管制空域：最多罚 500 元，严重的机器没收，罚款可达 1 万元。
+    - 擅闯管制空域：最多罚 500 元，严重的没收无人机，并罚 1000 元到 1 万元。
     - 违反空域规定且情节较重：可处 5–10 日拘留。
   effort: 几分钟
   conditions: 微型（空机不足 0.25 千克）和轻型无人机在管制区之外飞行不必报批，但不因此免去登记。
@@ -31,8 +31,8 @@ en:
 
     The drone regulations in force since 2024 and the Public Security Penalties Law provide:
 
-    - Flying unregistered: up to ¥200, or ¥2,000–20,000 if serious.
-    - Entering controlled airspace without approval: up to ¥500, or confiscation and up to ¥10,000 if serious.
+    - Flying unregistered: a fine of up to ¥200, or ¥2,000–20,000 if serious.
+    - Entering controlled airspace without approval: up to ¥500, or confiscation and ¥1,000–10,000 if serious.
     - Graver airspace breaches: 5–10 days' detention.
   effort: A few minutes
   conditions: Micro drones (under 0.25 kg empty) and light drones need no flight approval outside controlled airspace, but that does not exempt them from registration.

@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     捡来的手机、钱包仍是失主的，《民法典》要求归还。别人的银行卡更不能拿去取款。
 
-    能联系上失主就请他来取，联系不上就交到派出所。为保管花了钱，可以请失主在认领时付给你。
+    能联系上失主就请他来取，联系不上就交到派出所。保管所花的必要费用，可以请失主在认领时付给你。
 
     占着不还，《刑法》里有两种后果：
 
@@ -28,7 +28,7 @@ en:
   body: |
     A phone or wallet you find still belongs to its owner, and the Civil Code requires you to return it. Above all, do not withdraw money with someone else's card.
 
-    Contact the owner if you can, or hand it in at a police station (派出所). You can ask the owner to repay what you spent looking after it.
+    Contact the owner if you can, or hand it in at a police station (派出所). You can ask the owner to repay the necessary costs of looking after it.
 
     Keeping it can be either of two crimes:
 
