@@ -21,7 +21,7 @@ en:
   body: |
     Your parent can record now who will decide for them if dementia or a coma leaves them unable to. That choice overrides the default order in law.
 
-    The arrangement is called voluntary guardianship (意定监护). They may pick a relative, a friend or an organisation, provided it agrees. Put the agreement in writing and preferably have it notarised, for a few hundred yuan. They go on running their own affairs, and the guardian steps in only when they lose some or all capacity. It matters most for those who live alone, whose children are far away or whose family is at odds.
+    The arrangement is called voluntary guardianship (意定监护). Your parent may pick any willing relative, friend or organisation. Put the agreement in writing and preferably have it notarised, for a few hundred yuan. They go on running their own affairs, and the guardian steps in only when they lose some or all capacity. It matters most for those who live alone, whose children are far away or whose family is at odds.
 
     The right comes from article 33 of the Civil Code. Without a choice, the spouse comes first, then parents and children, then other close relatives. If the family cannot agree, a residents' or village committee, the civil affairs bureau or a court appoints someone, who may not be the person your parent wanted.
   effort: One notary visit

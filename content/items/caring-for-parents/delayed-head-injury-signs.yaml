@@ -19,14 +19,14 @@ zh-Hans:
     - 半边身子无力、口齿不清、不容易叫醒或一下子神志不清：立即打 120，这也可能是中风。
     - 步子发飘、反应变慢、整天犯困：送急诊做头颅 CT，约两三百元。没法安全送去或心里没底，同样叫 120。
 
-    把最近两三个月的摔倒、碰头和正在吃的药告诉医生。服用阿司匹林、氯吡格雷、华法林或其他抗凝药的人，以及常年酗酒的人，更容易出这种事。
+    把最近两三个月的摔倒、碰头和正在吃的药告诉医生。服用阿司匹林、氯吡格雷、华法林或其他抗凝药的人，以及常年酗酒的人，更容易出这种事，但不要因此自行停药。
 
     这种病叫慢性硬膜下血肿，常被误当成痴呆或中风后遗症。国内专家共识指出，血肿多在伤后第三周形成。起因常常轻得没人在意，一篇综述里，超过半数患者都说自己没受过伤。
   effort: 立刻就医
   conditions: 老人想不起撞过头，也不能排除，别为了问清经过而耽误叫车。刚撞完就有这些表现的，直接打 120。
   keywords: [脑出血, 颅内出血, 脑子有淤血, 摔到头, 磕到头, 老人突然糊涂, 老是睡觉, 硬脑膜下出血, 迟发性出血, 脑震荡, 电脑断层, 摔后变傻]
 en:
-  title: Slow or unsteady weeks after a bump? Get a CT scan
+  title: Slow or unsteady weeks after a head knock? Get a CT scan
   body: |
     If an older person turns slow, sleepy or unsteady weeks or even months after a knock to the head, get emergency care now. Blood may be collecting inside the skull.
 
@@ -35,7 +35,7 @@ en:
     - Weakness on one side, slurred speech, sudden confusion or being hard to wake: call 120 at once. This could also be a stroke.
     - Unsteady walking, slow responses or constant drowsiness: go to the emergency department for a head CT, about ¥200–300. Call 120 if you cannot get there safely or are unsure.
 
-    Tell the doctor about any fall or bump in the past two or three months, and about medicines. Aspirin, clopidogrel, warfarin and other blood thinners raise the risk, as does long-term heavy drinking.
+    Tell the doctor about any fall or bump in the past two or three months, and about medicines. Aspirin, clopidogrel, warfarin and other blood thinners raise the risk, as does long-term heavy drinking. Do not stop a medicine without asking a doctor.
 
     The condition, chronic subdural haematoma (慢性硬膜下血肿), is easily mistaken for dementia or the after-effects of a stroke. A Chinese expert consensus says it usually forms in the third week. The knock is often trivial: in one review, more than half of patients said they had never been hurt.
   effort: Go at once

@@ -14,7 +14,7 @@ zh-Hans:
 
     陪父母遛一次，当场纠正握法。绳子短，狗来不及加速，也不易绊脚；伸缩绳要锁在短的位置。改握法只能护手，要防被拉倒，还得教会狗跟着人走，自己教不会可以请训犬师。还没养的，优先考虑小型犬。
 
-    据美国急诊数据推算，2017 年约有 4400 名 65 岁以上的人遛狗时骨折，近八成是女性，最常断的部位是髋部。一家手外科诊所回顾 443 例牵绳造成的手伤，四分之三左右都因为绳子缠着手时狗突然发力。
+    据美国急诊数据推算，2017 年约有 4400 名 65 岁以上的人遛狗时骨折，近八成是女性，约一半伤在上肢，单个部位则以髋部最多。一家手外科诊所回顾 443 例牵绳造成的手伤，四分之三左右都因为绳子缠着手时狗突然发力。
   effort: 陪着遛一次
   conditions: 这些是医生根据受伤经过提出的建议，能少摔多少没有研究；也没人比较过伸缩绳和普通绳。请人训犬另外收费。
   keywords: [被狗拽倒, 狗爆冲, 牵引绳, 狗链, 放狗, 溜狗, 被狗绳绊倒, 手指骨折, 老人养狗, 大型犬, 随行训练]
@@ -25,7 +25,7 @@ en:
 
     Join your parent for a walk and correct their grip as you go. A short lead gives the dog no run-up and is less likely to trip anyone, so lock a retractable one short. A better grip only protects the hand. To prevent falls, the dog must also learn not to pull, with a trainer if necessary. Anyone still choosing a dog should consider a small one.
 
-    US emergency data suggest that about 4,400 people over 65 broke a bone walking a dog in 2017. Nearly four in five were women, and the hip was the commonest single site. In one hand clinic's 443 lead injuries, about three quarters happened when a dog pulled on a lead tangled around the hand.
+    US emergency data suggest that about 4,400 people aged 65 or over broke a bone walking a dog in 2017. Nearly four in five were women. About half the fractures were in the arm or hand, while the hip was the commonest single site. In one hand clinic's 443 lead injuries, about three quarters happened when a dog pulled on a lead tangled around the hand.
   effort: One walk together
   conditions: Doctors drew this advice from how injuries happened; no study has measured how many falls it prevents or compared retractable and fixed leads. A trainer costs extra.
   keywords: [leash, dog pulls, pulled over by dog, retractable leash, tripped over dog, broken finger, broken wrist, seniors with dogs, loose leash walking, heel training, big dog]

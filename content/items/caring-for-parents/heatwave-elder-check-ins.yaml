@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     上了年纪对热不敏感，说“不热”未必安全。持续高温时，上午、下午都联系一下，确认空调开着。
 
-    家里没有空调的，白天陪他到商场或图书馆凉快 2–3 小时。电扇靠不住：中国疾控中心认为超过 32 ℃ 它就几乎防不了中暑，世卫组织则提醒，超过 40 ℃ 越吹越热。发现老人头晕、恶心或不再出汗，马上挪到凉处，解开衣服用水降温；神志不清就叫救护车。
+    家里没有空调的，白天陪他到商场或图书馆凉快 2–3 小时。电扇靠不住：中国疾控中心认为超过 32 ℃ 它就几乎防不了中暑，世卫组织则提醒，超过 40 ℃ 越吹越热。发现老人头晕、恶心或不再出汗，马上挪到凉处，解开衣服用水降温；神志不清或浑身滚烫就叫救护车。
 
     最需要惦记的是卧床、独居、很少出门或不能自理的人，还有心肺疾病和精神疾病患者。一项分析汇总了 1065 例热浪中的死亡：卧床者的风险是别人的 6 倍多，而家有可用空调的人，风险只有没空调者的四分之一左右。
   effort: 每天两通电话
@@ -25,9 +25,9 @@ en:
   body: |
     Older people sense heat poorly, so "I'm not hot" is no reassurance. In a heatwave, get in touch each morning and afternoon and make sure the air conditioning is on.
 
-    If they have none, take them to a shopping centre or library for 2–3 hours during the day. Do not count on a fan. China's CDC says it does little against heatstroke above 32°C, and the WHO warns that above 40°C it heats the body. If they are dizzy, feel sick or stop sweating, move them somewhere cool, loosen their clothes and cool them with water. Call an ambulance if they are confused.
+    If they have none, take them to a shopping centre or library for 2–3 hours during the day. Do not count on a fan. China's CDC says it does little against heatstroke above 32°C, and the WHO warns that above 40°C it heats the body. If they are dizzy, feel sick or stop sweating, move them somewhere cool, loosen their clothes and cool them with water. Call an ambulance if they are confused or burning hot.
 
     Worry most about anyone who is bedridden, lives alone, seldom goes out or cannot look after themselves, and those with heart, lung or mental illness. In an analysis of 1,065 heatwave deaths, bedridden people had over 6 times the risk of others. Those with working air conditioning had about a quarter of the risk of those without.
   effort: Two calls a day
-  conditions: For people over 65 and anyone with a long-term illness. The figures are associations from studies that looked back after heatwaves, not results of randomised trials.
+  conditions: For people aged 65 or over and anyone with a long-term illness. The figures are associations from studies that looked back after heatwaves, not results of randomised trials.
   keywords: [heat stroke, heat exhaustion, hot weather, extreme heat, "won't use AC", aircon, elderly living alone, heat warning, cooling center, summer, overheating, seniors]

@@ -22,7 +22,7 @@ zh-Hans:
 
     单位不批或因此扣薪，可以打 12333 或找劳动监察投诉，也能通过劳动仲裁追讨工资，都是免费的。
   effort: 十几分钟
-  conditions: 有兄弟姐妹的人大多不享受。条文写“不超过”的，单位少给几天并不违规；河南没有规定不给假的罚则。天数截至 2026 年 10 月。
+  conditions: 有兄弟姐妹的人大多不享受。条文写“不超过”的，单位少给几天并不违规；河南这部条例没有写不给假的罚则。天数截至 2026 年 10 月。
   keywords: [陪护假, 陪床请假, 照顾假, 带薪假, 爸妈生病请假, 父母手术, 独生子女证, 公司不批假, 请假扣工资, 孝亲假, 家庭照顾假]
 en:
   title: Only child? Check for leave when a parent is in hospital
@@ -37,5 +37,5 @@ en:
 
     If you are refused or your pay is docked, call 12333 or complain to the labour inspectorate. Labour arbitration can recover the pay. All are free.
   effort: About 15 minutes
-  conditions: People with siblings mostly do not qualify. Where the rule says "up to", an employer may lawfully give fewer days, and Henan sets no penalty for refusal. Figures are as of October 2026.
+  conditions: People with siblings mostly do not qualify. Where the rule says "up to", an employer may lawfully give fewer days, and Henan's regulations state no penalty for refusal. Figures are as of October 2026.
   keywords: ["carer's leave", caregiver leave, family leave, compassionate leave, time off work, sick parent, parent surgery, paid leave, eldercare leave, boss refused leave, hospitalized]

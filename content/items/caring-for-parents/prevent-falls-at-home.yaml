@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 防老人跌倒：练平衡，装扶手
   body: |
-    坚持练平衡和腿力，或者把家里改造一遍，各能让老人少摔两成左右。两件事都值得做。
+    坚持练平衡和腿力，或者请人评估并改造居家环境，各能让老人少摔两成左右。两件事都值得做。
 
     锻炼可以选太极拳或专门的平衡操，一周 2–3 回，一回半小时，关键是不间断。家里先管浴室和楼梯：装扶手，铺防滑垫，起夜经过的地方放夜灯，花费从几十元到几百元。有条件的，请专业人员到家里查一遍隐患。
 
@@ -23,11 +23,11 @@ zh-Hans:
 en:
   title: Prevent falls with balance training and grab rails
   body: |
-    Regular balance and leg exercise cuts an older person's falls by about a fifth, and so does making the home safer. Both are worth doing.
+    Regular balance and leg exercise cuts an older person's falls by about a fifth, and so does having the home assessed and adapted. Both are worth doing.
 
     Choose tai chi or a balance routine, for half an hour 2–3 times a week, and keep it going. At home, start with the bathroom and stairs: fit grab rails, lay non-slip mats and light the way to the toilet at night. That costs from tens to a few hundred yuan. If you can, have a professional check the home for hazards.
 
-    A Cochrane review of 108 trials found that exercise reduced falls by 23%. Another found a drop of about a fifth with home assessment and adaptation. Among over-65s in China, falls kill more people than any other injury, and more than half of those recorded in 2018 happened at home.
+    A Cochrane review of 108 trials found that exercise reduced falls by 23%. Another found a drop of about a fifth with home assessment and adaptation. Among over-65s in China, falls kill more people than any other injury, and more than half of the falls recorded in 2018 happened at home.
   effort: 2–3 times a week
   conditions: For people over 60 who live at home, not in a care home. The trials counted falls and do not directly show fewer deaths.
   keywords: [elderly falling, mum keeps falling, unsteady, slipped in shower, grab bars, handrail, hip fracture, weak legs, aging in place, senior safety, home modification, trip hazard]

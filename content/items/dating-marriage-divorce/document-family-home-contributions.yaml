@@ -16,9 +16,9 @@ zh-Hans:
 
     - 婚前给的，一般视为只给自家孩子。
     - 婚后给的，原则上归两人。
-    - 2025 年 2 月起，离婚分房也看钱的来路。一方父母付了全款，房子可判给其子女，再视共同生活、生育、过错和贡献决定是否补偿另一方。只付一部分或两家都出的，按来源和比例定归属，并合理补偿。
+    - 2025 年 2 月起，离婚时分婚后买的房，也看钱的来路。一方父母付了全款，房子可判给其子女，再视共同生活、生育、过错和贡献决定是否补偿另一方。只付一部分或两家都出的，按来源和比例定归属，并合理补偿。
 
-    房本加名同样要先想好。婚前的房子不会随婚龄变成共有，可一旦答应给对方，没过户也未必能随意反悔，离婚时由法院权衡。已经过户的，若婚期很短且给房的人没有重大过错，法院可以判回，并酌定补偿。
+    房本加名同样要先想好。婚前的房子不会随婚龄变成共有，可一旦答应给对方，没过户也未必能随意反悔，离婚时由法院权衡。已经过户的一般要不回；不过婚姻持续时间较短、给房的人又没有重大过错的，法院可以判回，并决定是否补偿对方。
   effort: 1 小时
   conditions: 出钱的父母和买房的夫妻都用得上。协议不公证也有效，公证能减少对签名、日期的争议。夫妻间的财产约定，对不知情的债主不起作用。
   keywords: [婚房, 父母付首付, 公婆出钱, 岳父母出资, 房产证加名, 房本写谁名字, 离婚房子归谁, 婚前买房, 赠与协议, 补借条, 头期款, 首期, 陪嫁房]
@@ -31,9 +31,9 @@ en:
 
     - Money given before the marriage is normally for the parents' own child.
     - Money given during it is in principle shared.
-    - Since February 2025, the source of the money also shapes a divorce. If one side's parents paid in full, the home can go to their child, with any compensation depending on life together, children, fault and contributions. If they paid part, or both families paid, the home follows the sources and shares, with fair compensation.
+    - Since February 2025, the source of the money also affects who gets a home bought during the marriage if the couple divorce. If one side's parents paid in full, the home can go to their child, with any compensation depending on life together, children, fault and contributions. If they paid part, or both families paid, the home follows the sources and shares, with fair compensation.
 
-    Think just as carefully before adding a name to the deeds. A premarital home does not become joint with time, but a promise to share it may not be freely withdrawn, even before registration; the divorce court weighs it up. After registration, a court can return it to the giver if the marriage was short and the giver was not seriously at fault, possibly with compensation.
+    Think just as carefully before adding a name to the deeds. A premarital home does not become joint with time, but once you promise to share it you might not be able to back out, even before the title is transferred; the divorce court weighs it up. After the transfer it is usually gone, though a court can return it if the marriage was fairly short and the giver was not seriously at fault, possibly with compensation for the other spouse.
   effort: 1 hour
   conditions: For both the parents who pay and the couple who buy. An agreement is valid without a notary, who only makes signatures and dates harder to dispute. A property agreement between spouses has no effect on a creditor who did not know of it.
   keywords: [bank of mum and dad, down payment from parents, gifted deposit, gift letter, in-laws paid, add spouse to title, name on the deed, who gets the house, marital home, apartment, premarital property]

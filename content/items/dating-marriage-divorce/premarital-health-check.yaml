@@ -25,7 +25,7 @@ en:
 
     Set aside half a day to go together before you register. Ask the local maternal and child health centre (妇幼保健院) or marriage registry where the check (婚检) is done, what it covers and what it costs. It is free or subsidised in most places, and otherwise a few hundred yuan. Share the results, and use the moment to explain any serious diagnosis you already have. The state promotes the check chiefly as a first step in preventing birth defects.
 
-    The duty to disclose is in article 1053 of the Civil Code. A spouse who was not told has one year to sue, from the day they knew or should have known. An ordinary first trial has a limit of 6 months, which can be extended, and you normally pay your own lawyer.
+    The duty to disclose is in article 1053 of the Civil Code. A spouse who was not told has one year to sue, from the day they knew or should have known. An ordinary first-instance case has a limit of 6 months, which can be extended, and you normally pay your own lawyer.
   effort: Half a day
   conditions: Registries have not required a health certificate since 2003. Fees and tests are set locally. An illness honestly disclosed before registration is no ground for annulment.
   keywords: [pre-marriage medical, premarital screening, blood test before marriage, checkup, is it compulsory, hid an illness, medical history, genetic disease, infectious disease, annulment, hunjian]

@@ -16,9 +16,9 @@ zh-Hans:
 
     按最高法的司法解释，包括 2024 年 2 月起的彩礼新规，大致分这几种：
 
-    - 没领证：可以要求退。已经一起生活的，酌情按比例退。
-    - 领了证却没一起过，或者婚前给的彩礼让给付方陷入困难：离婚时可以要求退。
-    - 领了证也一起过了：通常不退。相处很短而金额过高的，法院参考钱的去向、怀孕生育和双方过错来定比例。
+    - 没领证：可以要求退。已经一起生活的，由法院酌情决定退不退、退多少。
+    - 领了证却没一起过，或者婚前给的彩礼让给付方生活陷入困难：离婚时可以要求退。
+    - 领了证也一起过了：通常不退。一起过的时间较短而金额过高的，法院参考钱的去向、怀孕生育和双方过错来定比例。
 
     借结婚之名索要钱财是法律禁止的，这样给出的钱可以追回。协商不成只能起诉，一审一般限 3 到 6 个月，可能延长，律师费通常自付。
   effort: 5 分钟
@@ -33,11 +33,11 @@ en:
 
     The Supreme People's Court's interpretations, including rules from February 2024, distinguish these cases:
 
-    - Never registered: repayment can be claimed, in a proportion set by the court if you lived together.
+    - Never registered: repayment can be claimed. If you lived together, the court decides how much, if any.
     - Registered but never lived together, or a payment before the marriage left the giver in hardship: it can be claimed on divorce.
     - Registered and lived together: usually nothing is repaid. If the time was short and the sum excessive, the court sets a share in light of how it was spent, any pregnancy or children, and fault.
 
-    Using marriage to extract money is unlawful, and such payments can be recovered. If talks fail you must sue. A first trial has a limit of 3 to 6 months, which may be extended, and you normally pay your own lawyer.
+    Using marriage to extract money is unlawful, and such payments can be recovered. If talks fail you must sue. A first-instance case has a limit of 3 to 6 months, which may be extended, and you normally pay your own lawyer.
   effort: 5 minutes
   conditions: No national figure defines excessive; it depends on the giver's means and local incomes. The rules are the same for either sex, and judges set the amount case by case.
   keywords: [caili, betrothal gift, engagement money, get bride price back, broken engagement, wedding called off, dowry refund, wedding gold, jewelry, short marriage, red envelope]

@@ -17,7 +17,7 @@ zh-Hans:
 
     先保存你能合法取得的银行和支付流水、打赏明细，以及说明两人关系的消息，按日期列成表。依 2025 年 2 月起的司法解释：
 
-    - 给情人的：赠与无效。最高法公布的一案中，第三者收了 73 万元、转回 17 万元，被判退还 56 万元，辩称已经花掉也没用。
+    - 给情人的：赠与无效。最高法公布的一案中，第三者收了 73 万元、转回 17 万元，被判退还 56 万元，辩称已经花掉一部分也没用。
     - 给主播的：未经你同意、明显超出家庭消费水平并严重损害共同财产，才算挥霍。这条解释没有说可以向主播或平台讨回。
 
     两种情况下，你都能在保留婚姻的同时请法院分财产，或在离婚时主张对方少分乃至不分。离完婚才察觉的，还可以起诉重新分。
@@ -27,14 +27,14 @@ zh-Hans:
 en:
   title: Sue to recover shared money given to a lover
   body: |
-    If your spouse gives shared money to a lover, you can sue the recipient for it. If it went on lavish livestream tips, you can have your property divided.
+    If your spouse gives shared money to a lover, you can sue the recipient for it. If it went on lavish livestream tips, you can ask a court to divide your shared property.
 
     First save the bank and payment app statements, tipping records and messages about the relationship that you can lawfully obtain, and list them by date. A judicial interpretation in force since February 2025 covers both cases:
 
     - A gift to a lover is void. In a case published by the Supreme People's Court, the lover had received ¥730,000 and sent back ¥170,000, and was ordered to repay ¥560,000. Having spent some was no defence.
-    - Tips count as squandering if made without your consent, far beyond the family's usual spending and to the serious harm of shared property. The interpretation gives no claim against the streamer or platform.
+    - Tips count as squandering if made without your consent, far beyond the family's usual spending and to the serious harm of shared property. The interpretation does not say that you can recover them from the streamer or platform.
 
     In either case, you can ask a court to divide your property while you stay married, or to give your spouse less or nothing on divorce. If you find out only after divorcing, you can sue for a new division.
   effort: Months in court
-  conditions: Applies only to shared marital property, and not to occasional small tips. You gather the evidence and pay your own lawyer even if you win. A first trial has a limit of 3 to 6 months, which may be extended.
+  conditions: Applies only to shared marital property, and not to occasional small tips. You gather the evidence and pay your own lawyer even if you win. A first-instance case has a limit of 3 to 6 months, which may be extended.
   keywords: [affair, mistress, cheating husband, cheating wife, infidelity, adultery, sue the other woman, hidden assets, dissipation, streamer donations, virtual gifts, secret transfers]

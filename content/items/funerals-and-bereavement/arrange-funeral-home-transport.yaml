@@ -12,7 +12,7 @@ zh-Hans:
 
     医院的太平间只供短暂停放，不得经营殡仪业务。对死因没有疑问的，按这个顺序办：
 
-    1. 联系去世地附近的殡仪馆派车。接运是[有定价的基础项目](app://item/check-funeral-charges)。
+    1. 备好死亡证明，联系去世地附近的殡仪馆派车。接运是[有定价的基础项目](app://item/check-funeral-charges)。
     2. 商定告别和火化的日子。存放通常以 3 天为限，要等远方亲属，就在馆里办延期。
     3. 出示死亡证明，办好火化确认书。
     4. 领取火化证明并长期保存，日后继承、理赔、迁移骨灰都可能要看。
@@ -28,7 +28,7 @@ en:
 
     A hospital mortuary can hold a body briefly but may not sell funeral services. If you have no doubts about the cause of death:
 
-    1. Ask a funeral home (殡仪馆) near the place of death to send a vehicle. Collection is a [basic service with a set price](app://item/check-funeral-charges).
+    1. With the death certificate ready, ask a funeral home (殡仪馆) near the place of death to send a vehicle. Collection is a [basic service with a set price](app://item/check-funeral-charges).
     2. Fix dates for the farewell and cremation. Storage is normally limited to 3 days, so apply there for an extension if relatives are travelling.
     3. Present the death certificate and complete the cremation confirmation form (火化确认书).
     4. Keep the cremation certificate (火化证明) for inheritance, insurance and moving the ashes.

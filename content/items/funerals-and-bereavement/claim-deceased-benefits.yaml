@@ -16,7 +16,7 @@ zh-Hans:
 
     带上死亡证明和能证明亲属关系的材料，其余按当地要求准备。公积金到管理中心提取；养老账户余额和另外两笔，到参保地的社保窗口一次办完。
 
-    企业职工病故或非因工去世的，按 2021 年的全国办法计算，以本省上年城镇居民每月的人均可支配收入为“一个月”：
+    参加企业职工养老保险的人病故或非因工去世，按 2021 年的全国办法计算，以本省上年城镇居民每月的人均可支配收入为“一个月”：
 
     - 丧葬补助金：2 个月。
     - 抚恤金：3–24 个月，缴费越久越多。退休人员按领过养老金的年数递减，但保底 9 个月。
@@ -33,7 +33,7 @@ en:
 
     Take the death certificate and proof of relationship, and ask what else is needed locally. The housing provident fund (住房公积金) has its own centre. Claim the rest together at the social insurance office where the person was insured.
 
-    For company employees whose death was not work-related, national rules from 2021 count in months of the province's average urban disposable income for the previous year:
+    For members of the company employees' pension scheme whose death was not work-related, national rules from 2021 set the sums in months. One month is the province's average monthly disposable income per urban resident in the previous year:
 
     - Funeral grant (丧葬补助金): 2 months.
     - Survivors' payment (抚恤金): 3–24 months, rising with years of contributions. For retirees it falls with each year of pension drawn, but not below 9 months.

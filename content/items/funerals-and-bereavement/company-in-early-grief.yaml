@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 刚失去亲人，身边要有人，药别停
   body: |
-    丧亲后的头几天，心梗和中风都比平时多。找人陪着你，胸口发紧、发痛时别只当是伤心。
+    丧亲后的头一个月，心梗和中风都比平时多。最初几天找人陪着你，胸口发紧、发痛时别只当是伤心。
 
     出现以下情况，马上打 120：
 
@@ -21,14 +21,14 @@ zh-Hans:
 
     忙丧事最容易漏药，请陪你的人按点把降压药、降糖药和心脏病药递到手上。远路让别人开车，也不要借酒消愁。
 
-    一项对 1985 名心梗患者的研究估算，至亲去世后 24 小时内的发病率约为平日的 21 倍，随后逐天回落。不过真正出事的是极少数：英国 60–89 岁的丧偶者，30 天内心梗或中风的占 0.16%，其他同龄人为 0.08%。
+    一项对 1985 名心梗患者的研究估算，至亲去世后 24 小时内的发病率约为平日的 21 倍，随后逐天回落。不过真正出事的是极少数：英国 60–89 岁的丧偶者，30 天内心梗或中风的占 0.16%，未丧偶的同龄人为 0.08%。
   effort: 最初几天
   conditions: 年纪大、本来心血管风险就高的人最该当心。两项都是观察性研究，没有检验陪伴和按时服药能把风险降低多少。
   keywords: [伤心过度, 哭到胸口疼, 心碎综合征, 胸闷, 守灵, 奔丧, 老伴刚走, 心肌梗死, 脑梗, 悲痛, 血压飙升, 心绞痛]
 en:
   title: Just after a loss, have company and take your medicine
   body: |
-    Heart attacks and strokes are more common in the first days of bereavement. Have someone with you, and never assume that a tight or painful chest is only grief.
+    Heart attacks and strokes are more common in the first month of bereavement. Have someone with you in the early days, and never assume that a tight or painful chest is only grief.
 
     Call 120 at once for:
 
@@ -37,7 +37,7 @@ en:
 
     Doses are easily missed while arranging a funeral, so ask your companion to hand you your blood pressure, diabetes or heart medicine on time. Let others do any long drives, and do not lean on alcohol.
 
-    A study of 1,985 heart attack patients put the rate at about 21 times normal in the 24 hours after losing someone close, falling daily afterwards. Very few people are actually affected. Among Britons aged 60–89, 0.16% had a heart attack or stroke within 30 days of a partner's death, against 0.08% of their peers.
+    A study of 1,985 heart attack patients put the rate at about 21 times normal in the 24 hours after losing someone close, falling daily afterwards. Very few people are actually affected. Among Britons aged 60–89, 0.16% had a heart attack or stroke within 30 days of a partner's death, against 0.08% of peers who had not lost a partner.
   effort: The first few days
   conditions: It matters most for older people and those already at cardiovascular risk. Both studies were observational, and neither tested how far company or taking medicine lowers the risk.
   keywords: [broken heart syndrome, chest hurts from crying, just lost someone, husband just died, wife just died, shock, "can't breathe", wake, grieving, palpitations, forgot my pills]

@@ -12,9 +12,9 @@ links:
 zh-Hans:
   title: 继承小额存款和房子，可以不做公证
   body: |
-    逝者在同一家银行的钱不超过 5 万元，可以免公证取出。继承人意见一致的，房子也能直接过户。
+    逝者在同一家银行的钱总共不超过 5 万元，可以免公证取出。继承人意见一致的，房子也能直接过户。
 
-    取存款，由配偶、子女或父母到柜台，出示本人证件、死亡证明和户口簿等关系证明，再签一份承诺书，全额取出并销户。限额每家银行单算，该行代销的国债、理财也计入，汇入的丧葬费和抚恤金则不占额度。超出限额的，先问银行要什么材料。
+    取存款，由配偶、子女或父母到柜台，出示本人证件、死亡证明和户口簿等关系证明，再签一份承诺书，全额取出并销户。限额每家银行单算，该行代销的国债、理财也计入，到期或赎回后才能取；汇入的丧葬费和抚恤金则不占额度。超出限额的，先问银行要什么材料。
 
     办房子，所有法定继承人须一同到不动产登记窗口，带死亡证明、关系证明，以及遗嘱或大家签好的分配协议。即使手里有公证遗嘱，其他人也得到场。有人不来或不同意，才需要公证或诉讼。
 
@@ -25,9 +25,9 @@ zh-Hans:
 en:
   title: Inherit small savings or a home without a notary
   body: |
-    Up to ¥50,000 held at one bank can be released without notarisation. A home can also be transferred directly if all the heirs agree.
+    If someone died with no more than ¥50,000 in total at a bank, it can be released without notarisation. A home can also be transferred directly if all the heirs agree.
 
-    For savings, a spouse, child or parent takes their own ID, the death certificate and proof of relationship to the branch. They sign an undertaking (承诺书), withdraw everything and close the account. The limit is per bank and includes bonds and investment products bought through it, but not funeral grants or survivors' payments paid in. Above the limit, ask the bank what it needs.
+    For savings, a spouse, child or parent takes their own ID, the death certificate and proof of relationship to the branch. They sign an undertaking (承诺书), withdraw everything and close the account. The limit is per bank. It includes government bonds and investment products bought there, which are paid out once matured or redeemed, but not funeral grants or survivors' payments paid in. Above the limit, ask the bank what it needs.
 
     For a home, all statutory heirs attend the property registry (不动产登记机构) together. Bring the death certificate, proof of relationship, and the will or a signed agreement on dividing it. Everyone must come even if there is a notarised will. If anyone stays away or objects, you need a notary or a court.
 

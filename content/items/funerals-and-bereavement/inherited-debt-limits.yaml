@@ -13,7 +13,7 @@ links:
 zh-Hans:
   title: 逝者的债，继承多少才还多少
   body: |
-    亲人留下的债务和欠税，你最多用所得的遗产来还，不必倒贴。书面放弃继承的，可以不还。
+    亲人留下的债务和欠税，你最多用所得的遗产来还；书面放弃继承的，可以不还。但夫妻共同债务，配偶仍要承担。
 
     有人来讨债，先让他出示借条或合同。不要签还款承诺：按《民法典》第一千一百六十一条，自愿多还的不受这个上限保护。然后二选一：
 
@@ -27,7 +27,7 @@ zh-Hans:
 en:
   title: You owe a relative's debts only up to what you inherit
   body: |
-    A dead relative's debts and taxes are payable only up to the value of what you inherit. Renounce the inheritance in writing and you need not pay them at all.
+    You pay a dead relative's debts and taxes only up to the value of what you inherit, and not at all if you renounce in writing. A spouse still owes the couple's joint debts.
 
     Ask any creditor for the IOU or contract. Sign no promise to repay, because article 1161 of the Civil Code does not protect what you volunteer beyond the limit. Then choose:
 

@@ -16,7 +16,7 @@ zh-Hans:
 
     往后由谁监护、谁抚养，大人之间要写成文字。能不转学、不搬家就尽量不变，这一点是经验，没有专门的研究。
 
-    对他的关照要持续很多年。北欧三国一项覆盖 730 多万人的研究发现，未成年时失去父亲或母亲的人，此后的死亡率高出约 50%。其中可能既有遗传因素，也有丧亲的长远影响。
+    对他的关照要持续很多年。北欧三国一项覆盖 730 多万人的研究发现，未成年时失去父亲或母亲的人，此后的死亡率比没有这种经历的人高约 50%。这只是关联，其中可能既有遗传因素，也有丧亲的长远影响。
   effort: 坐下来谈一谈
   conditions: 适用于失去父母一方或双方的未成年人，讲多少细节要看年龄。如实告知、参加告别是专业建议，效果没有经过试验检验。
   keywords: [怎么跟孩子解释死亡, 要不要瞒着孩子, 小孩能去葬礼吗, 死亡教育, 生命教育, 儿童哀伤, 孩子找妈妈, 幼年丧父, 丧母, 孤儿, 追悼会, 过世]
@@ -29,7 +29,7 @@ en:
 
     Put in writing who will be their guardian and raise them. Keep their school and home the same if you can, though that advice rests on experience, not research.
 
-    They will need looking out for over many years. In a study of over 7.3 million people in three Nordic countries, those who lost a parent before adulthood had a death rate about 50% higher afterwards. Both inherited health and the lasting effects of loss may play a part.
+    They will need looking out for over many years. In a study of over 7.3 million people in three Nordic countries, those who lost a parent before adulthood later had a death rate about 50% higher than those who had not. That is only an association, and both inherited health and the lasting effects of loss may play a part.
   effort: Sit down and talk
   conditions: For children who have lost one or both parents; how much detail to give depends on age. Honesty and attending the farewell are professional advice and have not been tested in trials.
   keywords: [explain death to a child, should kids go to funerals, grieving child, mummy died, daddy died, mom died, child bereavement, breaking the news, orphan, hide the truth, what to say]
