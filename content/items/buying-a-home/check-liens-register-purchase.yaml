@@ -31,7 +31,7 @@ en:
     3. Apply together soon after signing; any fee is set locally. If the developer of an unfinished home agreed but will not attend, you can apply alone.
     4. Once the title can be transferred, apply for that within 90 days, or the protection lapses.
 
-    The rule is article 221 of the Civil Code. While the notice stands, the registry will not process the seller's dealings in the home without your written consent. Without it, a double sale could mean months in court.
+    The rule is article 221 of the Civil Code. While the notice stands, the registry will not process the seller's dealings in the home without your written consent. If you skip this step and the home is sold twice, you could spend months in court.
   effort: Two office visits
   conditions: Available for both off-plan and resale homes. Filing the contract online (网签备案) is a separate step and no substitute. The notice also ends if the sale contract is terminated.
   keywords: [title search, lien check, encumbrance, land registry, house sold twice, seller has a mortgage, conveyancing, property deed, buying a flat, buying an apartment, due diligence, priority notice]

@@ -33,5 +33,5 @@ en:
 
     As of October 2026, the fund's first-home rate for terms over 5 years was 2.6%, against about 3.1% for new bank mortgages that June. On ¥1 million over 30 years in equal instalments, that cuts the monthly payment from about ¥4,270 to ¥4,003 and saves roughly ¥96,000. Even if the fund lends only ¥600,000 of it, you save about ¥58,000.
   effort: 1–2 extra visits
-  conditions: Only for current contributors, with limits and terms set by each city. For a second home the rate over 5 years is at least 3.075%, barely below a bank's. Rates change, so check when you apply.
+  conditions: Only for current contributors, with limits and terms set by each city. For a second home the rate for terms over 5 years is at least 3.075%, barely below a bank's. Rates change, so check when you apply.
   keywords: [provident fund, gongjijin, HPF, first-time buyer, cheapest mortgage, home loan, combination loan, commercial mortgage, how much can I borrow, mortgage interest, starter home]

@@ -7,16 +7,18 @@ links:
     label: { zh-Hans: 《建设工程质量管理条例》第四十条, en: 'Construction quality regulation, article 40 (in Chinese)' }
   - url: https://www.court.gov.cn/fabu/xiangqing/282621.html
     label: { zh-Hans: 商品房买卖合同司法解释第九、十条, en: 'Interpretation on new home contracts, articles 9 and 10 (in Chinese)' }
+  - url: https://www.gov.cn/gongbao/content/2002/content_70143.htm
+    label: { zh-Hans: 《商品房销售管理办法》第三十二、三十三条, en: 'New home sales measures, articles 32 and 33 (in Chinese)' }
 zh-Hans:
   title: 收房当天验房，毛病写进交接单
   body: |
     签字前把每个房间的墙面、地面、门窗和水电查一遍，问题拍照并记在交房单上。日后开发商就难以推说是你装修弄坏的。
 
-    同时收好《住宅质量保证书》和《住宅使用说明书》。你的保修从交房日起算，年限看保证书和合同，但不能早于施工方的法定保修到期。后者从竣工验收合格起算，至少是：
+    同时收好《住宅质量保证书》和《住宅使用说明书》。你的保修从交房日起算，年限看保证书和合同，但不能比施工单位的保修先到期。施工单位的保修从竣工验收合格起算，至少是：
 
     - 屋顶、卫生间和外墙的防水：5 年。
     - 电线、水管、设备和装修：2 年。
-    - 供暖、供冷：2 个使用季。
+    - 供暖、供冷：2 个供暖季或供冷季。
     - 地基和主体结构：整个设计使用年限。
 
     保修期内出问题，书面报修并留底。按最高人民法院的解释，开发商拒修或久拖不修，你可以另请人修，费用和其间的损失都向它要。主体结构经核验不合格，或毛病严重到没法正常住的，还可以退房索赔。

@@ -27,9 +27,9 @@ en:
   body: |
     Pay nothing for an unfinished home until you have seen the presale permit (预售许可证). Your deposit, down payment and mortgage belong in the supervised account (监管账户); money sent elsewhere is unprotected.
 
-    Without a permit, a developer may not even take a reservation fee, queueing fee or "VIP card" payment. A court will treat a presale contract signed at that stage as void, unless the permit is obtained before the case is filed.
+    Without a permit, a developer may not even take a reservation fee, queueing fee or “VIP card” payment. A court will treat a presale contract signed at that stage as void, unless the permit is obtained before the case is filed.
 
-    Before each payment, check the account name and number against the purchase contract, character by character. If sales staff give you a different account, refuse whatever discount comes with it. Your bank should pay the mortgage straight into the supervised account.
+    Before each payment, check the account name and number against the purchase contract, character by character. If sales staff give you a different account, do not pay into it, whatever discount they offer. Your bank should pay the mortgage straight into the supervised account.
 
     In August 2026 the housing ministry and two other agencies restated that all purchase money must be supervised until the building passes inspection and its utilities are ready. A project that will be sold finished may take a small deposit during construction, and that must go into a supervised deposit account.
   effort: A few minutes

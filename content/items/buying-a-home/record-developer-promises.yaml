@@ -35,7 +35,7 @@ en:
     - Within 3%, you pay for the measured area.
     - Beyond 3%, you may cancel and should have your money and interest within 30 days of asking.
     - If you keep a larger home, you pay for at most 3% more and own the rest free.
-    - If you keep a smaller one, the first 3% is refunded at cost and the remainder at double.
+    - If you keep a smaller one, the first 3% is refunded at the contract price and the remainder at twice that.
   effort: Half an hour
   conditions: Only for purchases from a developer. Claims about metro lines or schools outside the site are not covered by this rule. For an off-plan home priced as a unit, the tolerances on the contract's floor plan apply instead of the 3% rule.
   keywords: [flat smaller than promised, square metres, square footage, misleading brochure, false advertising, show flat, model home, missing amenities, developer lied, purchase contract, size discrepancy]

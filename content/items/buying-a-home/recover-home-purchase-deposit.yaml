@@ -20,12 +20,12 @@ zh-Hans:
 
     例子只是通常的理解，有争议时由法院认定。所以交钱之前先查自己的征信，并在合同中写明靠贷款付款、批不下来如何退。
 
-    出了问题，请银行说明拒贷原因，再书面向开发商要钱。对方不给就得起诉，一审的审限为 3 个月或 6 个月，可能延长。
+    出了问题，请银行说明拒贷原因，再书面向开发商要钱。对方不给就得起诉，一审按简易程序应在 3 个月内审结，普通程序是 6 个月，也可能延长。
   effort: 书面交涉
   conditions: 只管从开发商处买的房，二手房不适用。认购书若已具备买卖合同的主要条款，对方也收了房款，就视为正式合同，不能再以“没签成”为由退定金。
   keywords: [买房定金能退吗, 退首付, 房贷被拒, 按揭办不下来, 认购书, 退订, 不想买了, 银行停贷, 开发商不退钱, 订金, 挞订, 退房]
 en:
-  title: Reclaim a new-home deposit if the failure was not yours
+  title: Reclaim a new-home deposit if you are not at fault
   body: |
     Your deposit (定金) is not necessarily lost when the full contract is never signed or the mortgage falls through. If you were not the cause, you can ask the developer for it back.
 
@@ -37,7 +37,7 @@ en:
 
     Those examples are the usual reading, and a court decides if they are disputed. So check your credit report before paying, and have the contract say that you depend on a mortgage and what happens without one.
 
-    If the deal fails, ask the bank why it refused, then write to the developer for your money. If it will not pay, you must sue. A first trial should take up to 3 or 6 months, depending on the procedure, and can be extended.
+    If the deal fails, ask the bank why it refused, then write to the developer for your money. If it will not pay, you must sue. The court should decide within 3 months under the simplified procedure or 6 under the ordinary one, though that can be extended.
   effort: A written demand
   conditions: Only for homes bought from a developer, not resales. A reservation agreement (认购书) with all the main terms counts as the full contract once purchase money is accepted, so you cannot then argue that none was signed.
   keywords: [mortgage declined, loan denied, earnest money, reservation fee refund, down payment back, sale fell through, pull out of purchase, back out of buying, financing contingency, developer keeps deposit, holding deposit]

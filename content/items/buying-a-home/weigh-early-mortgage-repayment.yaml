@@ -6,7 +6,7 @@ links:
   - url: https://www.chinamoney.com.cn/chinese/rdgz/20260820/3399885.html
     label: { zh-Hans: 2026 年 8 月贷款市场报价利率公告, en: 'Loan prime rate, August 2026 (in Chinese)' }
 zh-Hans:
-  title: 要不要提前还贷，比两个利率就知道
+  title: 提前还贷前，先比房贷利率和投资收益
   body: |
     提前还掉的钱，相当于得到一份等于房贷利率的确定回报。闲钱放在别处若不能稳稳跑赢它，还贷就更合算。
 
@@ -20,9 +20,9 @@ zh-Hans:
   conditions: 适合留足应急金后仍有余钱的人。这是一种比较方法，结论随你的利率、违约金和近期用钱计划而变。
   keywords: [提前还房贷划算吗, 提前还款, 还贷还是理财, 还贷还是存钱, 手里有闲钱, 缩短年限, 减少月供, 一次性结清, 等额本金, 提前清偿, 提早还按揭]
 en:
-  title: Compare two rates before repaying a mortgage early
+  title: Weigh your mortgage rate against investing before repaying early
   body: |
-    Money repaid early earns a certain return equal to your mortgage rate. Unless your spare cash can reliably beat that elsewhere, repaying comes out ahead.
+    Money repaid early earns a guaranteed return equal to your mortgage rate. Unless your spare cash can reliably beat that elsewhere, repaying comes out ahead.
 
     1. Set aside your emergency fund first, since money repaid is hard to get back.
     2. Find the rate you really pay. If it is high, [ask the bank to cut it](app://item/renegotiate-mortgage-rate).

@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 买二手车先查记录，车况写进合同
   body: |
-    付款前查清理赔和维修历史，比事后打官司省事得多。能证明车商存心隐瞒车况的，可以要求退一赔三。
+    付款前查清理赔和维修历史，比事后打官司省事得多。能证明车商存心隐瞒车况的，可以要求退车，另赔三倍车款。
 
     1. 查这辆车的保险理赔、维修记录，问清有无抵押。
     2. 自己请独立机构检测，费用各地不同。
@@ -25,7 +25,7 @@ zh-Hans:
 en:
   title: Check a used car's history and get it in writing
   body: |
-    Checking claims and repair records before you pay is far easier than suing later. If you can prove a dealer hid the car's condition, you can claim a refund plus three times the price.
+    Checking claims and repair records before you pay is far easier than suing later. If you can prove a dealer deliberately hid the car's condition, you can claim a refund plus three times the price.
 
     1. Look up the car's insurance claims and repair history, and ask whether it is security for a loan.
     2. Hire an independent inspector; prices vary locally.

@@ -16,7 +16,7 @@ zh-Hans:
 
     年龄没到，就安排步行、公交或接送，也不要替孩子解锁共享车。够了年龄，先配好头盔。
 
-    违规本身最多罚 50 元，事故的代价大得多。福建一名 14 岁少年用母亲的账号租电动车，致人伤残，父母被判赔偿约 18.7 万元。另一案中，10 岁的孩子骑车被撞，尽管交警认定责任全在对方，法院仍以年龄不够为由让自家分担损失。
+    违规本身最多罚 50 元，事故的代价大得多。福建一名 14 岁少年用母亲的账号租电动车，致人十级伤残，父母被判赔偿约 18.7 万元。另一案中，10 岁的孩子骑车被撞，尽管交警认定责任全在对方，法院仍以年龄不够为由让自家分担损失。
 
     电动车伤得也可能更重。以色列一家医院收治的孩子里，骑电动车受伤者有 13% 伤及大脑，骑普通自行车的为 3%。
   effort: 另排上学方式
@@ -29,7 +29,7 @@ en:
 
     Until then, arrange walking, buses or lifts, and do not unlock shared bikes for them. Once they are old enough, start with a helmet.
 
-    The fine is ¥50 at most, but a crash costs far more. In Fujian, a 14-year-old hired an e-bike on his mother's account and left another rider disabled; his parents were ordered to pay about ¥187,000. In another case, a 10-year-old cyclist was hit and police blamed the other party entirely. The court still left part of the loss with the family because the child was under age.
+    The fine is ¥50 at most, but a crash costs far more. In Fujian, a 14-year-old hired an e-bike on his mother's account and left another rider with a lasting injury (grade 10 disability); his parents were ordered to pay about ¥187,000. In another case, a 10-year-old cyclist was hit and police blamed the other party entirely. The court still left part of the loss with the family because the child was under age.
 
     E-bike injuries may also be worse. Among children admitted to one Israeli hospital, 13% of e-bike riders had brain injuries, against 3% of ordinary cyclists.
   effort: Replan school runs

@@ -15,7 +15,7 @@ zh-Hans:
     2008 年，Cochrane 汇总了多项摩托车事故研究。粗略地说，戴头盔者死亡的可能性低约四成，头部受伤的可能性低约七成。这些是对真实事故的比较，不是随机试验。
   effort: 每次 5 秒
   conditions: 研究对象是摩托车骑手。对电动自行车的建议，是根据两者头部受撞的方式相同推出来的，保护幅度未必一样。
-  keywords: [电瓶车, 小电驴, 电单车, 机车, 安全帽, 不戴头盔, 一盔一带, 摔到头, 脑外伤, 外卖骑手, 头盔有用吗]
+  keywords: [电瓶车, 小电驴, 电单车, 机车, 安全帽, 不戴头盔, 一盔一带, 摔到头, 脑外伤, 外卖骑手, 头盔有用吗, 头盔怎么选, 骑车摔了]
 en:
   title: Fasten your helmet on an e-bike or motorbike
   body: |
@@ -26,4 +26,4 @@ en:
     A 2008 Cochrane review pooled studies of motorcycle crashes. Roughly speaking, helmeted riders had about 40% lower odds of dying and 70% lower odds of a head injury. These were comparisons of real crashes, not randomised trials.
   effort: 5 seconds a ride
   conditions: The studies were of motorcyclists. The advice for e-bikes is inferred because the head is injured in the same way, and the benefit may differ in size.
-  keywords: [scooter, moped, electric bike, ebike, motorcycle, crash helmet, no helmet, brain injury, concussion, delivery rider]
+  keywords: [scooter, moped, electric bike, ebike, motorcycle, crash helmet, no helmet, brain injury, concussion, delivery rider, do I need a helmet, helmet too loose]

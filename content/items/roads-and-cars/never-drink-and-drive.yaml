@@ -30,12 +30,12 @@ en:
   body: |
     After any drink, pay the few dozen yuan for a taxi or hired driver instead of judging by how you feel. Commercial motor insurance will not pay for a crash after drinking.
 
-    Have the hired driver (代驾) finish parking. Moving a car a few metres while drunk may escape prosecution, but still brings a revoked licence, a fine and detention. Riding an e-bike drunk is illegal too.
+    Have the hired driver (代驾) finish parking. Moving a car a few metres inside a residential compound while drunk may escape prosecution, but still brings a revoked licence, a fine and detention. Riding an e-bike drunk is illegal too.
 
     The Road Traffic Safety Law has two levels, set by blood alcohol:
 
-    - Drink-driving (酒驾): a ¥1,000–2,000 fine and a 6-month suspension. A second offence brings detention and revocation.
-    - Drunk driving (醉驾): revocation with no retest for 5 years, and usually a criminal sentence and record.
+    - Driving after drinking (酒驾): a ¥1,000–2,000 fine and a 6-month suspension. A second offence brings detention and revocation.
+    - Driving while drunk (醉驾): revocation with no retest for 5 years, and usually a criminal sentence and record.
 
     Keep your keys from anyone who has been drinking or has no licence. In a case published by the Supreme People's Court in 2026, an owner who knowingly let a drinker drive shared liability for up to 40% of the damages.
   effort: Book a ride home

@@ -5,6 +5,8 @@ updatedOn: 2027-01-02
 links:
   - url: https://policy.mofcom.gov.cn/claw/clawContent.shtml?id=96380
     label: { zh-Hans: 关于进一步规范汽车金融业务的通知（2022）, en: 'Banking regulator notice on car finance, 2022 (in Chinese)' }
+  - url: https://www.gov.cn/gongbao/content/2017/content_5230275.htm
+    label: { zh-Hans: 《汽车销售管理办法》第十、十四、三十二条, en: 'Car Sales Measures, articles 10, 14 and 32 (in Chinese)' }
   - url: https://www.gov.cn/zhengce/zhengceku/202403/content_6940159.htm
     label: { zh-Hans: 《消费者权益保护法实施条例》第十一条, en: 'Consumer protection implementing regulations, article 11 (in Chinese)' }
 zh-Hans:

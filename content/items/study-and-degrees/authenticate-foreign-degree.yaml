@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: 拿到境外文凭，尽早办学历认证
   body: |
-    回内地求职、考公或落户，常要出示学历学位认证书。从备料到出结果约需一个月，证书到手就去申请。
+    回内地求职、考公或落户，常要出示学历学位认证书。从准备材料到出结果约需一个月，文凭一到手就去申请。
 
     1. 备齐学位证书、护照或通行证、留学时的签证签注或居留卡、证件照和授权声明。带签证页的旧护照别扔。
     2. 登录教育部留学服务中心的网上服务大厅，实名注册。
@@ -27,7 +27,7 @@ en:
     2. Register under your real name at the online service hall of CSCSE (留学服务中心), the education ministry's service centre.
     3. Upload the papers and pay. The system retrieves your entry and exit records itself.
 
-    The published processing time is 10–20 working days, so public holidays lengthen the wait. Read the centre's notices first: a university under [enhanced review](app://item/verify-overseas-school-recognition) normally means at least 60 working days, and applications from a few are suspended altogether.
+    The published processing time is 10–20 working days, so public holidays lengthen the wait. Read the centre's notices first: a university under [enhanced review](app://item/verify-overseas-school-recognition) normally means at least 60 working days, and for a few universities it has stopped taking applications.
   effort: About a month
   conditions: For anyone using a degree from abroad, Hong Kong, Macao or Taiwan on the mainland. There is a fee, shown on the official site, and applying does not guarantee approval.
   keywords: [degree authentication, credential evaluation, foreign diploma, returning to China, returnee, how long does it take, hukou application, degree recognition, certification, graduate recruitment, haigui]

@@ -17,7 +17,7 @@ zh-Hans:
     3. 将来怎么用，现在就怎么问。要考案例分析，就别只练名词解释。
     4. 正反两个方向都练，例如既看英文说中文，也看中文拼英文。
 
-    2021 年一份分析汇集了 222 项研究、约 4.8 万名学生，发现小测验能让成绩有中等程度的提升。另一份汇总 122 个实验的分析显示，遇到新题型或应用题也有帮助，但没测到的知识点受益很少，所以题目要把重点覆盖全。
+    2021 年一份分析汇集了 222 项研究、约 4.8 万名学生，发现小测验能让成绩有中等程度的提升。另一份汇总 122 个实验的分析显示，遇到新题型或应用题也有帮助，只是幅度小一些。没测到的知识点受益很少，所以题目要把重点覆盖全。
   effort: 不多花时间
   conditions: 适用于备考、考证和学语言。答不上来的挫败感很正常，不说明方法无效；测完不核对答案，效果会打折扣。
   keywords: [背不下来, 记不住, 背书技巧, 怎么复习, 主动回忆, 提取练习, 闪卡, 刷题, 考研背诵, 温书, 读书方法, 一考就忘]
@@ -31,7 +31,7 @@ en:
     3. Ask the kind of question you will face. If the exam sets cases, definitions alone are poor practice.
     4. Work in both directions, such as French to English and English to French.
 
-    A 2021 analysis of 222 studies and about 48,000 students found that quizzing brought a medium-sized gain in attainment. Another, pooling 122 experiments, showed that the benefit extends to new question formats and applied problems. Material left untested gained little, so make your questions cover everything that matters.
+    A 2021 analysis of 222 studies and about 48,000 students found that quizzing brought a medium-sized gain in attainment. Another, pooling 122 experiments, found a somewhat smaller benefit on new question formats and applied problems. Material left untested gained little, so make your questions cover everything that matters.
   effort: No extra time
   conditions: For exams, professional qualifications and languages. Feeling stuck is normal and does not mean the method is failing. It works less well if you never check your answers.
   keywords: [active recall, retrieval practice, flashcards, how to memorize, memorise, "can't remember", exam revision, study tips, past papers, practice test, blurting, mind goes blank]

@@ -17,7 +17,7 @@ zh-Hans:
     1. 在“认证院校查询”输入校名。这里收录的是过去五年有文凭获得认证的学校。查到了不是担保，因为申请逐份评估；查不到也未必没戏，但应先向中心问明白。
     2. 在公告里搜校名，看它是否被暂停受理或“加强审查”。后者不等于不予认证，只是一般要等 60 个工作日以上。
 
-    入学后每年再查一遍。名单一年一更新，2025 年就删去了 270 所。中外合作办学另有注册制度，请到教育部的涉外监管信息网核对。
+    入学后每年再查一遍。名单一年一更新，2025 年就删去了 270 所近五年没有认证记录的学校。中外合作办学另有注册制度，请到教育部的涉外监管信息网核对。
 
     中心在 2025 年提醒过，号称包过、有内部关系或能加急的，全是虚假宣传。
   effort: 几分钟
@@ -31,7 +31,7 @@ en:
     1. Enter the name in its lookup (认证院校查询), which lists universities whose degrees were verified in the past five years. A listing is no guarantee, as each application is judged separately. An unlisted one may still be accepted, but ask the centre first.
     2. Search the notices for a suspension or enhanced review (加强审查). Enhanced review does not mean refusal, but normally takes at least 60 working days.
 
-    Repeat the check every year of your course. The list is updated annually, and 270 institutions were removed in 2025. Joint Chinese and foreign programmes have a separate register on the ministry's overseas education supervision site.
+    Repeat the check every year of your course. The list is updated annually, and in 2025 it dropped 270 institutions with no degree verified in five years. Joint Chinese and foreign programmes have a separate register on the ministry's overseas education supervision site.
 
     The centre warned in 2025 that every offer of guaranteed, insider or fast-track verification is false.
   effort: A few minutes

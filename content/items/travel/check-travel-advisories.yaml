@@ -21,7 +21,7 @@ zh-Hans:
 
     要点开读正文，有些提醒只针对一国的部分地区，比如缅甸北部。局势会变，临行前再看一眼。跟团的，旅行社依法应当讲明安全事项和当地的法规、禁忌，最好让它留下文字。
 
-    国务院 2026 年 9 月 15 日施行的出入境规定，要求公民留意这些提醒，不去高风险地区，也不在那里停留。目的地属于最高风险级别，或正频发严重的人身侵害案件时，办证窗口和边检可以劝阻你出行。
+    国务院 2026 年 9 月 15 日施行的出入境规定，要求公民留意这些提醒，避免前往高风险地区或在那里停留。目的地属于最高风险级别，或正频发严重的人身侵害案件时，办证窗口和边检在必要时须劝阻你出行。
   effort: 几分钟
   conditions: 提醒面向中国公民，旅游、出差、务工都用得上；持其他护照的，另看本国的旅行警示。发布日期早的提醒也可能仍然有效。
   keywords: [出国安全吗, 哪些国家不能去, 旅游警示, 外游警示, 外交部提醒, 东南亚安全吗, 缅北, 战乱, 治安差, 边检劝返, 自由行准备]
@@ -39,7 +39,7 @@ en:
 
     Read the whole notice, because some cover only part of a country, such as northern Myanmar. Check again just before leaving. On a package tour, the agency must by law explain safety points and local laws and taboos, and it is worth getting that in writing.
 
-    State Council rules in force since 15 September 2026 tell citizens to follow these advisories and avoid visiting or staying in high-risk places. Passport and border officials may dissuade you from going where the risk is at the top level or serious attacks have surged.
+    State Council rules in force since 15 September 2026 tell citizens to follow these advisories and avoid visiting or staying in high-risk places. Where the risk is at the top level or serious attacks have surged, passport and border officials must, when necessary, urge you not to go.
   effort: A few minutes
   conditions: The advisories are for Chinese citizens travelling for any purpose. If you hold another passport, check your own government's advice too. An advisory with an old date may still be current.
   keywords: [is it safe to travel, travel warning, dangerous countries, foreign office advice, MFA, war zone, civil unrest, vacation safety, holiday planning, stopped at the border, Southeast Asia]

@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     不少食品在国外随便买，却不能带进内地，真空包装也没用。行李里有动植物产品，或者拿不准，就走红色通道申报。
 
-    挑手信时避开 2021 年禁带名录上的这些，托运、邮寄同样不行：
+    买特产时避开 2021 年禁带名录上的这些，托运、邮寄同样不行：
 
     - 各种生熟肉类，包括肉干、香肠、火腿和内脏。
     - 奶酪、黄油、奶油、炼乳，以及鲜蛋、咸蛋、皮蛋、蛋黄酱。
@@ -27,7 +27,7 @@ zh-Hans:
   conditions: 针对进入内地的旅客，名录核对于 2026 年 10 月，可能调整。事先获批并持输出国官方检疫证书的除外。猫或狗一人只能带一只，须有官方检疫和疫苗证明。
   keywords: [回国不能带什么, 海关没收, 入境违禁品, 伴手礼, 特产过海关, 牛肉干能带吗, 榴莲, 芝士, 起司, 香港带东西过关, 带宠物回国]
 en:
-  title: Do not bring meat, cheese or fruit into China
+  title: Do not bring meat, cheese or fresh fruit into China
   body: |
     Many foods sold freely abroad are banned at the mainland border, even vacuum-packed. Use the red channel if you carry any animal or plant product, or are unsure.
 

@@ -20,9 +20,9 @@ zh-Hans:
 
     - 人民币：进出都以 2 万元为限。
     - 带外币入境：折合超过 5000 美元就要填单申报。
-    - 带外币出境：超过 5000 美元、不超过 1 万美元的，先到银行办携带证，再申报。更多则原则上不准，须由外汇局发证。
+    - 带外币出境：超过 5000 美元、不超过 1 万美元的，先到银行办携带证，再申报。超过 1 万美元原则上不准带，确需携带的须由外汇局发证。
 
-    该报不报会被警告，罚款最高为金额的 20%；藏匿、瞒报按走私处理，钱要没收。目的地也有门槛，如美国超过 1 万美元须申报，同行家人合并计算。
+    该报不报会被警告，还可能被罚款，最高为金额的 20%。藏匿、瞒报按走私处理，钱要没收，并可另处等值以下的罚款。目的地也有门槛，如美国超过 1 万美元须申报，同行家人合并计算。
   effort: 出发前算一下
   conditions: 适用于内地发行的银行卡和进出内地的旅客，限额截至 2026 年 10 月。境外取款机可能另收手续费，用信用卡取现还要付利息。
   keywords: [出国能带多少现金, 国外ATM取钱, 银联卡取不了钱, 海外提款, 带美金出境, 现金申报, 外汇管制, 去香港带多少钱, 澳门取现, 取现被暂停, 换外币]
@@ -37,9 +37,9 @@ en:
 
     - Renminbi: no more than ¥20,000 in either direction.
     - Foreign cash coming in: declare in writing anything above the equivalent of US$5,000.
-    - Foreign cash going out: above US$5,000 and up to US$10,000, get a permit (携带外汇出境许可证) from a bank and declare it. Larger sums are normally barred and need a permit from the foreign exchange authority.
+    - Foreign cash going out: above US$5,000 and up to US$10,000, get a permit (携带外汇出境许可证) from a bank and declare it. Larger sums are normally barred, and an exception needs a permit from the foreign exchange authority.
 
-    Failing to declare brings a warning and a possible fine of up to 20%. Concealing cash is smuggling, and it is confiscated. Destinations have thresholds too: the US requires a declaration above US$10,000, counting a family's cash together.
+    Failing to declare brings a warning and a possible fine of up to 20% of the sum. Concealing cash is smuggling: it is confiscated, and you can be fined up to the same amount again. Destinations have thresholds too: the US requires a declaration above US$10,000, counting a family's cash together.
   effort: Plan your cash
   conditions: For mainland-issued cards and people crossing the mainland border, with limits as of October 2026. Overseas machines may add a surcharge, and credit card withdrawals also incur interest.
   keywords: [how much cash can I take, ATM limit, cash machine, UnionPay abroad, card blocked, currency declaration, capital controls, take money out of China, RMB limit, travel money, SAFE]
