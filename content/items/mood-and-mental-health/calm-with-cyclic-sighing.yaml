@@ -18,7 +18,7 @@ zh-Hans:
     2023 年的一项随机试验让参加者在家每天练 5 分钟，为期一个月。和花同样时间做正念冥想的人相比，练呼吸的人心情更好，呼吸也更慢；在三种呼吸法中，这一种表现最突出。试验人数不多，心情靠自己打分，领先的幅度也不大。
   effort: 5 分钟
   conditions: 适合日常的紧张和烦躁，治不了焦虑障碍。练到头晕就恢复平常呼吸；伴有胸痛或喘不上气时，应先求医。
-  keywords: [深呼吸, 心慌, 焦虑, 压力大, 快速冷静, 放松, 减压, 考前紧张, 上台紧张, 生理性叹息, 纾压, 静不下来]
+  keywords: [深呼吸, 心慌, 焦虑, 压力大, 快速冷静, 放松, 减压, 考前紧张, 上台紧张, 生理性叹息, 纾压, 静不下来, 紧张得手抖, 面试紧张]
 en:
   title: To calm down, breathe in twice and out slowly
   body: |
@@ -32,4 +32,4 @@ en:
     In a 2023 randomised trial, people practised at home for 5 minutes a day for a month. Those doing breathing exercises had better mood and slower breathing than those who spent the same time on mindfulness meditation, and this was the best of three patterns tested. The trial was small, mood was self-rated and the advantage was slight.
   effort: 5 minutes
   conditions: It suits everyday tension and will not treat an anxiety disorder. Breathe normally if you feel dizzy, and get medical help first if you have chest pain or cannot catch your breath.
-  keywords: [deep breathing, stressed, nervous, anxious, relax, physiological sigh, breathwork, exam nerves, stage fright, overwhelmed, quick stress relief]
+  keywords: [deep breathing, stressed, nervous, anxious, relax, physiological sigh, breathwork, exam nerves, stage fright, overwhelmed, quick stress relief, interview nerves, jittery]

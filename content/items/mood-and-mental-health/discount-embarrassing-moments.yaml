@@ -10,18 +10,18 @@ links:
 zh-Hans:
   title: 你出的糗，没那么多人注意到
   body: |
-    人总会高估别人对自己的关注。觉得全场都看到了你的失误时，先在心里把人数砍掉一半。
+    人常常高估别人对自己的关注。觉得全场都看到了你的失误时，先在心里把人数砍掉一半。
 
     还可以反过来试试：上周别人说错过哪句话、穿错过哪件衣服，你记得几件？需要更正的就简单更正，然后照常参加下一次聚会或讨论。
 
     在 2000 年发表的“聚光灯效应”实验中，学生穿着一件让人难为情的 T 恤走进房间，猜有 46% 的人看清了图案上是谁，结果只有 23%。小组讨论里，人们同样高估了自己口误的显眼程度。2018 年的研究还发现，聊完天，对方往往比你以为的更喜欢你。这些多是小规模的校园研究，“一半”只是个大概。
   effort: 一转念
   conditions: 只用于日常的小尴尬。面试、答辩和考核时，别人确实在认真评判你，仍要好好准备。
-  keywords: [社死, 丢脸, 丢人, 出丑, 说错话, 社恐, 在意别人眼光, 怕被笑话, 脸红, 害羞, 好糗, 被议论]
+  keywords: [社死, 丢脸, 丢人, 出丑, 说错话, 社恐, 在意别人眼光, 怕被笑话, 脸红, 害羞, 好糗, 被议论, 尴尬死了, 没脸见人]
 en:
   title: Fewer people noticed your slip than you think
   body: |
-    We overestimate how much attention others pay us. When it feels as if the whole room saw your mistake, halve the number in your head.
+    We tend to overestimate how much attention others pay us. When it feels as if the whole room saw your mistake, halve the number in your head.
 
     Try it the other way round: how many of other people's slips or odd outfits can you recall from last week? Correct anything that needs correcting, then turn up to the next gathering as usual.
 

@@ -11,7 +11,7 @@ zh-Hans:
   body: |
     规律运动有助于减轻抑郁，选哪一种差别不大。能一直做下去，比挑到“最有效”的项目更要紧。
 
-    把时间事先定好，每次半小时左右，不要等有心情了才出门。起步可以很轻松，适应以后再加快步子或加点重量。不爱跑步，可以试试瑜伽或力量训练，研究中这两项最留得住人。
+    把时间事先定好，每次半小时左右，不要等有心情了才出门。起步可以很轻松，适应以后再加快步子或加点重量。不爱跑步，可以试试瑜伽或力量训练，研究中这两项的参加者最能坚持。
 
     2024 年《英国医学杂志》比较了 218 项试验，共 14170 名抑郁症患者。与常规照护或安慰剂相比，走路和慢跑带来的改善最大，瑜伽、力量训练和太极紧随其后；练得越用力，改善越多。
 
@@ -31,4 +31,4 @@ en:
     The size of the benefit is disputed. Only one of those trials was at low risk of bias, and participants always know that they are exercising, so their expectations may have inflated the results.
   effort: Half an hour
   conditions: If you have a diagnosis, add exercise to your treatment. Do not stop medicine or therapy on your own because of it.
-  keywords: [depressed, workout, gym, natural antidepressant, without medication, low mood, lifting weights, qigong, feel better, self-help, MDD]
+  keywords: [depressed, workout, gym, natural antidepressant, without medication, low mood, lifting weights, qigong, MDD, does running help depression]

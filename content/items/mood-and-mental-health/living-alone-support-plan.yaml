@@ -22,7 +22,7 @@ zh-Hans:
     一项国际研究随访了 44573 名有血管疾病或相关风险的病人，4 年间独居者有 14.1% 去世，与人同住者为 11.1%。这只是关联，在 80 岁以上的人中没有出现。
   effort: 跑一趟社区
   conditions: 探访制度只面向老年人。未满 60 岁的，其余几步照样能做，也可以把自己的处境告诉社区网格员或社工。
-  keywords: [独居老人, 孤寡, 无亲无故, 孤独死, 晕倒没人知道, 失独, 老伴走了, 没人照顾, 一键呼叫, 平安钟, 独居安全, 备用钥匙]
+  keywords: [独居老人, 孤寡, 无亲无故, 孤独死, 晕倒没人知道, 失独, 老伴走了, 没人照顾, 一键呼叫, 平安钟, 独居安全, 备用钥匙, 独居女生]
 en:
   title: Living alone? Arrange for someone to check on you
   body: |
@@ -30,7 +30,7 @@ en:
 
     1. Give a spare key or temporary door code to a reliable neighbour or the building office.
     2. Tell the residents' committee (居委会) that you live alone. Ask about welfare visits (探访关爱) and any free call alarm or smart water meter.
-    3. Fill in your phone's emergency contacts and medical ID, and leave it on with the ringer up.
+    3. Fill in your phone's emergency contacts and medical ID, and keep it switched on and off silent.
     4. Set alarms for meals and medicine, and go out once a day. Call the 12356 support line as often as you need to talk.
 
     Under 2022 guidance from ten national departments, older people in particular difficulty, including those who live alone or cannot care for themselves, should be checked on monthly in person, by phone or by remote monitoring.
@@ -38,4 +38,4 @@ en:
     An international study followed 44,573 patients with or at risk of artery disease. Over 4 years, 14.1% of those living alone died, against 11.1% of the others. That is only an association, and it was absent in people over 80.
   effort: One local visit
   conditions: The visiting scheme is only for older people. If you are under 60, the other steps still work, and you can tell a community or social worker about your situation.
-  keywords: [elderly alone, no family, dying alone, welfare check, wellness check, widowed, empty nest, panic button, personal alarm, collapse at home, nobody would notice, neighbor]
+  keywords: [elderly alone, no family, dying alone, welfare check, wellness check, widowed, empty nest, panic button, personal alarm, collapse at home, nobody would notice, neighbor, in case of emergency]

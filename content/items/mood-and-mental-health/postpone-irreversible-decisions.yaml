@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     人在悲痛中容易只顾眼前。卖房、辞职、再婚、替人担保、拿赔偿金去投资，这类难以回头的事先搁三个月。
 
-    可以给自己划一条线：涉及的钱多过一个月收入，就不当场答应。找一位不会从中得利的人，把打算说给他听；找不到，就说给 12356 的接线员，或写在纸上三天后重看。谁催你“今天必须定”，就更要提防谁，国外已有冒充殡仪馆向家属催款的骗局。
+    可以给自己划一条线：涉及的钱多过一个月收入的事，同样往后推，绝不当场答应。找一位不会从中得利的人，把打算说给他听；找不到，就说给 12356 的接线员，或写在纸上三天后重看。谁催你“今天必须定”，就更要提防谁，美国已有冒充殡仪馆向家属催款的骗局。
 
     美国国家老龄化研究所建议丧亲者尽量等状态好转再作重大决定。2013 年的一组实验里，被引发悲伤的人为了立刻到手而不是等三个月，比平静的人甘愿少要 13% 到 34%。实验中的悲伤不同于真实丧亲，“三个月”和“一个月收入”也都是经验尺度。
   effort: 等三个月
@@ -23,9 +23,9 @@ zh-Hans:
 en:
   title: After a heavy blow, shelve big decisions for three months
   body: |
-    Grief narrows your view to the present. Wait three months before anything hard to undo: selling a home, resigning, remarrying, guaranteeing a loan or investing a payout.
+    Grief can make it hard to look beyond the present. Wait three months before anything hard to undo: selling a home, resigning, remarrying, guaranteeing a loan or investing a payout.
 
-    Make it a rule never to agree on the spot to anything worth more than a month's income. Explain the plan to someone with nothing to gain from it. Failing that, talk it through on the 12356 support line, or write it down and reread it in three days. Distrust anyone who says it must be today; in the US, fraudsters have posed as funeral homes to rush families into paying.
+    Make it a rule to put off anything involving more than a month's income too, and never agree on the spot. Explain the plan to someone with nothing to gain from it. Failing that, talk it through on the 12356 support line, or write it down and reread it in three days. Distrust anyone who says it must be today; in the US, fraudsters have posed as funeral homes to rush families into paying.
 
     The US National Institute on Aging advises bereaved people to put off major decisions until they feel better. In experiments published in 2013, people made to feel sad accepted 13% to 34% less money than calm people to avoid a three-month wait. Laboratory sadness is not bereavement, and both the three months and the month's income are rules of thumb.
   effort: Wait 3 months

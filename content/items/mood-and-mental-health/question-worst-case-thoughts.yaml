@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: “肯定完了”只是念头，不是预报
   body: |
-    认定一切只会变坏，更多反映的是你眼下的状态，未必是将来的事实。你不必逼自己乐观，只要别把它当真就好。
+    认定一切只会变坏，可能只是你眼下状态的反映，未必是将来的事实。不必逼自己乐观，别把这个念头当真就好。
 
     下次这句话冒出来，把它改成“我现在有个想法，觉得会完蛋”。再分两栏写一写：哪些已经发生，哪些只是猜测。做决定时，以第一栏为准。
 
@@ -19,11 +19,11 @@ zh-Hans:
 en:
   title: Treat "it will all go wrong" as a thought, not a forecast
   body: |
-    Being sure that things will get worse says more about your present state than about the future. You need not force optimism; just stop taking the thought as fact.
+    Being sure that things will get worse may say more about your present state than about the future. You need not force optimism; just stop taking the thought as fact.
 
     Next time, reword it as "I am having the thought that this will go wrong". Then make two columns, one for what has happened and one for what you are guessing. Base your decisions on the first.
 
-    Australian researchers followed 2,978 twins aged over 50 for about 20 years. Each marked step up in pessimism went with a 13% higher risk of dying in that time, and a 20% higher risk of dying from cardiovascular disease. More optimistic people lived no longer. This is an association, and its meaning is disputed: unmeasured factors may explain it, and it does not show that changing your thinking lengthens life.
+    Australian researchers followed 2,978 twins aged over 50 for about 20 years. Each marked step up in pessimism went with about a 13% higher risk of dying in that time, and about a 20% higher risk of dying from cardiovascular disease. More optimistic people lived no longer. This is an association, and its meaning is disputed: unmeasured factors may explain it, and it does not show that changing your thinking lengthens life.
   effort: A few minutes
   conditions: This is for a habit of expecting the worst without evidence; real warning signs still call for precautions. The study covered older adults and did not test the two-column exercise.
   keywords: [catastrophising, catastrophizing, pessimist, worst case, doom, negative thinking, dread, fear of the future, positive thinking, hopeless, what if]

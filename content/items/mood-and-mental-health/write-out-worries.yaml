@@ -18,10 +18,10 @@ zh-Hans:
 
     这种做法叫表达性书写，是否有效还有争议。2006 年一份包含 146 项研究的分析测出了很微弱的益处；同年另一份只看 30 项随机试验的分析，没有发现身心健康有改善。在癌症患者中做的 16 项试验，合起来也未见效果。
   effort: 写 3–4 次
-  conditions: 适合暂时找不到人倾诉、生活还能照常的人。情绪已经明显妨碍吃饭、睡觉或工作，就该看医生，写字不算治疗。
+  conditions: 适合暂时找不到人倾诉、生活还能照常的人。情绪已经明显妨碍吃饭、睡觉或工作，就该看医生，书写代替不了治疗。
   keywords: [写日记, 情绪日记, 树洞, 憋在心里, 没人可说, 心里堵, 烦恼, 委屈, 书写疗愈, 排解, 压抑, 抒发]
 en:
-  title: If you cannot say it, try writing for a few days
+  title: If you cannot talk about a worry, try writing it down
   body: |
     Putting a private worry on paper may bring a little relief. Any benefit is small, so treat it as a free experiment.
 
