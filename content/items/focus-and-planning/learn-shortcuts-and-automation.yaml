@@ -19,7 +19,7 @@ zh-Hans:
 en:
   title: Learn shortcuts for the things you do all day
   body: |
-    Years with a program do not make you fast at it. Anything you do more than ten times a day is worth a keyboard shortcut or some automation.
+    Years with a program do not make you fast at it. Anything you do ten or more times a day is worth a keyboard shortcut or some automation.
 
     Notice which buttons you click most, find their keys in the menus and stick a few beside your screen. You will be slower than with the mouse at first; add more once those come naturally. Turn fixed sequences into templates or macros. Expect to invest from a few hours to a few dozen, repaid a little with every use.
 

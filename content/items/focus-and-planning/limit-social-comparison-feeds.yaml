@@ -10,9 +10,9 @@ links:
   - url: https://doi.org/10.3389/fpsyg.2026.1825169
     label: { zh-Hans: 网上攀比与心理状态的研究汇总（2026）, en: 'Review of online social comparison, 2026' }
 zh-Hans:
-  title: 越看越觉得不如人，就少看动态
+  title: 越看越觉得不如人，就少刷别人的动态
   body: |
-    少看别人晒出来的生活，心情多半会好一点，时间也多出来一些。哪个应用总让你觉得落后，就先限哪个。
+    少看别人晒出来的生活，心情可能会好一点，时间也多出来一些。哪个应用总让你觉得落后，就先限哪个。
 
     从关闭推送、首页推荐和好友推荐做起，再试着每天只给它 10 分钟，或者停用四周，看看自己有什么变化。想念谁，就直接私聊或打电话。
 
@@ -23,7 +23,7 @@ zh-Hans:
 en:
   title: Cut back on feeds that make you feel left behind
   body: |
-    Seeing less of other people's highlights is likely to lift your mood a little and free some time. Start with the app that most often makes you feel inadequate.
+    Seeing less of other people's highlights may lift your mood a little and free some time. Start with the app that most often makes you feel inadequate.
 
     Turn off its alerts, recommended posts and friend suggestions. Then try allowing it 10 minutes a day, or leave for four weeks and see what changes. If you miss someone, message or ring them directly.
 

@@ -15,7 +15,7 @@ zh-Hans:
     心理学称之为实施意图。2006 年的一份分析汇集了 94 项检验，发现它对实现目标有中等到较大的帮助：人更容易迈出第一步，中途也更不容易被别的事带走。
   effort: 1–2 分钟
   conditions: 目标得是你自己想要的，否则句子写得再好也推不动。研究对象以学生和健康习惯为主，用在工作上效果可能不同。
-  keywords: [执行力, 行动力, 光想不做, 三分钟热度, 立 flag, 定目标, 计划总完不成, 自律, 时间管理, 待办清单, 新年计划, 拖延]
+  keywords: [执行力, 行动力, 光想不做, 三分钟热度, 立 flag, 定目标, 计划总完不成, 时间管理, 待办清单, 新年计划, 说到做不到, 怎么做计划]
 en:
   title: Write your plan as "if this, then that"
   body: |
@@ -26,4 +26,4 @@ en:
     Psychologists call these implementation intentions. A 2006 analysis of 94 tests found a medium to large effect on reaching goals. People were more likely to get started and less likely to be derailed along the way.
   effort: 1–2 minutes
   conditions: The goal has to be one you actually want. Most studies involved students and health habits, so results at work may differ.
-  keywords: [goal setting, follow through, new year resolution, self-discipline, motivation, to-do list, time management, stick to a plan, habit stacking, never get round to it, procrastination]
+  keywords: [goal setting, follow through, new year resolution, self-discipline, to-do list, time management, stick to a plan, habit stacking, never get round to it, keep meaning to, all talk no action]

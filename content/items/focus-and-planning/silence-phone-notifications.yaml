@@ -17,7 +17,7 @@ zh-Hans:
     2015 年的实验让大学生做需要专注的测验，光是收到提醒，成绩下滑的程度就和真的接电话、回短信相近。2017 年的两项实验还发现，手机只是摆在一旁，可用的脑力也会减少，平时越依赖手机越明显。这些都是实验室里的短时测验，长期影响还不清楚。
   effort: 几分钟
   conditions: 值班或照顾老人孩子、必须随时找得到的人，保留几位关键联系人的铃声即可，不要全部静音。
-  keywords: [分心, 注意力不集中, 老想看手机, 免打扰, 专注模式, 微信消息, 弹窗, 小红点, 推播, 学习走神, 手机瘾]
+  keywords: [分心, 注意力不集中, 老想看手机, 免打扰, 专注模式, 微信消息, 弹窗, 小红点, 推播, 学习走神, 手机瘾, 手机一响就想看]
 en:
   title: To concentrate, silence your phone and put it away
   body: |
@@ -28,4 +28,4 @@ en:
     In a 2015 experiment, students who merely received an alert during an attention test did about as badly as people who took a call or texted. Two experiments in 2017 found that simply having your phone nearby left less mental capacity free, most of all for people who depend on it. These were short laboratory tasks, and the long-term effect is unknown.
   effort: A few minutes
   conditions: If you are on call or caring for someone, let a few key contacts ring through instead of muting everything.
-  keywords: [distracted, "can't focus", push notifications, focus mode, DND, keep checking phone, phone addiction, WeChat, WhatsApp, studying, cell phone, mobile]
+  keywords: [distracted, "can't focus", push notifications, focus mode, DND, keep checking phone, phone addiction, WeChat, WhatsApp, cell phone, phone distracts me studying, phone keeps buzzing]
