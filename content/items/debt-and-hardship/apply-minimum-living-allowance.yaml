@@ -14,10 +14,10 @@ zh-Hans:
   body: |
     家庭人均收入不到当地低保线，财产也没超标，就能申请按月发的低保金。略高于这条线的，仍可能得到医疗、教育和住房救助。
 
-    带身份证、户口本和收入财产材料，到户籍地的街道办或乡镇政府书面申请，也可请村委会、居委会代交，之后有核查和公示。不符合低保时，接着问两种认定，其中教育救助找学校办：
+    带身份证、户口本和收入财产材料，到户籍地的街道办或乡镇政府书面申请，也可请村委会、居委会代交，之后有核查和公示。不符合低保的，再问问能否认定为下面两类家庭。认定后可申请相应救助，教育救助向孩子的学校申请。
 
     - 低保边缘家庭：2023 年的全国口径是人均收入不到低保线的 1.5 倍，现由各省确定。家中重病、重残的成员可以单独领低保。
-    - 刚性支出困难家庭：人均收入低于当地上年人均可支配收入，医疗、教育等必要开支的占比又超过当地标准。
+    - 刚性支出困难家庭：人均收入低于当地上年人均可支配收入，医疗、教育等必要开支占家庭收入的比例又超过当地标准。
 
     按《社会救助法》，低保金或补足差额，或分档发放。2024 年底，月标准全国平均为城市 798.1 元、农村 593.9 元。以这个城市标准补差，人均月收入 500 元的家庭，每人领 298.1 元。获批后，参加居民医保还有资助。
   effort: 跑 2–3 趟
@@ -28,10 +28,10 @@ en:
   body: |
     If household income per person is below the local line and your assets are within limits, you can claim a monthly allowance. Just above it, you may still get medical, school and housing aid.
 
-    Apply in writing for the allowance (低保) at the subdistrict or township office of your household registration, with ID, household register and proof of income and assets. A village or residents' committee can submit it for you. A means check and public notice follow. If you do not qualify, ask about two other categories; education aid is claimed through the school.
+    Apply in writing for the allowance (低保) at the subdistrict or township office where your household is registered, with ID, household register and proof of income and assets. A village or residents' committee can submit it for you. A means check and public notice follow. If you do not qualify, ask about the two categories below, which give access to the other aid. Education aid is claimed through the child's school.
 
-    - Borderline household (低保边缘家庭): the 2023 national test was income under 1.5 times the line, and provinces now set it. A seriously ill or severely disabled member can receive the allowance individually.
-    - Household with heavy essential costs (刚性支出困难家庭): income is below last year's local average disposable income, and costs such as treatment and schooling exceed a locally set share.
+    - Borderline household (低保边缘家庭): the 2023 national test was income per person under 1.5 times the line, and provinces now set it. A seriously ill or severely disabled member can receive the allowance individually.
+    - Household with heavy essential costs (刚性支出困难家庭): income per person is below last year's local average disposable income, and costs such as treatment and schooling exceed a locally set share of household income.
 
     Under the Social Assistance Law, the allowance either tops you up to the line or is paid in bands. At the end of 2024 the monthly line averaged ¥798.1 in cities and ¥593.9 in rural areas. At that city rate, a family with ¥500 a head would get ¥298.1 each. Recipients also get help with health insurance premiums.
   effort: 2–3 visits

@@ -17,12 +17,12 @@ zh-Hans:
     请对方写出含全部费用、按复利算的年化数字。人民银行从 2021 年起要求放贷机构醒目标明年化利率，用单利的须注明。两种常见的错觉是：
 
     - 分 12 期、每期费率 0.6%，好像一年 7.2%，实际约 13.8%。你欠的越来越少，费用却始终照全款计。
-    - 只还最低还款额，会失去免息期，并且逐日计息。按日息万分之五算，一年是 18.25%，还没算利滚利；你的实际利率见账单。
+    - 只还最低还款额，会失去免息期，并且逐日计息。按过去的上限日息万分之五算，一年是 18.25%，还没算利滚利。2021 年起利率改由发卡方与你约定，以账单为准。
 
     向个人或一般企业借款，法院支持的利率以签约时一年期贷款市场报价利率（LPR）的 4 倍为限，按 2026 年 8 月的 3.0% 算是 12%。放款时先扣了利息的，本金只认你实际收到的数。
   effort: 几分钟
-  conditions: 4 倍 LPR 的上限不管银行、消费金融公司，也不管小贷公司、典当行、融资租赁等地方金融组织，向它们借要看合同。已在滚最低还款的，可问问正规渠道有无更低利率。
-  keywords: [花呗, 借呗, 白条, 微粒贷, 网贷利息, 账单分期, 分期手续费, 消费贷, 高利贷, 砍头息, IRR, 循环利息, 真实利率, 划算吗]
+  conditions: 4 倍 LPR 的上限不适用于银行、消费金融公司，也不适用于小贷公司、典当行、融资租赁等地方金融组织，向它们借要看合同。已在滚最低还款的，可问问正规渠道有无更低利率。
+  keywords: [花呗, 借呗, 白条, 微粒贷, 网贷利息, 账单分期, 分期手续费, 消费贷, 高利贷, 砍头息, IRR, 循环利息, 真实利率, 分期划算吗]
 en:
   title: Ask for the annualised rate before you borrow
   body: |
@@ -31,7 +31,7 @@ en:
     Ask for the compound annualised rate (年化利率), including every fee. Since 2021 the central bank has required lenders to show an annual rate prominently, and to say if it is simple interest. Two offers often mislead:
 
     - 12 instalments at 0.6% each sounds like 7.2% a year but is about 13.8%. Your balance shrinks while the fee stays based on the full sum.
-    - Paying the card minimum forfeits the interest-free period, and interest runs daily. At 0.05% a day that is 18.25% a year before compounding; your statement shows your own rate.
+    - Paying the card minimum forfeits the interest-free period, and interest runs daily. At the former ceiling of 0.05% a day, that is 18.25% a year before compounding. Since 2021 the rate has been whatever you agree with the issuer, so check your statement.
 
     For loans from individuals or ordinary companies, courts uphold interest only up to 4 times the one-year loan prime rate (LPR) at signing. With the August 2026 rate of 3.0%, that is 12%. If interest was deducted up front, only what you received counts as principal.
   effort: A few minutes

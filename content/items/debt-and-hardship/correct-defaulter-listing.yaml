@@ -16,7 +16,7 @@ zh-Hans:
     按最高人民法院的规定，失信名单分两类：
 
     - 因有能力却不履行而列入：没有固定期限。还清、履行完和解协议或法院终结执行等情形出现后，应在 3 个工作日内删除。已有足额担保，或被查封的财产够抵债，就不能以此列入。
-    - 因妨碍执行、规避执行、不如实报财产、违反限消令或无故不守和解协议而列入：为期 2 年，严重的可加 1 到 3 年，期满后 3 个工作日内删除。主动履行或改正，可争取提前。
+    - 因妨碍执行、规避执行、不如实报财产、违反限消令或无故不守和解协议而列入：为期 2 年，暴力、威胁抗拒执行且情节严重，或有多项失信行为的，可加 1 到 3 年，期满后 3 个工作日内删除。主动履行或改正，可争取提前。
 
     被限高后，不能乘飞机、软卧、G 字头列车和其他动车的一等以上座位，也不能买房、旅游、在星级酒店高消费或送孩子读高收费私校等。生活或经营确有需要，每次先申请，获准再花。提供有效担保或取得债权人同意，法院可以解除。
   effort: 需跑执行法院
@@ -27,12 +27,12 @@ en:
   body: |
     A spending restriction and the defaulter list are separate measures, lifted in different ways. Ask the enforcing court which applies and why, and take evidence to correct any error.
 
-    Supreme People's Court rules put the defaulter list (失信名单) into two groups:
+    Under Supreme People's Court rules, how you leave the defaulter list (失信名单) depends on why you are on it:
 
-    - Being able to pay but refusing has no fixed term. Your name must go within 3 working days of events such as full payment, completing a settlement or the court terminating enforcement. This ground cannot be used if you gave adequate security or seized assets cover the debt.
-    - Obstructing or evading enforcement, misreporting assets, breaching a spending order or breaking a settlement without reason brings 2 years, plus 1 to 3 in serious cases. Removal is due within 3 working days of expiry, and paying or putting things right may bring it forward.
+    - If you were listed for refusing to pay when able to, there is no fixed term. Your name must be removed within 3 working days of events such as full payment, completing a settlement or the court terminating enforcement. This ground cannot be used if you gave adequate security or seized assets cover the debt.
+    - If it was for obstructing or evading enforcement, misreporting assets, breaching a spending order or breaking a settlement without reason, the term is 2 years. Serious resistance by violence or threats, or several such breaches, can add 1 to 3 years. Removal is due within 3 working days of expiry, and paying or putting things right may bring it forward.
 
     A spending restriction (限制消费) bars flights, soft sleepers, all G trains and first class or above on other bullet trains. Among other things, it also bars buying property, holidays, lavish spending in star-rated hotels and expensive private schools. If something is essential for life or business, get permission each time beforehand. The court may lift it if you give effective security or the creditor agrees.
   effort: Visit the court
-  conditions: Minors cannot be listed as defaulters. A company's restriction extends to its actual controller, who can apply to spend personal money on private matters. The rules are silent on relatives spending their own earnings, so ask the court.
+  conditions: Minors cannot be listed as defaulters. A company's restriction extends to its actual controller, who can apply to spend personal money on private matters. The rules are silent on a spouse or children spending their own earnings, so ask the court.
   keywords: [laolai, social credit, debtor blacklist, travel ban, "can't buy plane ticket", high-speed rail ban, dishonest debtor, remove my name, paid but still listed, consumption restriction, no-fly list]

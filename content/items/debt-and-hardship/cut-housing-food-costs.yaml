@@ -10,7 +10,7 @@ links:
 zh-Hans:
   title: 手头紧，先从房租和饭钱省起
   body: |
-    吃和住通常占去一半开销，在这两处调整，比处处抠小钱见效快。
+    吃和住平均占去一半开销，在这两处调整，比处处抠小钱见效快。
 
     - 还在按天付房费的，算一下整月总数，和按月合租比一比。找房大约要 1 到 3 天，另需备出一个月左右的押金。
     - 少点外卖，自己开伙，一天大约多花 30 到 60 分钟。
@@ -24,7 +24,7 @@ zh-Hans:
 en:
   title: When money is short, cut rent and food costs first
   body: |
-    Food and housing typically take half of what people spend. Changing these two works faster than trimming every small purchase.
+    On average, food and housing take half of what people spend. Changing these two works faster than trimming every small purchase.
 
     - If you pay for a room by the day, compare a month's total with a shared flat. Allow 1 to 3 days to look, and about a month's rent as deposit.
     - Cook instead of ordering in, which takes roughly 30 to 60 minutes a day.

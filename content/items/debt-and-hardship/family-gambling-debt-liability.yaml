@@ -16,14 +16,14 @@ zh-Hans:
     3. 对方堵门或不让人走，马上报警。
     4. 收到法院传票一定要应诉，把证据交上去；请律师的费用得自己承担。
 
-    最高人民法院 2017 年的通知明确：因赌博欠下的钱，以及出借人明知或应知用于赌博仍借出的钱，法院都不保护；没有借钱的配偶，未经审判不能被要求担责。通知发布于《民法典》之前，个案结果还要看证据。
+    最高人民法院 2017 年的通知明确：因赌博欠下的钱，以及出借人明知或应知用于赌博仍借出的钱，法院都不保护；一方为赌博借的钱不算夫妻共同债务，没有借钱的配偶未经审判不能被要求担责。通知发布于《民法典》之前，个案结果还要看证据。
 
     如果他本人已经流露出不想活的意思，先[带他求助](app://item/gambling-debt-get-help)，债的事往后放。
   effort: 平时留证据
   conditions: 出借人确实不知道钱被拿去赌的，借款仍然有效，由借钱的人自己还。你若共同签过字或作过担保，情况不同，应先问律师。
   keywords: [老公赌博, 老婆赌博, 儿子网赌, 夫妻共同债务, 要不要替他还, 追债上门, 讨债, 被负债, 父债子还, 大耳窿, 地下钱庄, 赌债合法吗]
 en:
-  title: Do not pay or sign for a relative's gambling debt
+  title: Do not rush to pay or sign for a relative's gambling debt
   body: |
     The law does not protect gambling debts, and money your spouse borrowed alone to gamble is not a joint debt. If a creditor turns up, do not pay on the spot.
 

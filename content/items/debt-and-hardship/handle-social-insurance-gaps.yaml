@@ -24,7 +24,7 @@ zh-Hans:
   conditions: 适合换工作或待业造成断档的人。没有单位时，可以自己按年参加居民养老和居民医保，保费需要自付。
   keywords: [社保断缴, 断交, 会清零吗, 停保, 补缴, 五险一金, 代缴社保, 辞职后社保, 断一个月, 退休金, 医保卡不能用, 自己交社保]
 en:
-  title: A contribution gap keeps your pension; check health cover
+  title: Social insurance gap? Pension years stay, so check health cover
   body: |
     A break in social insurance does not wipe out your pension years. Worry instead about medical cover and any local rights that require unbroken payments.
 

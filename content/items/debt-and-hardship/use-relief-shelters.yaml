@@ -27,9 +27,9 @@ en:
   body: |
     A relief station gives free meals and a bed, and a ticket home if you have no fare. It is staffed at night, and the police can direct you.
 
-    Ask for the 救助管理站. Give your identity and circumstances truthfully and register your belongings; help is refused if you will not explain. Staff will contact relatives and get you to hospital if you fall acutely ill. They give no cash, and tickets go only to your registered or usual home. Stays normally last up to 10 days, longer if you are awaiting collection, treatment or placement, and you are free to leave.
+    Ask the way to the relief station (救助管理站). Give your identity and circumstances truthfully and register your belongings; help is refused if you will not explain. Staff will contact relatives and get you to hospital if you fall acutely ill. They give no cash, and tickets go only to your registered or usual home. Stays normally last up to 10 days, longer if you are waiting for family to fetch you, for treatment or for a placement, and you are free to leave.
 
-    If you cannot get there tonight, a railway station, airport or all-night business may do, though you could be moved on and safety is not assured. Keep valuables on your body and refuse food or drink from strangers. Do not sleep under bridges, by rivers or on building sites. Sleeping out in extreme weather can kill.
+    If you cannot get there tonight, a railway station, airport or all-night business may do, though you could be moved on and safety is not assured. Keep your ID and valuables on you and refuse food or drink from strangers. Do not sleep under bridges, by rivers or on building sites. Sleeping out in extreme weather can kill.
 
     The stations operate under State Council measures of 2003. A 2022 winter notice also required 24-hour staffing, and food and warm clothing for people who prefer not to come in. Some areas open extra cold-weather shelters.
   effort: Same-day help
