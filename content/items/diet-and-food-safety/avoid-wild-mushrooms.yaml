@@ -25,11 +25,11 @@ zh-Hans:
     该中心 2025 年经手的蘑菇中毒有 828 起，2165 人发病，13 人身亡。涉及的 138 种毒菇里，34 种此前在国内从无中毒记录，所以采了一辈子的老手也会看走眼。
   effort: 不花时间
   conditions: 说的是野外长的蘑菇，不包括正规渠道卖的人工栽培品种。当地人认得、往年吃过没事，都不算安全的凭据。
-  keywords: [毒蘑菇, 野生菌, 菌子, 吃菌子中毒, 见手青, 野菇, 采蘑菇, 捡菌子, 蘑菇有毒吗, 银针试毒, 吃完蘑菇呕吐, 看见小人, 食物中毒]
+  keywords: [毒蘑菇, 野生菌, 菌子, 吃菌子中毒, 见手青, 野菇, 采蘑菇, 捡菌子, 蘑菇有毒吗, 银针试毒, 吃完蘑菇呕吐, 看见小人, 食物中毒, 吃蘑菇拉肚子, 红伞伞]
 en:
   title: Never eat wild mushrooms, whoever picked them
   body: |
-    No home test tells a safe wild mushroom from a poisonous one, so do not pick, buy or accept them. If you may have eaten a bad one, go to hospital at once.
+    No home test tells a safe wild mushroom from a poisonous one, so eat none, whether you picked, bought or were given them. If you may have eaten a bad one, go to hospital at once.
 
     Do not wait at home or try a remedy. Take any uncooked mushrooms, the remains of the dish or photographs with you. Different species poison in different ways, and knowing which one it was helps doctors choose the treatment.
 
@@ -42,4 +42,4 @@ en:
     In 2025 the centre investigated 828 incidents, in which 2,165 people fell ill and 13 died. Of the 138 poisonous species involved, 34 had never been recorded in a poisoning in China before, so even lifelong pickers can be caught out.
   effort: No extra time
   conditions: This covers mushrooms gathered in the wild, not cultivated ones from regular shops. Local knowledge, or having eaten them in past years, is no proof of safety.
-  keywords: [toadstool, foraging, mushroom poisoning, death cap, fungi, is this mushroom edible, Yunnan mushrooms, sick after mushrooms, vomiting, hallucinations, food poisoning]
+  keywords: [toadstool, foraging, mushroom poisoning, death cap, fungi, is this mushroom edible, Yunnan mushrooms, sick after mushrooms, child ate a mushroom, diarrhoea after mushrooms, hallucinations, food poisoning]

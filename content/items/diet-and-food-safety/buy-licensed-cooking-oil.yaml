@@ -10,7 +10,7 @@ links:
 zh-Hans:
   title: 买油认 SC 编号，别打散装土榨油
   body: |
-    食用油选厂家封装、标签上印着 SC 生产许可号的。街边现榨的花生油很少被抽检，可能混有伤肝、致癌的黄曲霉毒素。
+    食用油选厂家封装、标签上印着 SC 生产许可号的。小作坊现榨的花生油受到的抽检少得多，可能混有伤肝、致癌的黄曲霉毒素。
 
     两种油价钱相差不多，区别在于持证厂家的油出厂前必须检验。长辈觉得土榨的更香、更天然，可以直接替他们买好桶装油；家里有孕妇的，优先换掉。
 
@@ -21,7 +21,7 @@ zh-Hans:
 en:
   title: Buy sealed cooking oil with an SC licence number
   body: |
-    Choose factory-sealed oil with a production licence number starting SC. Loose peanut oil from small presses is seldom tested and may contain aflatoxin, which harms the liver and causes cancer.
+    Choose factory-sealed oil with a production licence number starting SC. Loose peanut oil from small presses is tested far less and may contain aflatoxin, which harms the liver and causes cancer.
 
     The number (食品生产许可证编号) is printed on the label. The price is about the same, but a licensed maker must test its oil before it leaves the factory. If older relatives prefer the local press, buy their oil for them, and make the change first where someone is pregnant.
 

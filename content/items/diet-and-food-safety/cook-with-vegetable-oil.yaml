@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     把猪油、黄油换成平价植物油，对心血管就有帮助。几种油轮着吃、花高价买亚麻籽油，都没有必要。
 
-    比挑品种更要紧的是少放。《中国居民膳食指南》给的量是一人一天 25–30 克，用带刻度的油壶容易掌握。
+    不论哪种油，都要少放。《中国居民膳食指南》给的量是一人一天 25–30 克，用带刻度的油壶容易掌握。
 
     Cochrane 综述纳入 15 项随机试验、56675 人，减少饱和脂肪使心梗、中风等心血管事件少了约 17%，总死亡率则基本没动。另一篇综述显示，多摄入亚麻籽油所含的那类 omega-3，冠心病并没有减少。
 
@@ -29,7 +29,7 @@ en:
 
     Whichever you buy, go easy on it. China's dietary guidelines allow 25–30 g of cooking oil per person a day, and a bottle with measuring marks makes that easier to judge.
 
-    A Cochrane review of 15 randomised trials in 56,675 people found that cutting saturated fat reduced heart attacks, strokes and similar events by about 17%, though overall deaths barely changed. Another review found that more of the omega-3 in flaxseed oil did not reduce coronary disease.
+    A Cochrane review of 15 randomised trials in 56,675 people found that cutting saturated fat reduced heart attacks, strokes and similar events by about 17%, though overall deaths barely changed. Another review found that eating more of the kind of omega-3 found in flaxseed oil did not reduce coronary disease.
 
     Some argue that the omega-6 in soya and corn oil causes inflammation. The 19 trials available show neither harm nor benefit, but the evidence is of low quality and the dispute continues.
   effort: One shopping swap

@@ -10,11 +10,11 @@ links:
 zh-Hans:
   title: 口渴喝水或清茶，把甜饮料停掉
   body: |
-    天天喝甜饮料，与更早去世有关。替代品首选白水和不加糖的茶，改喝代糖版还没被证明就能放心。
+    天天喝甜饮料，与更早去世有关。替代品首选白水和不加糖的茶，“换成代糖饮料就没事”的说法还没有证据。
 
     先从最固定的那一瓶下手，比如配午饭的汽水。家里不再成箱地囤，出门带个水杯，点餐时直接要水或茶。
 
-    美国对约 11.8 万人的长期观察显示，和极少喝的人相比，一天 1–2 份含糖饮料对应的死亡率高 14%，2 份以上高 21%。欧洲 45 万人的 EPIC 研究里，一天至少 2 杯代糖饮料的人也高出 26%。
+    美国对约 11.8 万人的长期观察显示，和极少喝的人相比，一天 1–2 份含糖饮料对应的死亡率高 14%，2 份以上高 21%。欧洲 45 万人的 EPIC 研究里，一天至少喝 2 杯代糖饮料的人，也比极少喝的人高出 26%。
 
     后一个数字有争议：不少人是胖了或查出糖尿病才改喝无糖的，所以不能读成代糖比糖更有害。常喝饮料的人其他习惯往往也差些，这些差距不全是饮料造成的。
   effort: 改一个习惯
@@ -27,7 +27,7 @@ en:
 
     Start with your most regular one, such as the can that comes with lunch. Stop buying multipacks, carry a bottle, and ask for water or tea when you order a meal.
 
-    Long-term US studies of about 118,000 people found death rates 14% higher on 1–2 sugary drinks a day, and 21% higher on 2 or more, than in those who rarely had any. In Europe's EPIC study of 450,000 people, at least 2 glasses of diet drinks a day went with a 26% higher rate.
+    Long-term US studies of about 118,000 people found death rates 14% higher on 1–2 sugary drinks a day, and 21% higher on 2 or more, than in those who rarely had any. In Europe's EPIC study of 450,000 people, at least 2 glasses of diet drinks a day went with a rate 26% higher than hardly ever having them.
 
     That last figure is disputed. Many people move to diet drinks after gaining weight or developing diabetes, so it does not show that sweeteners are worse than sugar. Heavy consumers also tend to have other unhealthy habits, which may explain part of each gap.
   effort: Change one habit

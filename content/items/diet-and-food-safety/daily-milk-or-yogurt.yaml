@@ -6,7 +6,7 @@ links:
   - url: https://doi.org/10.1016/S0140-6736(18)31812-9
     label: { zh-Hans: 《柳叶刀》PURE 奶制品研究（2018）, en: 'PURE study of dairy in the Lancet, 2018' }
 zh-Hans:
-  title: 每天的饮食里留一两份奶
+  title: 每天喝一到两份牛奶或酸奶
   body: |
     牛奶、酸奶都可以，一天一到两份。常吃奶制品的人死亡率较低，只是还说不准是不是奶的功劳。
 

@@ -28,4 +28,4 @@ en:
     The research conflicts. A 2020 BMJ analysis of 1.72 million people found no link between a daily egg and cardiovascular disease. The next year, a US study of 521,000 people reported a death rate about 7% higher for each extra half a whole egg a day. Both are observational. US dietary guidelines dropped their daily cholesterol limit in 2015, while still advising people to eat as little of it as they can.
   effort: No extra time
   conditions: The findings are for adults in general and are much disputed. If a doctor has set you a diet for your blood fats or another condition, follow that.
-  keywords: [yolk, how many eggs, high cholesterol, LDL, boiled eggs, omelette, omelet, too many eggs, are eggs bad, gym diet, breakfast]
+  keywords: [yolk, how many eggs, high cholesterol, LDL, boiled eggs, omelette, omelet, too many eggs, are eggs bad, gym diet, eggs every morning]

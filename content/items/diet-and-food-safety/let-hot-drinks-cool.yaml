@@ -12,7 +12,7 @@ links:
 zh-Hans:
   title: 茶和汤别趁烫喝，先晾几分钟
   body: |
-    长期喝烫嘴的东西，很可能增加食管癌。茶、汤、咖啡盛出来，至少等 4 分钟，不烫了再入口。
+    长期喝烫嘴的东西，很可能增加患食管癌的风险。茶、汤、咖啡盛出来，至少等 4 分钟，不烫了再入口。
 
     还得边吹边小口吸溜，就说明没晾够。用敞口的杯碗凉得快，保温杯里的先倒出来再喝。有烟酒习惯的人更要改，因为几样风险会叠加。
 
@@ -27,7 +27,7 @@ en:
 
     If you have to blow and sip, it is too hot. A wide cup or bowl cools faster, and anything from a flask should be poured out first. This matters more if you smoke or drink alcohol, because the risks add up.
 
-    The International Agency for Research on Cancer classes drinks above 65°C as probably carcinogenic, because of the heat itself. An Iranian study of 300 patients and 571 people without the disease linked very hot tea to about 8 times the risk of warm tea. Among 456,000 people followed in China, those who combined scalding tea with 15 g or more of alcohol a day had 5 times the risk of those who had little of either.
+    The International Agency for Research on Cancer classes drinks above 65°C as probably carcinogenic, because of the heat itself. An Iranian study compared 300 people who had squamous cell cancer of the oesophagus with 571 who did not. Those who drank their tea very hot had about 8 times the risk of those who drank it warm. Among 456,000 people followed in China, those who combined scalding tea with 15 g or more of alcohol a day had 5 times the risk of those who had little of either.
   effort: A few minutes
   conditions: This is about a daily habit, not one burnt mouthful. The studies are observational, and the eightfold figure comes from a high-risk area. In the Chinese data the risk rose mainly in people who also drank or smoked.
   keywords: [esophageal cancer, gullet, food pipe, throat cancer, piping hot, boiling water, hot water, hotpot, burnt throat, thermos, drinking temperature]

@@ -12,9 +12,9 @@ zh-Hans:
 
     吃肉的总量和预算都不必变，只改品种。家常的炒肉丝可以用鸡肉做，红烧肉隔几次改成蒸鱼；在食堂或点外卖时，几样都想吃就选鱼禽那一份。
 
-    2020 年发表的一项分析合并了美国 6 个长期随访人群，将近 3 万人。红肉或加工肉一周每多两份，死亡率约上升 3%；禽肉和鱼多吃同样的量，死亡率没有变化。这是观察到的关联，幅度也小，单靠它延长不了几年寿命。
+    2020 年发表的一项分析合并了美国 6 个长期随访人群，将近 3 万人。红肉或加工肉一周每多两份，死亡率约上升 3%；禽肉和鱼多吃同样的量，则没看出差别。这是观察到的关联，幅度也小，单靠它延长不了几年寿命。
   effort: 买菜时顺手
-  conditions: 适合几乎顿顿有猪牛羊肉的人。数据来自美国人的饮食，只显示鱼禽不增加风险，没有证明多吃能降低风险。
+  conditions: 适合几乎顿顿有猪牛羊肉的人。数据来自美国人的饮食，只是没发现鱼禽增加风险，并未证明多吃能降低风险。
   keywords: [红肉白肉, 猪肉, 牛肉, 羊肉, 鸡胸肉, 鸭肉, 海鲜, 吃什么肉健康, 无肉不欢, 五花肉, 牛排]
 en:
   title: Choose chicken or fish over red meat more often
@@ -23,7 +23,7 @@ en:
 
     Keep the amount of meat and the budget the same, and change only the kind. Make your usual stir-fry with chicken, or steam a fish now and then in place of braised pork. When several dishes on a menu appeal equally, take the fish or poultry.
 
-    A 2020 analysis pooled 6 long-term US studies covering nearly 30,000 people. Each two extra servings a week of red or processed meat went with a death rate about 3% higher, while the same amount of poultry or fish made no difference. This is an association, and a slight one, so it will not add years to your life on its own.
+    A 2020 analysis pooled 6 long-term US studies covering nearly 30,000 people. Each two extra servings a week of red or processed meat went with a death rate about 3% higher, while the same amount of poultry or fish made no detectable difference. This is an association, and a slight one, so it will not add years to your life on its own.
   effort: No extra time
-  conditions: For people who eat pork, beef or lamb at most meals. The data reflect American diets, and show only that fish and poultry added no risk, not that eating more lowers it.
+  conditions: For people who eat pork, beef or lamb at most meals. The data reflect American diets, and although they found no added risk from fish or poultry, they do not show that eating more lowers it.
   keywords: [white meat, steak, burgers, mutton, turkey, duck, seafood, healthiest meat, is red meat bad, eat less meat, protein]

@@ -12,11 +12,11 @@ links:
 zh-Hans:
   title: 剩菜两小时内进冰箱，三天内吃完
   body: |
-    吃不完的饭菜，出锅 2 小时内就冷藏，还热着也可以放。尽量 3 天内吃掉，上桌前彻底加热。
+    吃不完的饭菜，出锅 2 小时内就冷藏，还热着也可以放。3 天内吃掉，上桌前彻底加热。
 
-    从收到吃，留意三个环节：
+    存放、加热和化冻，各有要留意的地方：
 
-    - 存：冰箱调到 5℃ 以下，量大的分几个浅盒装。天气热过 32℃，在外面最多搁 1 小时。
+    - 存：冰箱调到 5℃ 以下，量大的分几个浅盒装。气温超过 32℃ 时，在冰箱外最多放 1 小时。
     - 热：只取这顿的量，热到 74℃ 或里外都冒热气，汤要烧滚。回过一次锅还剩下的，倒掉。
     - 化冻：提前一天把肉移到冷藏层，别摊在灶台上。赶时间可用微波炉，或密封后浸冷水、每 30 分钟换水，这两种化完都得立即下锅。不化冻直接煮也行。
 
@@ -29,7 +29,7 @@ en:
   body: |
     Refrigerate leftovers within 2 hours of cooking, even if they are still warm. Eat them within 3 days and heat them right through first.
 
-    Three stages matter:
+    Take care at each of these stages:
 
     - Storing: keep the fridge below 5°C and split big batches into shallow boxes. In weather above 32°C, food can stay out for only 1 hour.
     - Reheating: take just what you will eat and heat it to 74°C, or until it steams throughout. Boil soups. Throw out anything left after one reheating.

@@ -10,7 +10,7 @@ links:
 zh-Hans:
   title: 主食掺一半糙米、燕麦或全麦
   body: |
-    白米饭、白面不用戒，让全谷物占到主食的一半就很划算。从不吃到吃一些，这一步的好处最大。
+    白米饭、白面不用戒。把一半主食换成全谷物，就到了好处最明显的那一段。
 
     吃不惯粗糙的口感，就循序渐进：煮饭时先抓一把糙米进去，习惯了再加；早餐改吃燕麦，馒头、面条挑全麦的。记得是拿它顶掉一部分原来的主食，总量不用增加。
 
@@ -21,7 +21,7 @@ zh-Hans:
 en:
   title: Make half your staples wholegrain
   body: |
-    You need not give up white rice or white flour. Making half of your staples wholegrain gets you the steepest part of the benefit.
+    You need not give up white rice or white flour. The clearest benefit comes with making just half of your staples wholegrain.
 
     If the texture puts you off, go gradually. Add a handful of brown rice to the pot and increase it as you get used to it. Have oats for breakfast, and pick wholemeal bread, buns and noodles. They replace part of what you ate before, so the total stays the same.
 

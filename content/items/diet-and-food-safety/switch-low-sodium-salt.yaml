@@ -19,7 +19,7 @@ zh-Hans:
     钠是不是越少越好，学界有分歧。观察性的 PURE 研究发现，吃钠极少的人风险反而上升；不过只换盐，降不到那么低。
   effort: 买盐时顺手
   conditions: 试验只招了有卒中史的人和 60 岁以上的高血压患者，身体健康的年轻人获益有限。肾功能不全者和服用保钾类药物者不要自行更换。
-  keywords: [高血压, 降血压, 吃得咸, 口味重, 减盐, 钾盐, 代盐, 氯化钾, 脑梗, 预防中风, 肾病吃什么盐, 薄盐]
+  keywords: [高血压, 降血压, 吃得咸, 口味重, 减盐, 钾盐, 代盐, 氯化钾, 脑梗, 预防中风, 肾病吃什么盐, 薄盐, 螺内酯, 买什么盐好]
 en:
   title: Make your next bag of salt low-sodium
   body: |
@@ -31,5 +31,5 @@ en:
 
     Whether less sodium is always better is disputed. The observational PURE study saw higher risk at very low intakes, but changing your salt will not take you that low.
   effort: One shopping swap
-  conditions: The trial enrolled only stroke survivors and people over 60 with hypertension, and healthy young people gain much less. Do not switch on your own if your kidney function is impaired or you take potassium-sparing drugs.
-  keywords: [hypertension, lower blood pressure, salt substitute, potassium salt, potassium chloride, LoSalt, lite salt, salty food, stroke prevention, kidney disease, reduce salt]
+  conditions: The trial enrolled only stroke survivors and people aged 60 or over with hypertension, and healthy young people gain much less. Do not switch on your own if your kidney function is impaired or you take potassium-sparing drugs.
+  keywords: [hypertension, lower blood pressure, salt substitute, potassium salt, potassium chloride, LoSalt, lite salt, salty food, stroke prevention, kidney disease, reduce salt, spironolactone, which salt is best]

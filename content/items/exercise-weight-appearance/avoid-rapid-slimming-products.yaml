@@ -8,7 +8,7 @@ links:
   - url: https://scjg.tj.gov.cn/tjsscjdglwyh_52651/hdpt/cjwtyxfts/202007/t20200720_2972549.html
     label: { zh-Hans: 天津市市场监管委非法添加提示, en: Tianjin market regulator warning (in Chinese) }
 zh-Hans:
-  title: 号称几天就瘦的咖啡糖果别吃
+  title: 号称几天就瘦的咖啡、糖果，都别吃
   body: |
     普通食品不会让人一周瘦几斤。减肥咖啡、糖果、酵素梅要是真这么灵，多半掺了伤心脏的禁药。
 

@@ -23,7 +23,7 @@ zh-Hans:
   conditions: 孕妇、糖尿病患者和服用降糖药的人空一餐就可能低血糖，进餐时间要听医生的。连日不吃的极端断食不在讨论之列。
   keywords: [168 断食, 间歇性断食, 16+8, 过午不食, 不吃晚饭, 不吃早饭, 不吃早餐会胖吗, 八小时饮食, 一天两顿, 空腹, 减肥方法]
 en:
-  title: Eat at times that suit you, and watch the amount
+  title: To lose weight, watch how much you eat, not when
   body: |
     Neither 16:8 fasting nor always eating breakfast is a shortcut to weight loss. Keep whichever schedule comes easily and focus on the food and the portions.
 
@@ -34,4 +34,4 @@ en:
     As for breakfast, 13 short trials showed that people who ate it took in over 200 kcal more across the day. Those who skipped it did not make up for it later.
   effort: No extra time
   conditions: If you are pregnant, have diabetes or take glucose-lowering medicine, a missed meal can cause low blood sugar, so follow your doctor's timing. Extreme fasts lasting days are a different matter.
-  keywords: [intermittent fasting, IF, time-restricted eating, skip breakfast, skip dinner, meal timing, two meals a day, does fasting work, best time to eat, diet plan]
+  keywords: [intermittent fasting, OMAD, time-restricted eating, skip breakfast, skip dinner, meal timing, two meals a day, does fasting work, best time to eat, diet plan]

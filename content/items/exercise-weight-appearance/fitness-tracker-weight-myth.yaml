@@ -8,7 +8,7 @@ links:
 zh-Hans:
   title: 想减肥，不用先买运动手环
   body: |
-    记录步数和消耗，本身不会让人多瘦。起作用的是吃法和运动，没有设备今天就能开始。
+    手环不是减肥的必需品，戴上它也未必瘦得更多。起作用的是饮食和运动，没有设备，今天也能开始。
 
     先写下两件具体的事：三餐里减掉什么，一周哪几天活动。手上已经有表的可以照戴，只是别把数字达标当成加餐的理由。
 
@@ -19,7 +19,7 @@ zh-Hans:
 en:
   title: You do not need a fitness tracker to lose weight
   body: |
-    Logging steps and calories burned does not in itself take off more weight. Diet and exercise do the work, and you can start both today without a device.
+    A tracker is not essential for slimming, and wearing one may not help you lose any more. Diet and exercise do the work, and you can start both today without a device.
 
     Write down two specific things: what you will cut from your meals, and which days you will be active. If you already own a watch, wear it by all means, but do not treat hitting a target as a reason to eat more.
 

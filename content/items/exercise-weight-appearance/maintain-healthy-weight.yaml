@@ -12,13 +12,13 @@ zh-Hans:
   body: |
     体重指数（BMI）落在 20–25 的人死亡率最低。超出越多，风险涨得越快。
 
-    算法是拿体重的公斤数，连除两次身高的米数。在范围内就保持，不用追求更瘦。超了的话，从吃的内容、分量和每天的活动量改起，选能坚持多年的办法，因为守住比减下来更难。[别靠挨饿](app://item/avoid-crash-diets)。
+    算法是体重（公斤）除以身高（米）的平方。在范围内就保持，不用追求更瘦。超了的话，从吃的内容、分量和每天的活动量改起，选能坚持多年的办法，因为守住比减下来更难。[别靠挨饿](app://item/avoid-crash-diets)。
 
     《柳叶刀》2016 年合并了 239 项研究：以上述范围为参照，BMI 25–27.5 的死亡率只高 7%，27.5–30 高 20%，30–35 高 45%，35–40 接近翻倍。
 
     也有分析认为微胖的人更长寿，这一点仍有争论。不过吸烟和重病都会让人消瘦，排除这些人之后，微胖的优势就不见了。
   effort: 长期坚持
-  conditions: 适用于一般成年人，不适用于儿童和孕妇。数字比较的是体重不同的人群，尚无随机试验证明减重能同等幅度地降低死亡率。
+  conditions: 适用于一般成年人，不适用于儿童和孕妇。数字来自对不同体重人群的观察，不代表减下来就能降这么多；尚无随机试验证明减重本身能降低总死亡率。
   keywords: [减肥, 标准体重, 我算胖吗, 肥胖, 超重, 过重, 太胖, 发福, 瘦身, 身体质量指数, 理想体重, 体重管理]
 en:
   title: Keep your BMI between 20 and 25
@@ -31,5 +31,5 @@ en:
 
     Another analysis found that slightly overweight people live longer, and the point is still debated. However, smoking and serious illness both make people thin, and the advantage disappears once those people are excluded.
   effort: Ongoing
-  conditions: For adults in general, not children or pregnant women. The figures compare people of different weights, and no randomised trial has shown that losing weight lowers the death rate by as much.
+  conditions: For adults in general, not children or pregnant women. The figures come from observing people of different weights, so slimming may not cut your risk by as much. No randomised trial has shown that weight loss itself lowers the overall death rate.
   keywords: [lose weight, ideal weight, am I fat, obese, obesity, healthy weight, BMI calculator, slimming, weight gain, weight management]

@@ -14,7 +14,7 @@ zh-Hans:
 
     《自然·医学》2022 年的研究给 25000 多名没有锻炼习惯的英国人戴上记录仪，随访近七年。一天有 3 阵这种活动的人，死亡率比一阵也没有的低 38%–40%，死于心血管病的少了将近一半。它不是分组试验，观察的年头也不长，效果是否真有这么大仍有争议。
   effort: 每天四五分钟
-  conditions: 只对目前完全不运动的人成立。已有锻炼习惯的，别拿这几分钟顶替原来的运动。
+  conditions: 只对目前完全不运动的人成立。已有锻炼习惯的，别拿这几分钟顶替原来的运动。有心脏病，或一用力就胸闷、头晕的，先问医生。
   keywords: [爬楼梯, 没时间运动, 碎片化运动, 运动零食, 懒人运动, 不想运动, 太忙, 通勤锻炼, 微运动, 间歇运动, 行楼梯]
 en:
   title: No time to exercise? Fit in three short bursts a day
@@ -25,5 +25,5 @@ en:
 
     A 2022 Nature Medicine study gave activity monitors to more than 25,000 British non-exercisers and followed them for nearly seven years. Those with 3 such bursts a day had a death rate 38–40% lower than those with none, and nearly half the rate of cardiovascular death. It was not a trial and the follow-up was fairly short, so the size of the effect is disputed.
   effort: 4–5 minutes a day
-  conditions: The finding applies only to people who do no exercise now. If you already work out, do not swap your routine for these few minutes.
-  keywords: [stairs, stair climbing, exercise snacks, too busy, hate exercise, lazy workout, micro workout, VILPA, commute, quick workout, incidental exercise]
+  conditions: The finding applies only to people who do no exercise now. If you already work out, do not swap your routine for these few minutes. Ask a doctor first if you have heart disease, or if exertion brings on chest tightness or dizziness.
+  keywords: [stairs, stair climbing, exercise snacks, too busy, hate exercise, lazy workout, micro workout, VILPA, exercise on commute, quick workout, incidental exercise]

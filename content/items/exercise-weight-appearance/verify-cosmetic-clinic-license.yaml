@@ -18,7 +18,7 @@ zh-Hans:
     2. 问清当天由谁操作，到卫生健康部门的医师查询系统里，查这个名字是否已注册。
     3. 对方应当先给你一份写明风险、禁忌的告知书，读完再签。未成年人须由监护人同意。
 
-    这些要求出自《医疗美容服务管理办法》。它还给主诊医师定了临床年限：外科至少 6 年，牙科 5 年，皮肤科和中医科 3 年。无医生资格却给人做这些项目，情节严重的构成非法行医罪，造成死亡的，刑期在 10 年以上。
+    这些要求出自《医疗美容服务管理办法》。它还要求主诊医师有相关专业的临床经历：美容外科至少 6 年，美容牙科 5 年，美容皮肤科和美容中医科 3 年。无医生资格却给人做这些项目，情节严重的构成非法行医罪，造成死亡的，刑期在 10 年以上。
   effort: 几分钟
   conditions: 普通的面部护理、按摩和美甲不需要医疗许可。证照齐全只说明合法，项目本身的风险仍要问清。
   keywords: [整容, 整形, 微整, 轻医美, 水光针, 瘦脸针, 肉毒素, 割双眼皮, 线雕, 抽脂, 黑诊所, 正规吗, 查医生资质, 黑医美]
@@ -33,7 +33,7 @@ en:
     2. Ask who will treat you on the day, and look up that name in the health authority's register of doctors.
     3. You should first be given the risks and contraindications in writing. Read them before you sign. A minor needs a guardian's consent.
 
-    These requirements come from the Measures on Medical Cosmetic Services. They also set minimum clinical experience for the doctor in charge: 6 years for surgery, 5 for dentistry, and 3 for dermatology or Chinese medicine. An unqualified person who performs these treatments commits a crime in serious cases, and faces at least 10 years in prison if a patient dies.
+    These requirements come from the Measures on Medical Cosmetic Services. They also set minimum clinical experience for the doctor in charge: 6 years for cosmetic surgery, 5 for cosmetic dentistry, and 3 for cosmetic dermatology or Chinese medicine. An unqualified person who performs these treatments commits a crime in serious cases, and faces at least 10 years in prison if a patient dies.
   effort: A few minutes
   conditions: Ordinary facials, massage and manicures need no medical licence. Valid papers show only that a provider is legal, so still ask about the risks of the procedure.
   keywords: [plastic surgery, Botox, fillers, med spa, aesthetics clinic, nose job, eyelid surgery, liposuction, unlicensed, backstreet clinic, check license, skin booster]

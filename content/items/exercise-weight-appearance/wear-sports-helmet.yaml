@@ -14,7 +14,7 @@ zh-Hans:
 
     不论买还是租，都要上头试过：大小贴合，摇头时不晃，下巴的带子收紧扣牢。只是顶在头上不扣，一摔就可能飞出去。
 
-    2010 年对 12 项雪上运动研究的汇总显示，头盔使头部受伤的几率小了三分之一左右，对 13 岁以下儿童同样有效。骑车方面有 40 项研究：出事故的骑行者里，戴盔者头伤的几率约减半，重伤和致命头伤约少三分之二。两份汇总都没有发现颈部损伤增加。
+    2010 年对 12 项雪上运动研究的汇总显示，头盔使头部受伤的几率小了三分之一左右，对 13 岁以下儿童同样有效。骑车方面有 40 项研究：出事故的骑行者里，戴盔者头伤的几率约减半，严重和致命头伤的几率约低三分之二。两份汇总都没有发现颈部损伤增加。
   effort: 几秒钟
   conditions: 头盔减轻的是后果，不能防止摔倒，别因此挑战超出水平的路线。数据来自事故记录的比较；轮滑和滑板是按相似的摔法推断的。
   keywords: [滑雪, 单板, 双板, 滑板, 溜冰, 直排轮, 山地车, 单车, 脚踏车, 安全帽, 护具, 脑震荡, 摔到头]
@@ -25,7 +25,7 @@ en:
 
     Whether you buy or hire, try it on. It should sit snugly, stay put when you shake your head and have the chin strap fastened tight. An unbuckled helmet can fly off as you fall.
 
-    A 2010 review of 12 studies of skiers and snowboarders found that helmets cut the odds of head injury by about a third, and they worked for children under 13 too. Across 40 studies of cyclists who crashed, helmets roughly halved the odds of head injury and cut serious and fatal head injuries by about two-thirds. Neither review found more neck injuries.
+    A 2010 review of 12 studies of skiers and snowboarders found that helmets cut the odds of head injury by about a third, and they worked for children under 13 too. Across 40 studies of cyclists who crashed, helmets roughly halved the odds of head injury and cut the odds of serious and fatal ones by about two-thirds. Neither review found more neck injuries.
   effort: A few seconds
   conditions: A helmet softens a fall and does not prevent one, so stay within your ability. The data compare accident records, and the advice for skating and skateboarding is inferred from similar falls.
   keywords: [skiing, snowboarding, skateboard, rollerblading, inline skates, mountain biking, MTB, cycling, protective gear, concussion, hit my head]

@@ -21,7 +21,7 @@ en:
   body: |
     For health, 30–60 minutes of strength training a week is enough. You need no gym, as squats and press-ups at home count.
 
-    Mark two days in your calendar for 20–30 minutes each, and begin with as many repetitions as you can manage. Keep up your [walking](app://item/walk-every-day) or running, because people who do both kinds of exercise fare best. It is especially worthwhile in later life, when strong legs help prevent falls.
+    Mark two days in your calendar for 20–30 minutes each, and begin with a number of repetitions that you can manage. Keep up your [walking](app://item/walk-every-day) or running, because people who do both kinds of exercise fare best. It is especially worthwhile in later life, when strong legs help prevent falls.
 
     A 2022 review of long-term studies in the British Journal of Sports Medicine linked this amount to a death rate 10–20% lower than doing none, with no further gain from longer. Participants reported their own exercise, and the result is only an association. Evidence that more is harmful is very weak, so keen lifters need not cut back.
   effort: 1–2 times a week

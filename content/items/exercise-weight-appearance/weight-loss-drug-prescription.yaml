@@ -14,7 +14,7 @@ zh-Hans:
   body: |
     司美格鲁肽、替尔泊肽是处方药，能不能用、用多少都得医生定。免处方的网店、代购和美容院，一概别找。
 
-    国家卫健委 2024 年的指南规定了用药门槛：调整饮食和运动不见效，并且 BMI 达到 28；或者 BMI 达到 24，同时伴有“三高”、脂肪肝等疾病。医生排除禁忌后会从小剂量起步，你要按约复诊，不自己加量。减幅达不到 5% 的，一般就该停用。
+    国家卫健委 2024 年的指南规定了用药门槛：调整饮食和运动不见效，并且 BMI 达到 28；或者 BMI 达到 24，同时伴有“三高”、脂肪肝等疾病。医生排除禁忌后会从小剂量起步，你要按约复诊，不自己加量。体重降幅不到 5% 的，指南建议停药，何时评估听医生的。
 
     银川市场监管部门 2026 年警告，网上走红的针剂多为假货、走私货或私自分装的，自行注射可能导致急性胰腺炎、严重过敏和感染。
 
@@ -27,11 +27,11 @@ en:
   body: |
     Semaglutide and tirzepatide are prescription drugs, and a doctor must decide whether and how much you take. Avoid no-prescription websites, resellers and beauty salons.
 
-    China's 2024 national guideline considers medication only when diet and exercise have failed and your BMI is at least 28, or at least 24 with a related condition such as fatty liver or high blood pressure, sugar or fats. The doctor checks that the drug is safe for you and starts with a low dose. Attend your reviews and never raise it yourself. Stopping is advised if you lose less than 5% of your weight.
+    China's 2024 national guideline considers medication only when diet and exercise have failed and your BMI is at least 28, or at least 24 with a related condition such as fatty liver or high blood pressure, sugar or fats. The doctor checks that the drug is safe for you and starts with a low dose. Attend your reviews and never raise the dose yourself. The guideline advises stopping if you lose less than 5% of your weight, and your doctor decides when to judge that.
 
     Yinchuan's market regulator warned in 2026 that most pens promoted online are fake, smuggled or repackaged. Injecting them yourself risks acute pancreatitis, severe allergic reactions and infection.
 
     Before starting, work out whether you can pay for years of treatment. In a follow-up to the STEP 1 trial, people lost 17.3% of their weight over 68 weeks, but a year after stopping they were only 5.6% below where they began.
   effort: Half day + reviews
   conditions: The thresholds are for adults and exclude people of normal weight who want to be thinner. The cost shown covers the consultation, not the drug. In that follow-up, lifestyle coaching ended along with the injections.
-  keywords: [Ozempic, Wegovy, Mounjaro, Zepbound, Saxenda, liraglutide, orlistat, GLP-1, skinny jab, weight loss shot, weight regain, buy online]
+  keywords: [Ozempic, Wegovy, Mounjaro, Zepbound, Saxenda, liraglutide, orlistat, GLP-1, skinny jab, weight loss shot, weight regain, buy Ozempic online]

@@ -21,7 +21,7 @@ zh-Hans:
     - 除了睡眠和性，别的事不在床上做。
     - 不管夜里睡得如何，准点起，也不补午觉。
 
-    疗程中还会先缩短卧床时间，头几周人更困。需要驾驶或操作机械、癫痫未控制、可能躁狂或原本就嗜睡的人，别自己尝试这一步。
+    疗程中还会先缩短卧床时间，头几周人更困。需要驾驶或操作机械、癫痫未控制、有躁狂倾向或白天本就很困的人，这一步要在医生指导下做。
 
     综合 20 项随机试验，治疗使人提早约 19 分钟入睡，夜醒时间减少 26 分钟；另有分析显示，一年后疗效减弱但仍在。确需加药时，国家卫健委的规范建议连服一般以 4 周为限，续用须每月复评。60 岁以上的人吃安眠药，出现副作用的机会约是睡好的两倍。
   effort: 6–8 周
@@ -38,9 +38,9 @@ en:
     - Keep the bed for sleep and sex.
     - Get up at the same time however the night went, and do not nap.
 
-    The course also cuts your time in bed at first, which makes you sleepier for some weeks. Do not try that step alone if you drive or use machinery, have uncontrolled epilepsy, are prone to mania or are already very sleepy by day.
+    The course also cuts your time in bed at first, which makes you sleepier for some weeks. Take that step only under a doctor's supervision if you drive or use machinery, have uncontrolled epilepsy, are prone to mania or are already very sleepy by day.
 
-    Across 20 randomised trials, people fell asleep about 19 minutes sooner and lay awake 26 minutes less. Another review found the benefit weaker but still present after a year. If pills are needed, China's national standards generally limit them to 4 weeks, with monthly reviews beyond that. In people over 60, pills are about twice as likely to cause a side effect as to improve sleep.
+    Across 20 randomised trials, people fell asleep about 19 minutes sooner and spent 26 minutes less awake during the night. Another review found the benefit weaker but still present after a year. If pills are needed, China's national standards generally limit them to 4 weeks, with monthly reviews beyond that. In people aged 60 or over, pills are about twice as likely to cause a side effect as to improve sleep.
   effort: 6–8 weeks
   conditions: For a few bad nights, start with your waking time, caffeine and screens, though these alone will not fix chronic insomnia. If you snore, stop breathing or are extremely sleepy by day, rule out sleep apnoea first. If you already take pills, agree any change with your doctor.
   keywords: ["can't sleep", "can't fall asleep", waking at 3am, waking too early, awake all night, tossing and turning, sleepless, Ambien, zolpidem, zopiclone, sleeping tablets, behavioral therapy, sleep restriction]

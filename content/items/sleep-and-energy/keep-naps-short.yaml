@@ -27,7 +27,7 @@ en:
   body: |
     If you need to be sharp on waking, a 10-minute nap works best. With time to spare, stop at half an hour, and try never to go past an hour.
 
-    Nap early in the afternoon, set an alarm first, and let it go if sleep does not come. If you cannot get through any day without an hour or two, find out why. Check that you sleep enough at night and [whether you snore or stop breathing](app://item/sleep-apnea-test), then ask a doctor for a blood count and thyroid test.
+    Nap early in the afternoon, set an alarm first, and let it go if sleep does not come. If you need an hour or two every day just to keep going, find out why. Check that you sleep enough at night and [whether you snore or stop breathing](app://item/sleep-apnea-test), then ask a doctor for a blood count and thyroid test.
 
     A 2006 experiment compared naps in young adults who were short of sleep. A 5-minute nap did almost nothing. A 10-minute nap helped at once, with some effects lasting 155 minutes. The benefit of 20 minutes was slow to arrive, and 30 minutes brought a spell of grogginess first.
 

@@ -27,5 +27,5 @@ en:
 
     In a 2015 experiment, people read on a tablet at full brightness for about 4 hours on 5 evenings running. Compared with reading print, they produced 55% less melatonin, took about 10 minutes longer to fall asleep and were groggier next morning. Surveys covering 125,198 children and teenagers found short sleep more common when a device was merely in the bedroom, unused, though that is only an association.
   effort: 1 hour before bed
-  conditions: The experiment was small and used more light for longer than most people do, so everyday effects may be milder. Night mode and e-ink were not tested. There is no good evidence that pornography itself drains energy, only that it can displace sleep.
+  conditions: The experiment was small and used more light for longer than most people do, so everyday effects may be milder. Night mode and e-ink were not tested. There is no reliable evidence on whether adult content itself drains energy, so only the sleep it displaces counts here.
   keywords: [phone in bed, doomscrolling, TikTok, revenge bedtime procrastination, phone addiction, late-night gaming, Netflix, blue light, Kindle, "can't sleep", staying up late, sleep hygiene]
