@@ -13,9 +13,9 @@ schedule:
     - { itemId: read-before-signing, offsetDays: 0 }
 zh-Hans:
   title: 我看中了一套二手房
-  intro: 房子有没有被抵押、查封，别只听中介说，交定金前自己去不动产登记中心查一次。合同里约定办预告登记，防止卖家再卖给别人；房款要经中介转交的，只汇它在银行开的交易资金专用账户。宅基地上的农房和“小产权房”，城镇居民付了钱也拿不到产权。
+  intro: 交定金前，亲自到不动产登记中心查抵押和查封。合同里约定办预告登记，经中介转交的房款只汇它在银行的交易资金专用账户。
   keywords: [买二手房, 二手楼, 中古屋, 老破小, 学区房, 过户, 网签, 查产调, 房产证, 资金监管, 中介费, 一房二卖, 父母出首付, 买农村房子, 二手房流程]
 en:
   title: I'm buying a second-hand home
-  intro: Before paying a deposit, check for mortgages and court seizures at the property registration centre (不动产登记中心) rather than taking the agent's word. Write advance registration (预告登记) into the contract so that the home cannot be sold twice, and pay anything the agent handles only into its dedicated bank escrow account. Urban residents cannot gain title to a village house or a “small property rights” home (小产权房), whatever they pay.
+  intro: Before paying a deposit, check for mortgages and seizures at the property registry (不动产登记中心). Put advance registration (预告登记) in the contract, and send the price through an agent only by bank escrow.
   keywords: [resale flat, resale apartment, existing home, pre-owned house, estate agent, realtor, title search, lien, title deed, conveyancing, closing, agent commission, parents paying down payment, rural house]

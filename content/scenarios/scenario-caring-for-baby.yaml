@@ -10,10 +10,10 @@ schedule:
     - { itemId: choose-diapers-by-fit, offsetDays: -14 }
     - { itemId: safe-infant-sleep, offsetDays: 0 }
     - { itemId: breastfeeding-and-first-foods, offsetDays: 0 }
-    - { itemId: newborn-jaundice-warning-signs, offsetDays: 1 }
+    - { itemId: newborn-jaundice-warning-signs, offsetDays: 0 }
+    - { itemId: young-infant-fever-emergency, offsetDays: 0 }
     - { itemId: prepare-formula-safely, offsetDays: 1 }
-    - { itemId: young-infant-fever-emergency, offsetDays: 2 }
-    - { itemId: infant-vitamin-d, offsetDays: 2 }
+    - { itemId: infant-vitamin-d, offsetDays: 1 }
     - { itemId: never-shake-baby, offsetDays: 4 }
     - { itemId: no-honey-for-infants, offsetDays: 5 }
     - { itemId: vegetarian-mother-baby-nutrition, offsetDays: 7 }
@@ -21,9 +21,9 @@ schedule:
     - { itemId: early-peanut-introduction, offsetDays: 122 }
 zh-Hans:
   title: 宝宝回家了，怎么照顾
-  intro: 先把睡觉的地方弄对：小床放在你屋里，床垫硬实，上面不放枕头和被子，宝宝仰着睡。头 6 个月只喂母乳或配方奶，每天记得维生素 D。未满 3 个月时体温到了 38 ℃，不管几点都去医院。
-  keywords: [新手爸妈, 新生儿护理, 带娃, 育儿, 凑 BB, 宝宝睡姿, 趴睡, 喂奶, 冲奶粉, 泡奶, 加辅食, 宝宝一直哭, 打预防针, 尿不湿, 婴儿用品清单]
+  intro: 让宝宝仰睡在你屋里的小床上，床垫要硬，不放枕头和被子。未满 3 个月时体温达到 38 ℃，不管几点都去医院。
+  keywords: [新手爸妈, 新生儿护理, 带娃, 宝宝红屁股, 凑 BB, 宝宝睡姿, 趴睡, 喂奶, 冲奶粉, 泡奶, 加辅食, 宝宝一直哭, 打预防针, 尿不湿, 婴儿用品清单]
 en:
   title: The baby is home. How do we cope?
-  intro: Get sleep right first, with the baby on their back in a cot in your room, on a firm mattress with no pillow or quilt. Give only breast milk or formula for the first 6 months, and remember the daily vitamin D. Under 3 months, a temperature of 38 °C or more means hospital, whatever the hour.
+  intro: Put the baby to sleep on their back in a cot in your room, on a firm mattress with no pillow or quilt. Take a baby under 3 months with a temperature of 38 °C or more to hospital, whatever the hour.
   keywords: [new parents, newborn care, first-time mum, new mom, crib, co-sleeping, SIDS, breastfeeding, bottle feeding, weaning, starting solids, baby won't stop crying, baby jabs, nappies, diapers]

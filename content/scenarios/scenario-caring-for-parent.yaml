@@ -4,7 +4,7 @@ icon: bed-outline
 itemIds: [parent-care-leave, choose-qualified-rehabilitation, prevent-bedsores, protect-caregiver-health, long-term-care-insurance, share-family-medical-account, home-accessibility-subsidy, appoint-future-guardian, vet-nursing-home]
 zh-Hans:
   title: 父母病倒，要长期照顾
-  intro: 照护可能持续很久，从一开始就别打算一个人包下来，也别急着辞职。趁老人还没出院，向医护问清回家怎么护理、去哪里康复，再把人手和能申请的钱排一排。
+  intro: 照护可能持续很久，别打算一个人包下来。趁老人还没出院，向医护问清回家怎么护理、去哪里康复。
   steps:
     - command: 请好假，排好班
       detail: 独生子女先查本省有没有陪护父母住院的护理假。把白天、夜里的活分给各位家人，你自己睡觉和看病的时间也排进去。
@@ -19,7 +19,7 @@ zh-Hans:
   keywords: [照顾老人, 老人瘫痪, 卧床不起, 生活不能自理, 失能老人, 中风后护理, 陪床, 请护工, 长护险, 长照, 褥疮, 敬老院, 安老院, 照顾父母好累, 出院后怎么办]
 en:
   title: I need to care for a parent long term
-  intro: This could last a long time, so do not plan to do it all yourself or rush to resign. Before your parent leaves hospital, ask the staff about care at home and where to go for rehabilitation, then work out who can help and what you can claim.
+  intro: This could last a long time, so do not plan to do it all yourself. Before your parent leaves hospital, ask the staff about care at home and where to go for rehabilitation.
   steps:
     - command: Arrange leave and a rota
       detail: If you are an only child, check whether your province gives care leave (护理假) while a parent is in hospital. Share days and nights among the family, leaving room for your own sleep and appointments.

@@ -4,12 +4,12 @@ icon: game-controller-outline
 itemIds: [discipline-without-hitting, assess-gaming-impact, refund-child-app-spending, teach-children-scam-rule, take-parenting-course, avoid-closed-discipline-camps]
 zh-Hans:
   title: 孩子迷上游戏，我总发火
-  intro: 玩得多不一定是成瘾，要看睡觉、功课和出门活动有没有被挤掉。打骂解决不了这件事，封闭式的“戒网瘾”学校更不能送，那里出过人命。
+  intro: 玩得多不一定是成瘾，要看睡觉、功课和出门活动有没有被挤掉。别靠打骂，更别送封闭式的“戒网瘾”学校，那里出过人命。
   steps:
     - command: 自己消了气再开口
       detail: 想吼、想动手的时候先走开。回来后只说他做的那件事，不给他贴“没出息”之类的标签。
     - command: 观察一周，先改一样
-      detail: 记下他几点睡、作业交没交、出没出门，挑受影响最大的一项商量规矩。周一到周四的上学日还能玩网游的，看看他是不是用了大人的账号。
+      detail: 记下他几点睡、作业交没交、出没出门，挑受影响最大的一项商量规矩。网游只在周五到周日和法定节假日的 20–21 点对未成年人开放，别的时段也能玩，就查查他用的是谁的账号。
     - command: 偷充的大钱去申请退
       detail: 账号先别注销，把账单和能说明是孩子操作的记录交给平台，被拒就打 12315。钱是被人骗走的，立即打 110。
     - command: 管不动，就找正规的帮助
@@ -19,12 +19,12 @@ zh-Hans:
   keywords: [沉迷游戏, 游戏上瘾, 孩子玩手机, 手机不离手, 打机, 打电动, 熬夜打游戏, 孩子不听话, 叛逆期, 吼孩子, 打了孩子, 亲子关系, 未成年退款, 孩子氪金, 特训学校]
 en:
   title: My child's gaming makes me lose my temper
-  intro: Long hours are not necessarily addiction, so look at whether games are displacing sleep, schoolwork and going out. Shouting and hitting will not fix it. Never send a child to a locked “internet addiction” school, where abuse has ended in death.
+  intro: Long hours need not mean addiction, so check whether games are displacing sleep, schoolwork and going out. Do not shout or hit, and never use a locked “internet addiction” school, which can be fatal.
   steps:
     - command: Calm down before you speak
       detail: Walk away when you feel like yelling or lashing out. When you come back, talk about what they did without labels such as “useless”.
     - command: Watch for a week, then change one thing
-      detail: Note bedtimes, homework and time outside, and agree a rule for whichever suffers most. If they can play online games on school days from Monday to Thursday, check whether they are using an adult's account.
+      detail: Note bedtimes, homework and time outside, and agree a rule for whichever suffers most. Online games may admit minors only from 8 to 9 pm on Fridays, weekends and public holidays, so check whose account they use at other times.
     - command: Reclaim large secret purchases
       detail: Keep the account open, send the platform the bills and proof that your child made them, and call 12315 if it refuses. If a scammer took the money, call 110 at once.
     - command: Get proper help if nothing shifts

@@ -5,7 +5,7 @@ isSensitive: true
 itemIds: [cool-down-when-angry, argue-without-insults, agree-housework-split, try-couples-therapy, judge-relationship-by-experience]
 zh-Hans:
   title: 我们总是吵架、冷战
-  intro: 气头上争不出结果，先停下来，等两个人都平静了再谈，一次只谈一件事。如果对方打你、恐吓你或经常羞辱你，这已经是家暴，下面的办法不适用，请先去安全的地方并打 110。
+  intro: 先停下来，等两个人都平静了再谈。如果对方打你、恐吓你或经常羞辱你，那是家暴，下面的办法不适用，请先脱身再打 110。
   steps:
     - command: 叫暂停，约好几点再谈
       detail: 留下一个时间，对方就知道你不是在冷落人。然后换个房间慢慢呼吸，这会儿别发消息，也别开车。
@@ -20,7 +20,7 @@ zh-Hans:
   keywords: [夫妻吵架, 情侣吵架, 和老公吵架, 和老婆吵架, 男朋友不理我, 女朋友生气, 天天吵, 冷暴力, 没法沟通, 感情变淡, 闹分手, 怎么和好, 婚姻咨询, 伴侣咨商, 嗌交]
 en:
   title: We keep fighting or not speaking
-  intro: Little gets settled in anger, so break off and return to one issue when you are both calm. If your partner hits, threatens or regularly humiliates you, that is abuse and these steps do not apply. Get somewhere safe and call 110.
+  intro: Break off, and talk again when you are both calm. If your partner hits, threatens or regularly humiliates you, that is abuse and these steps do not apply, so get somewhere safe and call 110.
   steps:
     - command: Call a pause and say when you will talk
       detail: Naming a time shows that you are not shutting them out. Go to another room and breathe slowly, without texting or driving.

@@ -4,7 +4,7 @@ icon: cash-outline
 itemIds: [rental-deposit-terms, photograph-scene-evidence, record-key-conversations, claim-compensation-without-threats, legal-claim-deadlines]
 zh-Hans:
   title: 房东不退押金
-  intro: 扣押金得有合同依据或正当理由，不是房东一句话就算数。趁还进得了门，先把屋里的现状录下来，再让他逐笔说明扣的是什么钱。
+  intro: 房东扣押金，得有合同依据或正当理由。趁还进得了门，先把屋里录下来，再让他逐笔说明扣的是什么钱。
   steps:
     - command: 把证据凑齐
       detail: 找出合同、付押金和房租的记录，以及入住、退房时的影像，水电燃气表的读数也要有。钥匙已经交了的，翻翻旧照片和交接当天的聊天。

@@ -16,9 +16,9 @@ schedule:
     - { itemId: register-your-marriage, offsetDays: -3 }
 zh-Hans:
   title: 我们在考虑结婚
-  intro: 先问自己：没有人催，我还想和这个人过日子吗？想的话，领证前把婚史、病史、财产、生不生孩子和家务分工都摊开谈一遍。彩礼和父母出的房款走转账，当时就写清是什么钱、给谁的。
+  intro: 领证前，把婚史、病史、财产、生不生孩子和家务分工都摊开谈。彩礼和父母出的房款走转账，当时就写清是什么钱、给谁的。
   keywords: [要不要结婚, 催婚, 恐婚, 备婚, 订婚, 领结婚证, 扯证, 注册结婚, 婚前协议, 婚前财产, 婚检, 聘金, 嫁妆, 婚房加名, 骗婚]
 en:
   title: We're thinking about getting married
-  intro: Ask yourself whether you would want a life with this person if nobody were pushing you. If so, talk openly before you register about past marriages, health, property, children and housework. Send any bride price (彩礼) or parents' money for a home by bank transfer, and write down at the time what it is and who it is for.
+  intro: Before you register, talk openly about past marriages, health, property, children and housework. Send any bride price (彩礼) or parents' house money by transfer, noting what it is and who it is for.
   keywords: [should I marry, engaged, engagement, fiancé, wedding checklist, cold feet, pressure to marry, marriage certificate, marriage license, prenup, premarital check, dowry, name on the deed, marriage fraud, tie the knot]

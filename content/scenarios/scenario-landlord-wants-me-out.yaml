@@ -5,7 +5,7 @@ phoneNumbers: ['110']
 itemIds: [respond-to-forced-eviction, lease-survives-home-sale, photograph-scene-evidence, record-key-conversations, get-police-report-receipt, rental-deposit-terms]
 zh-Hans:
   title: 租期没到，房东赶我走
-  intro: 只要你没有违约，一般就能住到合同期满，房子卖了也一样。先别答应搬家的日子；对方要是换锁、断水电或上门恐吓，直接打 110。
+  intro: 没有违约，一般就能住到合同期满，房子卖了也一样，先别答应搬。对方换锁、断水电或上门恐吓，就打 110。
   steps:
     - command: 对方来硬的就报警
       detail: 待在安全的地方等警察，不推搡，也不砸门。问清怎么取得出警记录，去派出所报案的要拿回执。
@@ -20,7 +20,7 @@ zh-Hans:
   keywords: [房东赶人, 让我搬走, 提前收房, 房东违约, 房东卖房, 被换锁, 进不了门, 房东断电, 东西被扔出来, 强制清退, 逼迁, 迫迁, 业主收楼, 不涨租就搬]
 en:
   title: My landlord wants me out early
-  intro: If you have kept to the lease, you can normally stay until it ends, even when the home is sold. Do not agree to a moving date yet. If the landlord changes the locks, cuts off the water or power, or comes round to threaten you, call 110.
+  intro: If you have kept to the lease, you can normally stay until it ends, even after a sale, so do not agree to leave yet. Call 110 if the landlord changes the locks, cuts off utilities or threatens you.
   steps:
     - command: Call the police if force is used
       detail: Wait somewhere safe, without shoving anyone or breaking the door. Ask how to get the call-out record (出警记录), and take a receipt (受案回执) if you report it at the station.

@@ -15,14 +15,14 @@ schedule:
     - { itemId: register-for-prenatal-care, offsetDays: -224 }
     - { itemId: prenatal-infection-tests, offsetDays: -224 }
     - { itemId: pregnancy-job-protection, offsetDays: -210 }
-    - { itemId: preeclampsia-aspirin-prevention, offsetDays: -203 }
+    - { itemId: preeclampsia-aspirin-prevention, offsetDays: -196 }
     - { itemId: avoid-ibuprofen-in-pregnancy, offsetDays: -161 }
     - { itemId: gestational-diabetes-screening, offsetDays: -112 }
 zh-Hans:
   title: 我怀孕了，该做些什么
-  intro: 今天就能做的是吃上叶酸、停掉烟酒，之前没顾上也不必自责。孕 13 周前去社区卫生服务中心办《母子健康手册》，首次产检时把病史和在用的药都告诉医生。不论怀到第几周，出血、肚子剧痛、头痛不退或喘不上气，都要立刻去医院。
+  intro: 今天就吃上叶酸、停掉烟酒，孕 13 周前到社区建册产检。有出血、腹部剧痛、头痛不退、喘不上气等情况，立刻去医院。
   keywords: [刚怀孕, 两道杠, 验孕棒, 有喜了, 有了 BB, 孕早期, 孕妇注意事项, 建档, 建卡, 产检时间表, 妈妈手册, 孕妇不能吃什么, 怀孕养猫, 孕期吃药, 糖耐]
 en:
   title: I'm pregnant. What now?
-  intro: Start folic acid and stop smoking and drinking today, without blaming yourself for the weeks before you knew. Register for the maternal and child health handbook (母子健康手册) at a community health centre before week 13, and go through your medical history and medicines at the first check. At any stage, bleeding, severe abdominal pain, a headache that will not lift or trouble breathing means hospital at once.
+  intro: Start folic acid, stop smoking and drinking, and register for antenatal care (建册) before week 13. Go to hospital at once for signs such as bleeding, severe belly pain, a lasting headache or breathlessness.
   keywords: [just found out, positive pregnancy test, two lines, expecting, first trimester, early pregnancy, antenatal appointments, prenatal care, booking appointment, pregnancy checklist, foods to avoid, pregnant with a cat, painkillers when pregnant, glucose test, mum to be]

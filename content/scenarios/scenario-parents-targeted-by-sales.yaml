@@ -5,7 +5,7 @@ phoneNumbers: ['110', '96110']
 itemIds: [report-fraud-stop-payment, keep-proven-treatment, home-for-pension-scams, prepaid-eldercare-scams, protect-elder-savings, rehearse-sales-refusal, skip-costly-tonics]
 zh-Hans:
   title: 爸妈被推销的人盯上了
-  intro: 数落只会让父母下次瞒着你。心平气和地问清三件事：钱转出去没有，医生开的药停没停，有没有拿房子签过字。
+  intro: 钱已经被骗走的，马上打 110 止付。先别数落父母，心平气和地问清药停没停、有没有拿房子签过字。
   steps:
     - command: 钱已被骗走，先报警止付
       detail: 打 110 或 96110，报出收款账号、金额和时间。别先去找推销员理论，也不要再补交任何费用。
@@ -20,7 +20,7 @@ zh-Hans:
   keywords: [老人买保健品, 保健品骗局, 养老诈骗, 爸妈被骗, 父母被洗脑, 怎么劝都不听, 免费领鸡蛋, 健康讲座, 会销, 理疗床垫, 养老投资, 以房养老, 免费旅游, 收藏品骗局, 长者受骗]
 en:
   title: Salespeople keep targeting my parents
-  intro: A telling-off makes your parents more likely to hide the next purchase. Calmly find out whether they have sent money, stopped any prescribed medicine or signed anything involving their home.
+  intro: If they have already paid a scammer, call 110 now to stop the money. Without telling them off, find out whether they have stopped any medicine or signed anything involving their home.
   steps:
     - command: If they have been conned, call the police first
       detail: Ring 110 or 96110 for an emergency stop on the payment (紧急止付), giving the account, amount and time. Do not confront the seller first or pay any further fee.

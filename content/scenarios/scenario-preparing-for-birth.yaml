@@ -14,16 +14,16 @@ schedule:
     - { itemId: newborn-hepatitis-b-dose, offsetDays: -24 }
     - { itemId: newborn-screening-tests, offsetDays: -23 }
     - { itemId: obtain-birth-certificate, offsetDays: -22 }
-    - { itemId: enroll-newborn-health-insurance, offsetDays: -7 }
-    - { itemId: register-newborn-hukou, offsetDays: 5 }
-    - { itemId: postpartum-contraception-spacing, offsetDays: 10 }
-    - { itemId: attend-postnatal-checkup, offsetDays: 21 }
+    - { itemId: enroll-newborn-health-insurance, offsetDays: -21 }
+    - { itemId: register-newborn-hukou, offsetDays: 0 }
+    - { itemId: postpartum-contraception-spacing, offsetDays: 0 }
+    - { itemId: attend-postnatal-checkup, offsetDays: 14 }
     - { itemId: claim-childcare-subsidy, offsetDays: 35 }
 zh-Hans:
   title: 快生了，前后要办哪些事
-  intro: 破了水就躺下打 120；出血或胎动明显变少，也别顾着收拾东西，马上就医。还没动静的话，趁产检问清夜里能不能打无痛，再把宝宝的名字定下来。出院前核对维生素 K、乙肝首针、新生儿筛查和《出生医学证明》，随即办医保，满月前上户口。
+  intro: 破水就躺下打 120，出血或胎动明显变少也要马上就医。宝宝出生当天确认打了乙肝首针和维生素 K，出院前办好出生证。
   keywords: [待产, 临产, 孕晚期, 预产期快到了, 生孩子流程, 生产准备, 顺产还是剖腹产, 无痛分娩, 出生证, 出世纸, 新生儿落户, 宝宝医保, 足跟血, 坐月子, 产后复查]
 en:
   title: The baby is nearly due
-  intro: Lie down and call 120 if your waters break, and go to hospital at once, packed or not, if you bleed or the baby moves much less. While all is quiet, ask whether epidurals are available at night, and settle on a name. Before discharge, confirm the vitamin K, first hepatitis B dose, newborn screening and birth certificate (出生医学证明), then insure the baby promptly and complete household registration (户口) within a month.
+  intro: If your waters break, lie down and call 120; go to hospital at once if you bleed or the baby moves much less. Confirm the hepatitis B and vitamin K jabs on day one, and get the birth certificate before leaving.
   keywords: [giving birth, third trimester, birth plan, labour, labor and delivery, childbirth checklist, C-section, caesarean, pain relief in labour, newborn paperwork, register the birth, hukou, heel prick, postnatal check, postpartum]

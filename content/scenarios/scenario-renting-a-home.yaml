@@ -17,9 +17,9 @@ schedule:
     - { itemId: withdraw-housing-fund, offsetDays: 14 }
 zh-Hans:
   title: 我要租房
-  intro: 房子再抢手，也等房东的身份证和产权证对上了再掏钱。押金多少、哪天退、什么情况能扣，都要落在合同上。房租直接转给出租人，一次少付几个月，需要办贷款的“月付”不要选。
-  keywords: [找房子, 第一次租房, 租屋, 租楼, 合租, 整租, 看房注意什么, 租房避坑, 黑中介, 二房东, 押一付三, 长租公寓, 租房合同, 假房东]
+  intro: 核对身份证和产权证，确认对方有权出租再付钱。押金怎么退、怎么扣要写进合同，房租别年付，也别贷款交。
+  keywords: [找房子, 第一次租房, 租屋, 租楼, 合租, 整租, 看房注意什么, 租房避坑, 黑中介, 二房东, 押一付三, 长租公寓, 租房合同, 假房东, 隔断房]
 en:
   title: I'm looking for a place to rent
-  intro: However sought-after the flat, pay nothing until the landlord's ID matches the title certificate (产权证). The lease should say how much the deposit is, when it comes back and what can be deducted. Send rent straight to the landlord, as few months at a time as you can, and turn down any “monthly payment” plan that involves a loan.
-  keywords: [flat hunting, apartment hunting, first time renting, flatshare, roommate, tenancy agreement, rental contract, letting agent, sublet, rental scam, fake landlord, viewing checklist, rent in advance, new tenant]
+  intro: Pay nothing until the ID and title certificate (产权证) show that the landlord has the right to let the home. Put the deposit terms in the lease, and avoid rent loans and paying a year up front.
+  keywords: [flat hunting, apartment hunting, first time renting, flatshare, roommate, tenancy agreement, rental contract, letting agent, sublet, rental scam, fake landlord, viewing checklist, rent in advance, new tenant, partitioned room]

@@ -20,9 +20,9 @@ schedule:
     - { itemId: tour-shopping-refunds, offsetDays: 14 }
 zh-Hans:
   title: 我要出国旅游
-  intro: 订票前看一眼外交部对目的地的安全提醒，再查查要带的药能否入境，有些成分得提前至少两周申请。国内医保在境外基本用不上，旅行险要含看病和医疗转运。护照拍照发给家人，领事保护热线 +86-10-12308 除了存进手机，也抄在纸上。
+  intro: 订票前看外交部的安全提醒，并查清要带的药能否入境，有些须至少提前两周申请。旅行险要包含境外看病和医疗转运。
   keywords: [出境游, 第一次出国, 出国玩, 海外旅行, 自由行, 跟团游, 行前准备, 出国带什么, 旅游保险, 旅平险, 带多少现金, 国际驾照, 过海关, 护照丢了, 强制购物]
 en:
   title: I'm going abroad on holiday
-  intro: Read the foreign ministry's safety advice before you book, and check that your medicines are allowed in, as some need a permit requested at least two weeks ahead. Mainland health insurance pays almost nothing overseas, so choose a policy that covers treatment and medical evacuation. Send your family a photo of your passport and, if you are a Chinese citizen, keep the consular hotline, +86-10-12308, on paper as well as in your phone.
+  intro: Before booking, read the foreign ministry's safety advice and check your medicines, as some need a permit requested at least two weeks ahead. Buy insurance that covers treatment and medical evacuation.
   keywords: [vacation, overseas trip, international travel, travel checklist, what to pack, first time abroad, package tour, backpacking, travel insurance, how much cash, international driving permit, customs, lost passport, embassy, forced shopping]
