@@ -15,7 +15,7 @@ zh-Hans:
     - command: 清醒能咽：给 15 克糖
       detail: 葡萄糖片最好。一小杯果汁或含糖汽水、3 茶匙白糖也行。
     - command: 在吃阿卡波糖：用葡萄糖
-      detail: 这种药会让白糖起效变慢。手边没有葡萄糖，先给果汁并打 120。
+      detail: 这种药会让白糖起效变慢。手边没有葡萄糖就打 120，同时先给蜂蜜或别的糖。
     - command: 15 分钟后测血糖
       detail: 不到 3.9 mmol/L，或没法测但仍难受，就再给 15 克。缓过来后吃点饼干、面包。
     - command: 半小时不见好：打 120
@@ -37,7 +37,7 @@ en:
     - command: Awake and swallowing? Give 15 g of sugar
       detail: Glucose tablets are best. A small glass of juice or sugary fizzy drink, or 3 teaspoons of sugar, will do.
     - command: On acarbose (阿卡波糖)? Use pure glucose
-      detail: This medicine makes table sugar slow to work. With no glucose to hand, give juice and call 120.
+      detail: This medicine makes table sugar slow to work. With no glucose to hand, call 120 and give honey or other sugar meanwhile.
     - command: Test their blood sugar after 15 minutes
       detail: Give another 15 g if it is below 3.9 mmol/L, or if you cannot test and they still feel ill. Once better, they should eat some bread or biscuits.
     - command: No better in half an hour? Call 120
