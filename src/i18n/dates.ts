@@ -43,9 +43,12 @@ export function formatRelativeTime(timestamp: Timestamp, now: Date, language: La
   return `${formatRelativeDay(date, now, language)} ${formatDate(date, 'time', language)}`;
 }
 
-/** Returns text such as "in 8 hours" or "12 days ago". */
+/** Returns text such as "In 8 hours" or "12 days ago". */
 export function formatTimeDistance(timestamp: Timestamp, now: Date, language: Language): string {
-  return formatDistanceStrict(timestamp, now, { addSuffix: true, locale: LOCALES[language] });
+  const t = getTranslator(language);
+  // The Chinese suffix of date-fns means "within", not "in".
+  const duration = formatDistanceStrict(timestamp, now, { locale: LOCALES[language] });
+  return t(new Date(timestamp) > now ? 'common.timeAhead' : 'common.timeAgo', { duration });
 }
 
 function formatRelativeDay(date: Date, now: Date, language: Language): string {

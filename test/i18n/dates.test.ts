@@ -1,5 +1,5 @@
-import { formatRelativeTime } from '@/i18n/dates';
-import { NOW } from '../fixtures/records';
+import { formatRelativeTime, formatTimeDistance } from '@/i18n/dates';
+import { NOW, TOMORROW, YESTERDAY } from '../fixtures/records';
 
 test.each([
   ['2027-01-07T23:30', 'en', 'Yesterday 23:30'],
@@ -12,4 +12,11 @@ test.each([
   expect(formatRelativeTime(new Date(localTime).toISOString(), new Date(NOW), language)).toBe(
     expectedText,
   );
+});
+
+test.each([
+  [TOMORROW, 'zh-Hans', '1 天后'],
+  [YESTERDAY, 'en', '1 day ago'],
+])('the distance to %s in %s is "%s"', (timestamp, language, expectedText) => {
+  expect(formatTimeDistance(timestamp, new Date(NOW), language)).toBe(expectedText);
 });

@@ -29,6 +29,8 @@ export const common = defineStrings({
     renderFailedDetail: 'Your records are safe on this device.',
     noSelection: 'Choose something to read',
     noSelectionDetail: 'It opens here, beside the list.',
+    timeAhead: 'In {{duration}}',
+    timeAgo: '{{duration}} ago',
   },
   'zh-Hans': {
     appName: '锦囊',
@@ -57,6 +59,8 @@ export const common = defineStrings({
     renderFailedDetail: '你的记录仍完好地保存在本机。',
     noSelection: '选一条开始阅读',
     noSelectionDetail: '内容会显示在这里。',
+    timeAhead: '{{duration}}后',
+    timeAgo: '{{duration}}前',
   },
   'zh-Hant': {
     appName: '錦囊',
@@ -85,5 +89,7 @@ export const common = defineStrings({
     renderFailedDetail: '你的記錄仍完好地儲存在本機。',
     noSelection: '選一條開始閱讀',
     noSelectionDetail: '內容會顯示在這裡。',
+    timeAhead: '{{duration}}後',
+    timeAgo: '{{duration}}前',
   },
 });
