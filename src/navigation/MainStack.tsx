@@ -7,8 +7,10 @@ import { EmergenciesScreen } from '@/features/emergency/screens/EmergenciesScree
 import { TopicScreen } from '@/features/home/screens/TopicScreen';
 import { GroupsScreen } from '@/features/myList/screens/GroupsScreen';
 import { PlanScreen } from '@/features/scenarios/screens/PlanScreen';
+import { SearchScreen } from '@/features/search/screens/SearchScreen';
 import { AboutScreen } from '@/features/settings/screens/AboutScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { ShareScreen } from '@/features/share/screens/ShareScreen';
 import type { ScreenProps, StackRoutes } from '@/hooks/useAppNavigation';
 import { ContentScreen } from './ContentScreen';
 import { renderListDetailLayout } from './ListDetailLayout';
@@ -29,6 +31,7 @@ export function MainStack(): ReactNode {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Group screenLayout={renderListDetailLayout}>
+        <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Chapter" component={ChapterScreen} />
       </Stack.Group>
@@ -40,6 +43,7 @@ export function MainStack(): ReactNode {
         }}
       >
         <Stack.Screen name="ActionEditor" component={ActionEditorRoute} />
+        <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
       </Stack.Group>
     </Stack.Navigator>
