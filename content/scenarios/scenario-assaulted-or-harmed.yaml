@@ -6,12 +6,12 @@ phoneNumbers: ['110', '120']
 itemIds: [safety-first-in-robbery, call-police-avoid-fighting, self-defense-limits, sexual-assault-first-steps, photograph-scene-evidence, get-police-report-receipt, time-injury-assessment, rescuer-injury-compensation, trauma-focused-therapy]
 zh-Hans:
   title: 我被打、被抢或被侵犯了
-  intro: 眼下最要紧的是你的安全和身体，错在伤害你的人。先到有人的地方打 110，伤得重就打 120。就算还没想好要不要报案，也先去医院。
+  intro: 先到安全的地方打 110，伤得重就打 120。这不是你的错，就算还没想好要不要报案，也先去医院。
   steps:
     - command: 离开对方，再报警
-      detail: 东西被抢走就让它去，对方停手后也不要追上去还击。告诉接警员你在哪里、他长什么样、往哪边走了。
+      detail: 往有人的地方走，东西被抢了不要追，对方停手后也别再还击。告诉接警员你在哪里、他长什么样、往哪边走了。
     - command: 遭到性侵，先别洗澡
-      detail: 衣物原样留着，马上去医院问艾滋病阻断药和紧急避孕，越早越好，别拖过 72 小时。洗过了或超过了时间，仍然要去。
+      detail: 衣物原样留着，马上去医院问紧急避孕和艾滋病阻断药，阻断药最好 2 小时内开始吃，最迟 72 小时。洗过了或超过了时间，仍然要去。
     - command: 当天看伤、验伤
       detail: 每一处疼痛都告诉医生，请他写进病历，并向民警提出验伤。治疗的票据都收好，索赔要用。
     - command: 趁痕迹还在，留下证据
@@ -19,16 +19,16 @@ zh-Hans:
     - command: 拿到受案回执再走
       detail: 笔录读过无误才签字。如果之后收到不予立案通知书，你有 7 日可以申请复议。
     - command: 找个信任的人陪着
-      detail: 头几周害怕、失眠很常见。难受得撑不住，或者一个月后仍无法正常生活，就去精神科或临床心理科。
+      detail: 头几周害怕、失眠很常见，想找人说说可以拨心理援助热线 12356。难受得撑不住，或者一个月后仍无法正常生活，就去精神科或临床心理科。
   keywords: [被人打了, 挨打, 抢劫, 打劫, 强奸, 性侵, 猥亵, 非礼, 迷奸, 验伤, 被打能还手吗, 被打赔偿, 被围殴, 打架报警]
 en:
   title: I've been attacked, robbed or assaulted
-  intro: Your safety and your health come first, and the fault lies with the person who hurt you. Get to where there are other people and call 110, or 120 if you are badly injured. Go to hospital even if you have not decided whether to report it.
+  intro: Get somewhere safe and call 110, or 120 if you are badly injured. This is not your fault, and you should go to hospital even if you have not decided whether to report it.
   steps:
     - command: Get away, then call the police
-      detail: Let stolen things go, and do not chase or hit an attacker who has stopped. Tell the operator where you are, what the person looks like and which way they went.
-    - command: After a sexual assault, wait to wash
-      detail: Keep your clothes as they are and go straight to hospital to ask about HIV prevention drugs (阻断药) and emergency contraception, as early as you can within 72 hours. Go even if you have washed or more time has passed.
+      detail: Head towards other people, and do not chase a robber or hit an attacker who has stopped. Tell the operator where you are, what the person looks like and which way they went.
+    - command: After a sexual assault, do not wash yet
+      detail: Keep your clothes as they are and go straight to hospital to ask about emergency contraception and HIV prevention drugs (阻断药); the HIV drugs are best started within 2 hours, and no later than 72. Go even if you have washed or more time has passed.
     - command: Have your injuries examined today
       detail: Tell the doctor about everything that hurts so that it goes in your notes, and ask the police for an injury examination (验伤). Keep the bills for your claim.
     - command: Save the evidence while it lasts
@@ -36,5 +36,5 @@ en:
     - command: Leave with a case receipt
       detail: Read your statement before signing it and ask for the receipt (受案回执). If you later receive notice that no criminal case will be opened, you have 7 days to ask the police to reconsider.
     - command: Stay with someone you trust
-      detail: Fear and poor sleep are common in the first weeks. See a psychiatrist or clinical psychologist if it feels unbearable, or if daily life is still disrupted after a month.
+      detail: Fear and poor sleep are common in the first weeks, and you can talk to someone on the 12356 crisis line. See a psychiatrist or clinical psychologist if it feels unbearable, or if daily life is still disrupted after a month.
   keywords: [beaten up, punched, mugged, got jumped, rape, raped, groped, molested, drink spiked, victim of crime, can I hit back, self-defense, press charges, street fight]

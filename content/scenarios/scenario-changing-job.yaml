@@ -16,9 +16,9 @@ schedule:
     - { itemId: transfer-social-insurance, offsetDays: 30 }
 zh-Hans:
   title: 我想辞职换工作
-  intro: 因个人原因辞职，一般既没有补偿也领不到失业金，所以开口前先备好生活费，查清竞业限制和社保怎么衔接。决定了就提前 30 天书面通知，走的那天拿上离职证明。如果你是因为欠薪或没缴社保才走，辞职信上要写这个真实的理由。
+  intro: 因个人原因辞职一般没有补偿和失业金，先备好生活费，再提前 30 天书面通知。因欠薪或没缴社保才走的，要写明这个理由。
   keywords: [跳槽, 裸辞, 不想干了, 离职流程, 辞职信怎么写, 辞职不批, 提前多久提离职, 离职违约金, 竞业协议, 换工作社保, 年假没休完, 工作交接, 转工, 转职]
 en:
   title: I want to resign and change jobs
-  intro: Resigning for personal reasons normally means no severance or unemployment benefit, so first set aside living costs and check any non-compete clause and how your social insurance will continue. Then give 30 days' written notice and collect your separation certificate (离职证明) on the day you leave. If you are going because of unpaid wages or missing social insurance, say so in your letter.
+  intro: Resigning for personal reasons normally means no severance or unemployment benefit, so save up, then give 30 days' written notice. If unpaid wages or social insurance are the reason, say so in it.
   keywords: [quit my job, hand in notice, notice period, resignation letter, switching jobs, job hopping, boss won't let me leave, penalty for leaving, training bond, noncompete, unused holiday, handover, between jobs, moving city for work]

@@ -6,10 +6,10 @@ phoneNumbers: ['110', '12356']
 itemIds: [family-gambling-debt-liability, gambling-debt-get-help, spouse-debt-liability, record-key-conversations, negotiate-debt-repayment, mental-health-helplines]
 zh-Hans:
   title: 家人欠了赌债，债主上门
-  intro: 是他的家人，不等于要替他还赌债。被催得再紧，也先别付钱、别签字、别说“我们会还”。同时留意他本人，欠下赌债的人可能想不开，人比债要紧。
+  intro: 家人的赌债不等于你的债，催得再紧也先别付钱、别签字、别说“我们会还”。同时留意欠债的家人有没有轻生的念头，人比债要紧。
   steps:
     - command: 先保证人的安全
-      detail: 有人堵门、恐吓或扣人，打 110。他流露出轻生的念头，就陪着他拨 12356，情况危急时打 110 或 120。
+      detail: 有人堵门、恐吓或扣人，打 110。家人流露出轻生的念头，就陪着他拨心理援助热线 12356（深夜不一定有人接），情况危急时打 110 或 120。
     - command: 不替他认账
       detail: 只请对方出示借条和转账凭证，把你们的谈话录下来。你的一个签名、一句承诺，都可能让你也成为还债的人。
     - command: 逐笔查清钱的来去
@@ -21,10 +21,10 @@ zh-Hans:
   keywords: [老公赌博, 儿子网赌, 赌球, 赌钱输光, 赌债要还吗, 要不要帮他还, 高利贷, 大耳窿, 地下钱庄, 上门讨债, 戒赌, 赌瘾, 夫妻共同债务, 催收找家属]
 en:
   title: A relative has gambling debts
-  intro: Being family does not make a gambling debt yours. However hard creditors press, do not pay, sign or say “we will repay it”. Keep an eye on your relative too, because gambling debt can bring thoughts of suicide and the person matters more than the money.
+  intro: Being family does not make a gambling debt yours, so do not pay, sign or say “we will repay it”. Watch for suicidal thoughts in your relative too, as the person matters more than the money.
   steps:
     - command: Make sure everyone is safe
-      detail: Call 110 if anyone blocks your door, threatens you or stops someone leaving. If your relative talks of dying, stay with them and call 12356, or 110 or 120 if the danger is immediate.
+      detail: Call 110 if anyone blocks your door, threatens you or stops someone leaving. If your relative talks of dying, stay with them and call the 12356 crisis line (not always staffed late at night), or 110 or 120 if the danger is immediate.
     - command: Do not accept the debt
       detail: Ask only to see the loan note and transfer records, and record your conversation. One signature or promise from you could make you liable too.
     - command: Trace each sum

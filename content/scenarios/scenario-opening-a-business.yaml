@@ -19,9 +19,9 @@ schedule:
     - { itemId: subsidized-startup-loans, offsetDays: -45 }
 zh-Hans:
   title: 想开店或合伙做生意
-  intro: 先定一个赔光了也不伤家底的数，再用预售或小订单试试有没有人肯付钱。加盟费、房租和装修款交出去就很难收回，所以查品牌备案、确认铺面能办下证、和合伙人签协议，都要排在付款之前。需要许可证的生意，证到手再营业，试营业也一样。
+  intro: 只投赔得起的钱，先用小订单试试有没有人买。查品牌备案、确认铺面能办证、签合伙协议都要排在付款之前，许可证到手再营业。
   keywords: [创业, 自己当老板, 做小生意, 加盟靠谱吗, 开奶茶店, 开餐馆, 办营业执照, 注册公司, 个体户还是公司, 股份怎么分, 租门面, 食品经营许可证, 创业贷款, 开铺]
 en:
   title: I want to start a business
-  intro: Fix a sum you could lose entirely without endangering the household, then use pre-orders or a small batch to see whether anyone will pay. Franchise fees, rent and fitting-out costs are hard to recover, so check the brand's filing, confirm the premises can be licensed and sign an agreement with any partners before you spend. If your trade needs a permit, wait for it before even a trial opening.
+  intro: Risk only what you can afford to lose, and test demand with small orders. Check a franchise and the premises and sign any partnership agreement before paying, and wait for permits before opening.
   keywords: [open a shop, open a store, startup, be my own boss, small business, buy a franchise, open a restaurant, cafe, business licence, business license, register a company, sole trader, LLC, going into business with friends, startup loan]

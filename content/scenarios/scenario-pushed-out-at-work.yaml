@@ -5,7 +5,7 @@ isSensitive: true
 itemIds: [object-to-pay-cuts, refuse-forced-resignation, document-workplace-bullying, record-key-conversations, save-employment-evidence, pregnancy-job-protection, unlawful-dismissal-compensation]
 zh-Hans:
   title: 公司想逼我自己走
-  intro: 你一赌气辞职或不去上班，公司就可能省下本该付的补偿。对调岗、降薪当天书面提出异议，人照常到岗。默默照办超过一个月，有被认定为同意的风险。
+  intro: 别赌气辞职或不去上班，那样可能拿不到补偿。对调岗、降薪当天就书面提出异议，默默照办超过一个月，可能被当成同意。
   steps:
     - command: 发邮件说“我不同意”
       detail: 指明是哪天的哪份通知，要求维持合同约定的岗位和工资。把发送记录存到自己的设备上。
@@ -13,14 +13,14 @@ zh-Hans:
       detail: 声明继续出勤不等于接受变动。递过来的离职申请或变更协议，都带回家看过再答复。
     - command: 每件事当天记下来
       detail: 写下时间、原话和谁在场，找你谈话就录音。变动前后的工资条和考勤各留一份。
-    - command: 越过法律界线的，去投诉
+    - command: 公司违法就投诉
       detail: 少发的工资拨 12333 追讨，因怀孕、哺乳而降薪或辞退也是违法的。遭到殴打、拘禁或当众侮辱就报警。
     - command: 问过再决定去留
-      detail: 调岗是否合理要看个案，先拨 12348 咨询；被违法辞退的，可通过仲裁主张两倍的经济补偿。已经吃不下、睡不着，先顾身体，也可以拨心理援助热线 12356。
+      detail: 调岗是否合理要看个案，先拨 12348 咨询；被违法辞退的，可通过仲裁主张两倍的经济补偿。如果已经吃不下、睡不着，先顾身体，也可以拨心理援助热线 12356。
   keywords: [调岗降薪, 变相裁员, 逼我辞职, 穿小鞋, 职场 PUA, 职场霸凌, 被领导针对, 被排挤, 不给安排工作, 待岗, 调去外地, 怀孕被调岗, 职场性骚扰, 减薪]
 en:
   title: My employer is trying to push me out
-  intro: If you resign or stay away in anger, the company may escape the severance it would otherwise owe. Object in writing on the day you are told of a transfer or pay cut, and keep going to work. Going along with it silently for over a month risks being treated as consent.
+  intro: Do not resign or stay away in anger, as that can cost you your severance. Object to a transfer or pay cut in writing the same day, since going along with it for over a month may count as consent.
   steps:
     - command: Email to say you do not agree
       detail: Name the notice and its date, and ask to keep the role and pay in your contract. Save the sent message on your own device.

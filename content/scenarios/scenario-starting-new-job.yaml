@@ -15,9 +15,9 @@ schedule:
     - { itemId: recover-unpaid-social-insurance, offsetDays: 60 }
 zh-Hans:
   title: 刚入职，要签合同了
-  intro: 落笔前核对单位名称、岗位、工资、合同期限和试用期，有空着的就请对方先填上，签完自己拿走一份。之后还有两件事要回头看：满一个月时有没有书面合同，社保是不是从入职起就在缴。试用期也不例外。
-  keywords: [新工作, 第一份工作, 入职注意事项, 劳动合同, 不签合同, 空白合同, 试用期多久, 试用期不交社保, 转正, 五险一金, 劳务派遣, 外包, offer, 雇佣合约]
+  intro: 核对单位名称、岗位、工资、期限和试用期，填全再签，自己留一份。书面合同要在一个月内签，社保从入职起就该缴，试用期也一样。
+  keywords: [新工作, 第一份工作, 入职注意事项, 劳动合同, 不签合同, 空白合同, 试用期多久, 试用期不交社保, 转正, 五险一金, 劳务派遣, 外包, 拿到 offer, 雇佣合约]
 en:
   title: I'm starting a job and about to sign
-  intro: Check the employer's name, your role, pay, contract length and probation, have any blanks filled in, and take your own copy away. Later, confirm that you have a written contract by the end of your first month and that social insurance (社保) runs from your start date. Both apply during probation too.
+  intro: Check the employer, role, pay, term and probation, leave no blanks and keep a copy. A written contract is due within a month and social insurance (社保) from your first day, even on probation.
   keywords: [new job, first job, job offer, onboarding, employment contract, labor contract, no contract yet, blank contract, trial period, social security, agency worker, outsourced, holiday entitlement, vacation days]

@@ -18,12 +18,12 @@ zh-Hans:
   keywords: [是不是骗子, 诈骗电话, 冒充公检法, 安全账户, 说我涉嫌洗钱, 客服退款, 快递理赔, 取消会员扣费, 领导让我转账, AI 换脸, 可疑短信, 陌生来电, 猜猜我是谁, 解除分期]
 en:
   title: A call or text is pushing me to pay
-  intro: Hang up first, because a real request will survive being checked. Knowing your personal details proves nothing about who they are, and neither does a familiar face or voice.
+  intro: Hang up first, because a real request will survive being checked. Knowing your personal details proves nothing about who the caller is, and neither does a familiar face or voice.
   steps:
     - command: Hang up and stop sharing your screen
-      detail: Read out no codes, open no links, install nothing and do not scan your face. Being told to stay on the line or keep it secret is all the more reason to go.
-    - command: Check on a number you found yourself
-      detail: Ring a relative or boss on the number you had already saved, reach a bank or shop through its official app, and call 12366 about tax. Pay nothing until you know.
+      detail: Read out no codes, open no links, install nothing and do not scan your face. Being told to stay on the line or keep it secret is all the more reason to hang up.
+    - command: Check using a number you found yourself
+      detail: Ring a relative or boss on the number you had already saved, reach a bank or online platform through its official app, and call 12366 about tax. Pay nothing until you have checked.
     - command: Ask 96110 if you are unsure
       detail: That is the anti-fraud line, so answer if it rings you. Tell the whole story to someone nearby as well.
     - command: Act at once if you went along with it
