@@ -4,9 +4,9 @@ icon: pricetag-outline
 itemIds: [skip-costly-tonics, avoid-antioxidant-supplements, skip-routine-multivitamins, skip-routine-fish-oil, skip-unneeded-vitamin-d, skip-routine-probiotics, skip-detox-products, fracture-calcium-myth, avoid-anabolic-steroids, skip-organic-premium]
 zh-Hans:
   title: 保健品到底值不值得买
-  intro: 下单前只问一句：医生说过我需要它吗？没说过，三餐正常的成年人多半可以不买：复合维生素、鱼油和维生素 D 在大型试验里都没让人更长寿，β 胡萝卜素还让烟民多得肺癌。孕妇、婴幼儿和查出缺乏的人是另一回事，医生让补的照补。
+  intro: 三餐正常的成年人多半不用买：复合维生素、鱼油和维生素 D 在大型试验里都没让人更长寿。孕妇、婴幼儿和查出缺乏的人，照医嘱补。
   keywords: [智商税, 营养品, 补品, 补剂, 维他命, 健康食品, 深海鱼油, 益生菌, 钙片, 酵素, 燕窝阿胶, 提高免疫力, 养生, 给爸妈买什么]
 en:
   title: Are these supplements worth buying?
-  intro: "Before you order, ask whether a doctor has ever said you need it. If not, an adult who eats normally can usually save the money: multivitamins, fish oil and vitamin D did not lengthen life in large trials, and beta-carotene gave smokers more lung cancer. Pregnancy, infancy and a diagnosed deficiency are different, so keep taking what the doctor advised."
+  intro: Most adults who eat normally can skip them, as multivitamins, fish oil and vitamin D did not lengthen life in large trials. In pregnancy, infancy or a diagnosed deficiency, take what the doctor advises.
   keywords: [do vitamins work, waste of money, health products, tonics, omega-3, cod liver oil, probiotics, calcium tablets, detox, antioxidants, immune booster, anti-ageing pills, wellness, gift for parents]

@@ -12,9 +12,9 @@ schedule:
     - { itemId: quit-smoking-early, offsetDays: 0 }
 zh-Hans:
   title: 想戒烟，或者少喝点酒
-  intro: 戒烟先定日子，再备好戒烟药、约上戒烟门诊，比一个人硬忍更容易成。酒却不是人人都能说停就停：几乎天天喝，或一不喝就手抖、出汗的人，要在医生看护下戒，停酒后抽搐、出现幻觉或神志混乱就打 120。没到这一步的，先记一周喝了多少，再往下减。
-  keywords: [烟瘾, 戒不掉, 复吸, 抽烟, 尼古丁贴片, 伐尼克兰, 电子烟, 二手烟, 劝爸爸戒烟, 戒酒, 酒瘾, 酗酒, 应酬多, 戒断反应]
+  intro: 戒烟先定日子，再备好药。几乎天天喝酒或一停就手抖、出汗的，要在医生看护下戒；停酒后抽搐、有幻觉或犯糊涂，打 120。
+  keywords: [烟瘾, 戒不掉, 复吸, 抽烟, 尼古丁贴片, 伐尼克兰, 电子烟, 二手烟, 劝爸爸戒烟, 戒酒, 酒瘾, 酗酒, 应酬多, 戒断反应, 戒烟门诊]
 en:
   title: I want to stop smoking or drink less
-  intro: "To stop smoking, pick a date and line up medication and a stop-smoking clinic (戒烟门诊), which work better than willpower alone. Alcohol is different: if you drink almost daily, or shake and sweat without it, stop only under medical care, and call 120 for a seizure, hallucinations or confusion after stopping. Otherwise, log a week's drinks and cut down from there."
-  keywords: [quit smoking, give up cigarettes, cravings, relapsed, nicotine patches, varenicline, vaping, second-hand smoke, quit drinking, alcoholic, drinking too much, getting sober, withdrawal, business dinners]
+  intro: To stop smoking, pick a date and get medication. If you drink almost daily, or shake or sweat without alcohol, stop drinking only under medical care, and call 120 for a seizure, hallucinations or confusion.
+  keywords: [quit smoking, give up cigarettes, cravings, relapsed, nicotine patches, varenicline, vaping, second-hand smoke, quit drinking, alcoholic, drinking too much, getting sober, withdrawal, business dinners, stop-smoking clinic]

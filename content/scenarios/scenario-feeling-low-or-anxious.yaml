@@ -6,10 +6,10 @@ phoneNumbers: ['12356', '120']
 itemIds: [mental-health-helplines, share-suicidal-thoughts, low-mood-first-steps, calm-with-cyclic-sighing, interrupt-rumination, fixed-wake-time, exercise-for-depression, mindfulness-for-anxiety, question-worst-case-thoughts, limit-social-comparison-feeds, write-out-worries, meet-people-regularly]
 zh-Hans:
   title: 最近总是低落、焦虑
-  intro: 这不是你不够坚强，也不用等到更糟才求助。下面的事今天做成一件就够了。如果想到过结束生命，现在就告诉一个人或拨 12356；怕自己控制不住，打 120。
+  intro: 这不是你不够坚强，也不用等到更糟才求助。想到过结束生命，现在就告诉一个人或拨 12356；打不通或怕控制不住，打 120。
   steps:
     - command: 让一个人知道
-      detail: 给信任的人发一句“这阵子我不太好，能聊聊吗”。不想找熟人就打 12356，不收费，没接通可以再拨。
+      detail: 给信任的人发一句“这阵子我不太好，能聊聊吗”。不想找熟人就打免费的 12356，没接通可以再拨，不过有的地方夜里无人接听。
     - command: 心慌时，把呼气拉长
       detail: 用鼻子连着吸两下，再从嘴里慢慢吐尽，做 5 分钟，头晕就停。同时有胸痛或喘不上气的，先就医。
     - command: 趁白天出门走十分钟
@@ -21,10 +21,10 @@ zh-Hans:
   keywords: [抑郁, 忧郁症, 心情不好, 不开心, emo, 想哭, 压力大, 内耗, 崩溃, 什么都不想做, 胡思乱想, 情绪病, 心理咨询, 孤独]
 en:
   title: I've been feeling low or anxious
-  intro: This is not weakness, and you need not wait until it is worse to ask for help. One of the steps below is enough for today. If you have thought of ending your life, tell someone or call 12356 now, and call 120 if you fear you may act on it.
+  intro: This is not weakness, and it is never too early to ask for help. If you have thought of ending your life, tell someone or call 12356 now; if nobody answers or you fear you may act on it, call 120.
   steps:
     - command: Let one person know
-      detail: Send someone you trust a line such as "I've been struggling lately, can we talk?" If a stranger would be easier, 12356 is free, and worth trying again if nobody answers.
+      detail: Send someone you trust a line such as "I've been struggling lately, can we talk?" If a stranger would be easier, 12356 is free and worth trying again if nobody answers, though not every area staffs it all night.
     - command: When you feel panicky, breathe out slowly
       detail: Take two breaths in through your nose and one long breath out through your mouth, for 5 minutes, stopping if you get dizzy. Chest pain or real difficulty breathing needs medical help first.
     - command: Walk for ten minutes in daylight

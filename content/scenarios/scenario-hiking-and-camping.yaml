@@ -14,9 +14,9 @@ schedule:
     - { itemId: shelter-from-lightning, offsetDays: -1 }
 zh-Hans:
   title: 要去徒步、露营或上高原
-  intro: 山里常常没有信号，动身前把路线和返回日期留给一位亲友，再查一遍天气。营地要远离河滩，遇到雷雨就放弃当天的计划。上了 3000 米，相邻两晚的住处最多升高 500 米；同伴走路打晃、犯糊涂或歇着也喘，马上带他下撤。
+  intro: 出发前把路线和归期告诉亲友，查好天气，别在河滩扎营。上高原要慢，有人走路打晃、犯糊涂或歇着也喘，马上带他下撤。
   keywords: [爬山, 登山, 行山, 户外, 野营, 驴友, 高反, 高山症, 去西藏, 川西自驾, 无人区, 沙漠穿越, 溯溪, 遇到野猪]
 en:
   title: I'm going hiking, camping or to altitude
-  intro: You may have no signal out there, so leave your route and return date with someone and check the forecast before you go. Camp well away from riverbeds, and give up the day's plan if a storm comes. Above 3,000 metres, sleep at most 500 metres higher each night, and take anyone who is staggering, confused or breathless at rest down at once.
+  intro: Tell someone your route and return date, check the forecast and camp away from riverbeds. Gain altitude slowly, and descend at once with anyone who is staggering, confused or breathless at rest.
   keywords: [trekking, backpacking, hillwalking, mountain climbing, wild camping, outdoor trip, mountain sickness, AMS, Tibet trip, desert crossing, wilderness, river tracing, bears, wild boar]

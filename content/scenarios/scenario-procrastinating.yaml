@@ -4,7 +4,7 @@ icon: hourglass-outline
 itemIds: [understand-procrastination-triggers, break-down-large-tasks, make-if-then-plans, arrange-surroundings-for-habits, set-own-deadlines, question-perfectionist-pressure, use-commitment-stakes, allow-months-for-habits]
 zh-Hans:
   title: 该做的事一拖再拖
-  intro: 骂自己懒很少能让人动起来，把开头变容易才可以。现在只挑一件拖得最让你心烦的事，拿它把下面几步走一遍。
+  intro: 骂自己懒很少管用，不如挑一件最让你心烦的事，把开头变容易。如果同时明显低落或焦虑，先处理情绪问题。
   steps:
     - command: 说出卡在哪里
       detail: 是无聊、不知从何下手，还是怕做出来不够好？怕不够好的，问清做到哪样算过关，先出一份草稿。
@@ -17,7 +17,7 @@ zh-Hans:
   keywords: [拖延症, 不想动, 懒癌, 摆烂, 没动力, 执行力差, 不自律, 三分钟热度, 坚持不下去, ddl, 赶死线, 论文写不下去, 完美主义, 临时抱佛脚]
 en:
   title: I keep putting things off
-  intro: Calling yourself lazy rarely gets you going, but an easier start can. Pick the one overdue task that nags you most and take it through these steps.
+  intro: Calling yourself lazy rarely helps, so pick the task that nags you most and make it easier to start. If you are also markedly low or anxious, deal with that first.
   steps:
     - command: Name what is stopping you
       detail: Is it dull, is the way in unclear, or do you fear doing it badly? If it is fear, find out what would count as good enough and begin with a draft.

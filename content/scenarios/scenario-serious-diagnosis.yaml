@@ -5,10 +5,10 @@ isSensitive: true
 itemIds: [bring-company-to-diagnosis, keep-medical-record-copies, assess-out-of-province-care, keep-proven-treatment, serious-illness-cost-support, chronic-care-cross-province-billing, dual-channel-pharmacy-reimbursement, check-itemized-hospital-bill, postpone-irreversible-decisions, exercise-after-colon-cancer]
 zh-Hans:
   title: 我或家人查出了大病
-  intro: 刚听到诊断时脑子一片空白很正常，不必在这几天把所有事想清楚。眼下只有两件事要紧：病人身边有人，正规治疗不耽误。钱的问题有医保和救助可以一层层去办。
+  intro: 刚听到诊断时脑子一片空白很正常，不必这几天就把所有事想清楚。眼下最要紧的是病人身边有人，正规治疗不耽误。
   steps:
     - command: 头一周别让病人独自扛
-      detail: 找人陪诊、陪着回家，帮忙记下医生的话。有了不想活的念头，马上告诉身边的人并打 12356；胸口难受要立即就医。
+      detail: 找人陪诊、陪着回家，帮忙记下医生的话。有了不想活的念头，马上告诉身边的人并打 12356，打不通或眼下有危险就打 120；胸口难受也要立即就医。
     - command: 把检查资料收成一套
       detail: 向医院复印病理报告、出院小结等病历，连同片子装在一起，见哪位医生都带着。
     - command: 先问本地能不能治
@@ -22,10 +22,10 @@ zh-Hans:
   keywords: [确诊癌症, 恶性肿瘤, 得了重病, 重疾, 绝症, 晚期, 白血病, 尿毒症, 爸爸得癌, 妈妈得癌, 化疗, 没钱治病, 去北京看病, 重大伤病]
 en:
   title: One of us has a serious diagnosis
-  intro: It is normal to go blank at the news, and you need not work everything out this week. For now, make sure that the patient has company and that proper treatment is not delayed. Insurance and public assistance can then be claimed one layer at a time.
+  intro: It is normal to go blank at the news, and you need not work everything out this week. For now, make sure that the patient has company and that proper treatment is not delayed.
   steps:
     - command: Arrange company for the first week
-      detail: Have someone attend appointments, take notes and see the patient home. Thoughts of suicide mean telling someone and calling 12356 at once, and chest discomfort needs immediate care.
+      detail: Have someone attend appointments, take notes and see the patient home. For thoughts of suicide, tell someone and call 12356 at once, or 120 if nobody answers or the danger is immediate; chest discomfort also needs urgent care.
     - command: Gather the records in one file
       detail: Ask the hospital for copies, including the pathology report and discharge summary. Take them, with the scans, to every doctor you see.
     - command: Ask whether it can be treated locally

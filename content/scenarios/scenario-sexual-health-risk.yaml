@@ -5,10 +5,10 @@ isSensitive: true
 itemIds: [hiv-post-exposure-medication, confidential-hiv-testing, hepatitis-b-test-vaccine, use-condoms-consistently, hiv-pre-exposure-medication, sexual-assault-first-steps, mental-health-helplines]
 zh-Hans:
   title: 没做保护措施，事后很担心
-  intro: 先算离那次性行为过了多少小时。艾滋病阻断药必须在 72 小时内开始，紧急避孕药也是越早越有效，所以半夜也别等。已经超时的，仍然要看医生、做检测。
+  intro: 艾滋病阻断药必须在 72 小时内开始，紧急避孕药也是越早越有效，半夜也别等。已经超时的，仍然要看医生、做检测。
   steps:
     - command: 72 小时内，马上去问阻断药
-      detail: 向当地疾控中心问清哪家医院现在能开，直接过去让医生评估，能赶在 2 小时内最好。开了药就要连吃 28 天，并按医嘱复查。
+      detail: 向当地疾控中心问清哪家医院现在能开，直接去感染科让医生评估，2 小时内服药最好，争取不超过 24 小时。开了药就要连吃 28 天，复查的日子听医生安排。
     - command: 可能怀孕，尽早紧急避孕
       detail: 左炔诺孕酮片在药店不凭处方就能买，按说明书应在 72 小时内服。晚了但没过 5 天仍可能有用，赶快问医生或药师。
     - command: 不是自愿的，先保证安全
@@ -22,10 +22,10 @@ zh-Hans:
   keywords: [没戴套, 无套, 套破了, 高危性行为, 一夜情, 约炮, 恐艾, 爱滋, PEP, 窗口期, 性病检查, 事后药, 怕怀孕, 保险套]
 en:
   title: I'm worried after unprotected sex
-  intro: Count the hours since it happened. Medicine to prevent HIV must start within 72 hours, and emergency contraception also works better the sooner it is taken, so do not wait for morning. If that time has passed, you should still see a doctor and be tested.
+  intro: Medicine to prevent HIV must start within 72 hours, and emergency contraception also works best early, so do not wait for morning. If that time has passed, still see a doctor and get tested.
   steps:
     - command: Within 72 hours, ask for HIV PEP now
-      detail: Find out from the local CDC (疾控中心) which hospital can prescribe it (阻断药) at this hour and go to be assessed, ideally within 2 hours. If you are given it, complete all 28 days and the follow-up tests.
+      detail: Ask the local CDC (疾控中心) which hospital can prescribe it (阻断药) now, and go to its infectious diseases clinic to be assessed; it is best started within 2 hours, or failing that within 24. If you are given it, complete all 28 days and test on the dates the doctor sets.
     - command: If pregnancy is possible, act early
       detail: Pharmacies sell levonorgestrel (左炔诺孕酮片) without a prescription, labelled for use within 72 hours. It may still help up to 5 days afterwards, so ask a doctor or pharmacist quickly.
     - command: If you did not consent, get safe first

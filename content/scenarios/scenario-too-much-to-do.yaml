@@ -4,7 +4,7 @@ icon: layers-outline
 itemIds: [estimate-from-past-tasks, cap-weekly-work-hours, decline-draining-requests, outsource-chores-by-wage, learn-shortcuts-and-automation, prioritize-short-commute]
 zh-Hans:
   title: 事情太多，时间不够用
-  intro: 总也做不完，常常是答应的时候把用时想少了，再多熬几个钟头也补不回来。先算清手上的事到底要多久，减掉装不下的，然后才轮到提高效率。
+  intro: 总也做不完，常常是答应的时候把用时想少了。先算清手上的事到底要多久，减掉装不下的，再想怎么提高效率。
   steps:
     - command: 按上回的实际用时重算
       detail: 把欠着的事列出来，每件照以前同类事情花的时间填，等回复和返工也算在内。
@@ -17,7 +17,7 @@ zh-Hans:
   keywords: [忙不过来, 太忙了, 没时间, 时间管理, 工作量太大, 活干不完, 分身乏术, 焦头烂额, 优先级, 待办事项, 总是延期, 不会拒绝, 家务太多, 请钟点工]
 en:
   title: I have too much to do and too little time
-  intro: A list that never ends often comes from underestimating each job when you agreed to it, and longer hours will not close the gap. Work out what your commitments really take and drop what does not fit. Getting faster comes after that.
+  intro: A list that never ends often comes from underestimating each job when you agreed to it. Work out what your commitments really take and drop what does not fit before you try to get faster.
   steps:
     - command: Re-estimate from what it took last time
       detail: List everything you owe and give each job the time that a similar one really needed, including waiting and redoing.
