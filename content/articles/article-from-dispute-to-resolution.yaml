@@ -56,7 +56,7 @@ zh-Hans:
 
     ## 等待时，盯住期限
 
-    “再等等，正在处理”可以把人拖到过期。普通民事纠纷的[时效是 3 年，劳动仲裁是 1 年](app://item/legal-claim-deadlines)，一般从你知道或应当知道权益受损时算起。到期前留有记录的催讨能让它重新计算，过期后再催就没用了。第一天就把截止日写在那页纸的最上面。
+    “再等等，正在处理”可以把人拖到过期。普通民事纠纷的[时效是 3 年，劳动仲裁是 1 年](app://item/legal-claim-deadlines)，一般从你知道或应当知道权益受损时算起，在职期间的欠薪则从离职时算。到期前留有记录的催讨能让它重新计算；过期后光催没用，除非对方重新答应还。第一天就把截止日写在那页纸的最上面。
 
     ## 起诉之前，算一笔账
 
@@ -90,13 +90,13 @@ en:
     - For a seller, [start with the platform](app://item/online-shopping-fraud-steps), which holds their security deposit, or call the consumer line, 12315.
     - For an employer, [report unpaid wages on 12333](app://item/recover-unpaid-wages) or apply for labour arbitration (劳动仲裁). Both are free, and arbitration normally has to precede court.
     - For an individual who owes you money, sue if talking fails. Ordinary debts are not a police matter.
-    - For fraud, theft or assault, go to the police and [get a case receipt](app://item/get-police-report-receipt) (受案回执). You have 7 days to challenge a notice refusing to open a criminal case.
+    - For fraud, theft or assault, go to the police and [get a case receipt](app://item/get-police-report-receipt) (受案回执). If they refuse to open a criminal case, you have 7 days from receiving the notice to seek a review.
 
     Wherever you go, [leave with a document and a date](app://item/track-paperwork-and-deadlines). If they will not take the matter, ask for written reasons and where to go instead.
 
     ## Watch the deadline while you wait
 
-    “We are looking into it” can outlast your rights. You have [3 years for an ordinary civil claim and 1 year for a work dispute](app://item/legal-claim-deadlines), generally from when you knew or should have known of the wrong. A provable demand made in time restarts the limitation period, but a late one does not. Write the last day at the top of your page.
+    “We are looking into it” can outlast your rights. You have [3 years for an ordinary civil claim and 1 year for a work dispute](app://item/legal-claim-deadlines), generally from when you knew or should have known of the wrong, or from leaving the job for unpaid wages. A provable demand made in time restarts the limitation period. A late one helps only if they agree again to pay. Write the last day at the top of your page.
 
     ## Do the sums before you sue
 

@@ -34,19 +34,19 @@ zh-Hans:
 
     ## 卧室：假设现在是凌晨三点
 
-    躺到床上，关好门，想想厨房此刻冒烟的话，有什么会叫醒你。答案若是“没有”，清单第一行就写[烟雾报警器](app://item/smoke-and-co-alarms)，一只 30–100 元。家里烧燃气或煤的，再加一只一氧化碳报警器，两样各管各的。它们排在所有装备前面，因为人不醒，别的东西都用不上。
+    躺到床上，关好门，想想厨房此刻冒烟的话，有什么会叫醒你。答案若是“没有”，清单第一行就写[烟雾报警器](app://item/smoke-and-co-alarms)，一只 30–100 元。家里烧燃气或煤的，再加一只一氧化碳报警器，两者不能互相代替。它们排在所有装备前面，因为人不醒，别的东西都用不上。
 
     ## 门口和楼道：真的走一次
 
-    从床边出发，不坐电梯，一直走到楼外。钥匙摸黑找得到吗？鞋柜、纸箱挡不挡路？另一个出口在哪儿？边走边和家人讲[起火时怎么判断](app://item/escape-building-fire)：门烫手就别开，楼梯里灌满浓烟就退回屋内，堵住门缝打 119。
+    从床边出发，不坐电梯，一直走到楼外。钥匙摸黑找得到吗？鞋柜、纸箱挡不挡路？另一个出口在哪儿？边走边和家人讲[起火时怎么判断](app://item/escape-building-fire)：门烫手或门缝进烟就别开，楼梯里灌满浓烟就退回屋内，堵住门缝打 119。
 
-    这条路上如果停着电动车，或者客厅里正充着它的电池，不用等周日，现在就[挪到楼外](app://item/charge-ebike-outdoors)。回来时在门外站一会儿，看看[门锁、窗锁和感应灯](app://item/locks-and-sensor-lights)缺哪样。添什么都有个前提：里面的人仍然能很快出来。
+    这条路上如果停着自家的电动车，或者客厅里正充着它的电池，不用等周日，现在就[挪到楼外](app://item/charge-ebike-outdoors)。回来时在门外站一会儿，看看[门锁、窗锁和感应灯](app://item/locks-and-sensor-lights)缺哪样。添什么都有个前提：里面的人仍然能很快出来。
 
     ## 厨房：看平时不看的背面
 
     打开灶台下的柜门，找到[燃气软管和灶具的使用年限](app://item/replace-gas-hoses)，到期或老化的记下来。管道和气表不要自己动，那是燃气公司的活，顺手把抢修电话存进手机。
 
-    再站到炒菜的位置，试试锅盖是否伸手可及。油锅起火，最先用的是关火和盖盖子，绝不能泼水。[灭火器和逃生面罩](app://item/home-fire-kit)也该有，但要拆开说明书读一遍；它们只帮你对付小火和撤离，不是留下来硬拼的理由。
+    再站到炒菜的位置，试试锅盖是否伸手可及。油锅起火，先关火、盖上锅盖，绝不能泼水。[灭火器和逃生面罩](app://item/home-fire-kit)也该有，但要拆开说明书读一遍；它们只帮你对付小火和撤离，不是留下来硬拼的理由。
 
     离开厨房前，让每个大人都指一下燃气总阀在哪儿，再说一遍[闻到燃气味怎么办](app://item/gas-leak-first-steps)：关阀、开窗、出门，走远了再打电话，气味很浓就直接撤。人的第一反应常是开灯、开油烟机，而这时任何电器开关都不能碰。
 
@@ -60,9 +60,9 @@ zh-Hans:
 
     ## 周日：装好，再试一遍
 
-    出门采购前翻一下储物柜，按全家[撑过 3 天](app://item/basic-disaster-supplies)补齐水、干粮和手电就够了。柜里若有木炭或发电机，告诉每个人：[停电再冷也不能在屋里用](app://item/power-outage-heating-safety)，开着窗也不行。
+    出门采购前翻一下储物柜，按全家[撑过 3 天](app://item/basic-disaster-supplies)补齐水、干粮和手电就够了。柜里若有木炭或发电机，告诉每个人：[停电再冷也不能在屋里或车库里用](app://item/power-outage-heating-safety)，开着窗也不行。
 
-    时间或预算不够，就先办出事后来不及补救的：报警器、燃气、电池和孩子够得到的窗户。买回来的东西当天装上，让一个人按报警器的测试键，另一个人在关着门的卧室里听。最后在日历里约好明年的这个周末，换电池、查日期。下个周末，可以带着同一张清单去父母家。
+    时间或预算不够，就先办出事后来不及补救的：报警器、燃气、电动车电池和孩子够得到的窗户。买回来的东西当天装上，让一个人按报警器的测试键，另一个人在关着门的卧室里听。最后在日历里约好明年的这个周末，换电池、查日期。下个周末，可以带着同一张清单去父母家。
   keywords: [居家安全, 安全隐患排查, 家庭安全清单, 家里防火, 消防自查, 新家入住检查, 儿童防护, 适老化改造, 煤气安全, 瓦斯, 家居安全, 应急包, 住警器]
 en:
   title: A room-by-room safety check in one weekend
@@ -75,7 +75,7 @@ en:
 
     ## The door and stairs: walk the route
 
-    Go from your bed to the street without using the lift. Could you find the keys in the dark? Do boxes block the way? Where is the second exit? As you go, talk the family through [the decisions in a fire](app://item/escape-building-fire): leave a hot door shut, and if the stairs are thick with smoke, go back in, seal the gaps and call 119.
+    Go from your bed to the street without using the lift. Could you find the keys in the dark? Do boxes block the way? Where is the second exit? As you go, talk the family through [the decisions in a fire](app://item/escape-building-fire): keep a door shut if it is hot or leaking smoke, and if the stairs are thick with smoke, go back in, seal the gaps and call 119.
 
     If your e-bike stands along that route, or its battery is charging in the living room, [move it outdoors](app://item/charge-ebike-outdoors) now. On your way back, check for [door locks, window locks and a sensor light](app://item/locks-and-sensor-lights). Whatever you add, the people inside must still be able to get out quickly.
 
@@ -85,7 +85,7 @@ en:
 
     Then stand where you cook and see whether a lid is within reach. For burning oil, turn off the heat and cover the pan, and never use water. An [extinguisher and escape masks](app://item/home-fire-kit) are worth having once you have read the instructions, but they are for small fires and getting out, not a reason to stay.
 
-    Have every adult point to the main gas valve and say [what to do on smelling gas](app://item/gas-leak-first-steps): shut it, open windows, leave and phone from outside, or simply leave if the smell is strong. Instinct reaches for the light or extractor, but no switch should be touched.
+    Have every adult point to the main gas valve and say [what to do on smelling gas](app://item/gas-leak-first-steps): shut the valve, open windows, leave and phone from a safe distance. If the smell is strong, just leave. Touch no electrical switch, not even the light or extractor fan.
 
     ## The living room and balcony: crouch
 
@@ -97,7 +97,7 @@ en:
 
     ## Sunday: fit it and test it
 
-    Before shopping, check the store cupboard for enough water, food and torches to [last 3 days](app://item/basic-disaster-supplies). If you own charcoal or a generator, tell everyone that [neither is ever used indoors](app://item/power-outage-heating-safety), even with the windows open.
+    Before shopping, check the store cupboard for a torch and enough water and food to [last 3 days](app://item/basic-disaster-supplies). If you own charcoal or a generator, tell everyone that [neither is ever used indoors or in a garage](app://item/power-outage-heating-safety), even with the windows open.
 
-    If time or money runs short, start with what allows no second chance: alarms, gas, batteries and windows a child can reach. Fit everything the day you buy it, then have one person press each alarm's test button while another listens from the closed bedroom. Book the same weekend next year for batteries and expiry dates. Next weekend, take the list to your parents' home.
+    If time or money runs short, start with what allows no second chance: alarms, gas, e-bike batteries and windows a child can reach. Fit everything the day you buy it, then have one person press each alarm's test button while another listens from the closed bedroom. Book the same weekend next year for batteries and expiry dates. Next weekend, take the list to your parents' home.
   keywords: [home safety checklist, household hazards, fire prevention, home inspection, new flat, apartment safety, childproofing, babyproofing, ageing in place, gas safety, emergency kit, smoke detector, safety audit]

@@ -35,9 +35,9 @@ zh-Hans:
 
     有一笔小钱可以插队。没有职工医保的家人，[居民医保](app://item/keep-resident-health-insurance)要按时续上。它一年几百元，错过了再交，至少有 3 个月看病报不了。
 
-    然后列出所有欠款，[统一换算成年化利率](app://item/compare-annualized-loan-rates)。分 12 期、每期 0.6% 的手续费，实际约合 13.8%；信用卡按日息万分之五滚着，一年是 18.25%。还掉这样的债，等于得到同样高而且确定的回报，没有哪种正经投资能作这个保证。每笔都按时还上当期必须还的数，多出来的钱集中对付利率最高的那笔。手边仍要留一点现金，否则冰箱一坏，又得去借。
+    然后列出所有欠款，[统一换算成年化利率](app://item/compare-annualized-loan-rates)。分 12 期、每期 0.6% 的手续费，年化约 13.8%；信用卡欠款若按日息万分之五计，不算利滚利，一年也有 18.25%。还掉这样的债，等于得到同样高而且确定的回报，没有哪种正经投资能作这个保证。每笔都按时还上当期必须还的数，多出来的钱集中对付利率最高的那笔。手边仍要留一点现金，否则冰箱一坏，又得去借。
 
-    如果连每月该还的都凑不齐，后面的步骤先放下，[直接找银行或平台谈分期](app://item/negotiate-debt-repayment)，不要借新的高息贷款来填。利率低得多的房贷则不属于这一步，照常月供就好，要不要提前还留到最后再比。
+    如果连每月该还的都凑不齐，后面的步骤先放下，[直接找银行或平台谈分期](app://item/negotiate-debt-repayment)。对方未必答应，但别借新还旧，也别花钱找中介代谈。利率低得多的房贷则不属于这一步，照常月供就好，要不要提前还留到最后再比。
 
     ## 再给自己买时间
 
@@ -52,10 +52,10 @@ zh-Hans:
     走到这里才真正有得选。近几年要付的学费、首付，留在稳妥好取的地方。更长久的闲钱有三个去处，各有代价：
 
     - [提前还房贷](app://item/weigh-early-mortgage-repayment)：省下的利息是确定的，但钱还进去就难再拿出来。没把握长期赚过房贷利率，它就是好选择，动手前查一下违约金。
-    - [个人养老金](app://item/personal-pension-tax-check)：存时抵税，取时交 3%，通常锁到退休。不交个税或税率只有 3% 的人，得不到税收上的好处。
+    - [个人养老金](app://item/personal-pension-tax-check)：存时抵税，取时交 3%，通常锁到退休，买的产品也可能亏本。不交个税或税率只有 3% 的人，得不到税收上的好处。
     - [宽基指数基金](app://item/broad-index-funds)：有机会分享长期增长，也可能连亏几年，只放跌了也不必动用的钱。
 
-    投资的涨跌你管不了，能管的是[费用](app://item/choose-low-fee-funds)和[分散](app://item/diversify-assets)。每年多交 1% 的费，20 年后余额就少约 18%。算分散时记得把房子也算进去，许多家庭的身家其实早已押在一处。
+    投资的涨跌你管不了，能管的是[费用](app://item/choose-low-fee-funds)和[分散](app://item/diversify-assets)。年费率高 1 个百分点，20 年后余额就少约 18%。算分散时记得把房子也算进去，许多家庭的身家其实早已押在一处。
 
     ## 谁想插队，就对谁多个心眼
 
@@ -74,9 +74,9 @@ en:
 
     One small bill goes to the front. Anyone without employee cover should renew [resident health insurance](app://item/keep-resident-health-insurance) (居民医保) on time. It costs a few hundred yuan a year, and paying late means at least 3 months without reimbursement.
 
-    Then list your debts and [convert each to an annualised rate](app://item/compare-annualized-loan-rates). A 0.6% fee on each of 12 instalments is really about 13.8%, and a card charging 0.05% a day costs 18.25% a year. Repaying such debt earns you that rate with certainty, which no honest investment can promise. Meet every required payment and put the surplus towards the highest rate. Keep a little cash, though, or a broken fridge will send you back to the lender.
+    Then list your debts and [convert each to an annualised rate](app://item/compare-annualized-loan-rates). A 0.6% fee on each of 12 instalments is really about 13.8% a year, and a card charging 0.05% a day costs 18.25% before compounding. Repaying such debt earns you that rate with certainty, which no honest investment can promise. Meet every required payment and put the surplus towards the highest rate. Keep a little cash, though, or a broken fridge will send you back to the lender.
 
-    If you cannot meet even the required payments, leave the later steps and [negotiate with the lender](app://item/negotiate-debt-repayment) instead of taking another costly loan. A mortgage, being far cheaper, does not belong in this step. Pay it as usual for now.
+    If you cannot meet even the required payments, leave the later steps and [negotiate with the lender](app://item/negotiate-debt-repayment). It may refuse, but do not borrow again or pay a middleman. A mortgage, being far cheaper, does not belong in this step. Pay it as usual for now.
 
     ## Buy yourself time
 
@@ -91,10 +91,10 @@ en:
     Only now is there a real choice. School fees or a house deposit due within a few years belong somewhere safe and accessible. Longer-term money has three possible homes, each with a drawback:
 
     - [Repaying the mortgage early](app://item/weigh-early-mortgage-repayment) saves interest for certain, but the money is hard to get back. It makes sense unless you can reliably beat your mortgage rate. Check for penalties first.
-    - A [personal pension](app://item/personal-pension-tax-check) (个人养老金) cuts tax now, is taxed at 3% on withdrawal and is usually locked until retirement. It offers no tax gain if you pay nothing or only 3%.
+    - A [personal pension](app://item/personal-pension-tax-check) (个人养老金) cuts tax now, is taxed at 3% on withdrawal and is usually locked until retirement. Its investments can lose money, and it saves no tax if your income tax rate is 3% or nil.
     - [Broad index funds](app://item/broad-index-funds) offer a share in long-term growth, but can lose money for years. Use only what you could leave alone through a fall.
 
-    You cannot control markets, but you can control [fees](app://item/choose-low-fee-funds) and [how widely you spread your money](app://item/diversify-assets). Paying 1% more each year leaves you about 18% worse off after 20 years. Count your home as well, since many families already have nearly everything in one asset.
+    You cannot control markets, but you can control [fees](app://item/choose-low-fee-funds) and [how widely you spread your money](app://item/diversify-assets). An annual fee one percentage point higher leaves you about 18% worse off after 20 years. Count your home as well, since many families already have nearly everything in one asset.
 
     ## Distrust shortcuts
 

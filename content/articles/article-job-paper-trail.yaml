@@ -53,7 +53,7 @@ zh-Hans:
 
     ## 有变动时：留下你的态度
 
-    有一种纸公司不会给你，得自己写。接到不愿接受的[调岗或降薪](app://item/object-to-pay-cuts)通知，当天回一封邮件：“某日的通知已收到，我不同意，请按原合同执行。”然后照常上班。闷头干上一个多月，可能被视为默认；赌气不去，又可能被记成旷工。口头答应你的加薪和奖金也一样，谈完发条消息请对方确认。
+    有一种纸公司不会给你，得自己写。接到不愿接受的[调岗或降薪](app://item/object-to-pay-cuts)通知，当天回一封邮件：“某日的通知已收到，我不同意，请按原合同执行。”然后照常出勤，并注明这不代表接受。闷头干上一个多月，可能被视为默认；赌气不去，又可能被记成旷工。口头答应你的加薪和奖金也一样，谈完发条消息请对方确认。
 
     ## 最后一周：为什么走
 
@@ -63,7 +63,7 @@ zh-Hans:
 
     ## 离开以后：别急着删
 
-    还有钱没结清，就把材料按日期排好，[向劳动监察投诉或申请劳动仲裁](app://item/recover-unpaid-wages)，两条路都免费。证据放得住，权利却[有期限](app://item/legal-claim-deadlines)：欠薪要在离职后 1 年内提出，没签合同的双倍工资等请求，可能在职时就已经开始计时。
+    还有钱没结清，就把材料按日期排好，[向劳动监察投诉或申请劳动仲裁](app://item/recover-unpaid-wages)，两条路都免费。证据放得住，权利却[有期限](app://item/legal-claim-deadlines)：欠薪要在离职后 1 年内申请仲裁，没签合同的双倍工资等请求，可能在职时就已经开始计时。
 
     读到这里时账号已经停了，也别认定没有办法。银行流水和社保记录不经过公司就能调出来，私人手机里的消息也还在。辞退和降薪的理由本来就该由单位证明；考勤拿不到的，设法证明这份记录确实在单位手里。
 
@@ -94,7 +94,7 @@ en:
 
     ## When things change: where you stood
 
-    One document you have to write yourself. If you are given a [transfer or pay cut](app://item/object-to-pay-cuts) that you do not accept, email that day: “I have received the notice, I do not agree, and I ask that my contract be followed.” Then keep turning up. Over a month of silent compliance may count as consent, while staying away may count as absence. Likewise, follow any spoken promise of a rise with a message asking for confirmation.
+    One document you have to write yourself. If you are given a [transfer or pay cut](app://item/object-to-pay-cuts) that you do not accept, email that day: “I have received the notice, I do not agree, and I ask that my contract be followed.” Keep turning up, noting that this is not acceptance. Complying silently for over a month may count as consent, and staying away as unauthorised absence. Likewise, follow any spoken promise of a rise or bonus with a message asking for confirmation.
 
     ## The last week: why you left
 
@@ -104,9 +104,9 @@ en:
 
     ## Afterwards: delete nothing yet
 
-    If money is outstanding, put the papers in date order and [go to the labour inspectorate or to arbitration](app://item/recover-unpaid-wages) (劳动监察, 劳动仲裁). Both are free. Evidence keeps, but [claims expire](app://item/legal-claim-deadlines): you have 1 year from leaving for unpaid wages, and the clock on other claims, such as double pay, may start while you are still employed.
+    If money is outstanding, put the papers in date order and [go to the labour inspectorate or to arbitration](app://item/recover-unpaid-wages) (劳动监察, 劳动仲裁). Both are free. Evidence keeps, but [claims expire](app://item/legal-claim-deadlines): you have 1 year from leaving to take unpaid wages to arbitration, and the clock on other claims, such as double pay, may start while you are still employed.
 
-    If your login has already gone, do not give up. Bank and contribution records can be obtained without the company, and your own phone still holds messages. It is for the employer to justify a dismissal or pay cut, and for missing attendance records, try to show that it holds them.
+    If your login has already gone, do not give up. Bank and contribution records can be obtained without the company, and your own phone still holds messages. The employer has to justify a dismissal or pay cut. If you lack attendance records, try to show that it holds them.
 
     Most people never need the folder. If you do, you can lay the records on the table instead of arguing over whose memory is right.
   keywords: [employment records, paper trail, evidence against employer, new job checklist, leaving checklist, HR dispute, prepare for layoff, redundancy, proof of employment, pay stubs, timesheets, workers rights, first job]

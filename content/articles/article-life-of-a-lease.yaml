@@ -24,7 +24,7 @@ links:
 zh-Hans:
   title: 一份租约的始末：看房、签约、入住、退租
   body: |
-    租客说话最有分量的时候，是钱还没转出去的时候。等押金交了、家搬了，再提同样的要求就难得多，所以退租那天顺不顺利，大半在签约之前已经定了。
+    租客说话最有分量的时候，是钱还没转出去的时候。等押金交了、家搬了，再提要求就难得多，所以退租那天顺不顺利，大半在签约之前已经定了。
 
     ## 看房：先看改不了的
 
@@ -48,7 +48,7 @@ zh-Hans:
 
     ## 中途有人让你搬
 
-    前面攒下的记录，这时就派上用场。房东把房卖了，[租约对新房主继续有效](app://item/lease-survives-home-sale)，合同、转账和入住当天的视频，正好证明你早已住在这里。对方希望你提前走，那是一件要和你商量的事，别急着答应。
+    前面攒下的记录，这时就派上用场。除了前面说的抵押和查封，房子即使卖了，[租约对新房主继续有效](app://item/lease-survives-home-sale)，合同、转账和入住当天的视频，正好证明你早已住在这里。对方希望你提前走，得先征得你同意，别急着答应。
 
     “不涨租就搬走”也是同样的道理：合同期内，房东不能单方面随意加价。你若愿意提前腾房，就把搬家费、剩余租金和押金怎么结算谈好，写下来再搬。
 
@@ -63,11 +63,11 @@ zh-Hans:
 en:
   title: 'The life of a lease: viewing, signing, living and leaving'
   body: |
-    A tenant's word carries most weight before any money has moved. The same requests are much harder once you have paid and unpacked, so how your last day goes is largely settled before you sign.
+    A tenant's word carries most weight before any money has moved. Asking for anything is much harder once you have paid and unpacked, so how your last day goes is largely settled before you sign.
 
     ## Viewing: look at what you cannot change
 
-    You can cover a shabby wall, but you live with the location and layout for the whole term. [Try the commute](app://item/prioritize-short-commute) at rush hour: an extra half hour each way is five hours a week to set against the cheaper rent. Inside, look for added walls and missing windows. A [partitioned room](app://item/avoid-partitioned-rooms) is hard to escape in a fire, and if it is ordered down, you are the one without a bed.
+    You can cover a shabby wall, but you live with the location and layout for the whole term. [Try the commute](app://item/prioritize-short-commute) at rush hour: an extra half hour each way is five hours a week to set against the cheaper rent. Inside, look for added walls and missing windows. A [partitioned room](app://item/avoid-partitioned-rooms) is hard to escape in a fire, and if officials order it dismantled, you are the one without a bed.
 
     The agent will probably mention another viewing this afternoon. Missing a flat costs you days, while taking the wrong one costs a year.
 
@@ -77,7 +77,7 @@ en:
 
     Read the contract as though you were leaving tomorrow. The Housing Rental Regulations require it to state [the deposit, its return date and the grounds for deductions](app://item/rental-deposit-terms). Ask about leaving early and who repairs appliances, and have those answers written in too.
 
-    Pay last. [Rent and deposit go straight to the landlord](app://item/pay-rent-to-landlord), and the agent gets only the fee. With a company that sublets flats, verify its supervised account and [refuse to pay a year ahead for a discount](app://item/avoid-long-rent-prepayment). A “monthly plan” that involves a credit agreement is a loan, which survives the company's collapse.
+    Pay last. [Rent and deposit go straight to the landlord](app://item/pay-rent-to-landlord), and the agent gets only the fee. With a company that sublets flats, verify its supervised account and [refuse to pay a year ahead for a discount](app://item/avoid-long-rent-prepayment). A “monthly plan” that involves a credit agreement is a loan, and you must repay it even if the company collapses.
 
     ## Moving in: be your own witness
 
@@ -87,7 +87,7 @@ en:
 
     ## If someone tells you to go
 
-    This is where the records pay off. When a home is sold, [your lease binds the new owner](app://item/lease-survives-home-sale), and the contract, transfers and video show that you were already living there. Leaving early is something to negotiate, so do not agree on the spot.
+    This is where the records pay off. Earlier mortgages and seizures aside, when a home is sold [your lease binds the new owner](app://item/lease-survives-home-sale), and the contract, transfers and video show that you were already living there. An early departure needs your consent, so do not give it on the spot.
 
     The same goes for “pay more or leave”, since a landlord cannot simply raise the rent mid-term. If you are willing to go, first agree removal costs, unused rent and the deposit in writing.
 

@@ -32,7 +32,7 @@ links:
 zh-Hans:
   title: 从起床到熄灯：排出不透支的一天
   body: |
-    多数日程表先填满任务，再把剩下的时间留给睡觉，于是今天做不完的事，总要向明天的精神去借。想排出能天天重复的一天，顺序得倒过来：先定两头，再看中间装得下多少。
+    多数日程表先填满任务，再把剩下的时间留给睡觉，于是今天做不完的事，总要靠透支明天的精力来补。想排出能天天重复的一天，顺序得倒过来：先定两头，再看中间装得下多少。
 
     ## 先把两头钉住
 
@@ -48,11 +48,11 @@ zh-Hans:
 
     午后犯困是全天的岔路口。一条路是再来一杯咖啡，夜里睡得少，明天更困，再多喝一杯。另一条是定好闹钟[眯十分钟](app://item/keep-naps-short)，最多不过半小时。咖啡因退得很慢，一小杯也要和就寝隔开近九个小时，所以十一点睡的人，[最后一杯放在两点之前](app://item/afternoon-caffeine-cutoff)，奶茶和浓茶同样算数。
 
-    这段时间适合安排不太费脑、又能[让你离开椅子](app://item/break-up-sitting)的事：站着打电话，走过去找同事，下楼取件。再把回家的一段路改成快走或骑车，活动就不必全从晚上挤。
+    这段时间适合安排不太费脑、又能[让你离开椅子](app://item/break-up-sitting)的事：站着打电话，走过去找同事，下楼取件。再把回家的一段路改成快走或骑车，运动就不必都挤到晚上。
 
     ## 傍晚：到点收工
 
-    事情不会自己做完，下班只能由钟点决定。[工时长到一定程度](app://item/cap-weekly-work-hours)，多出来的钟头就换不到多少成果；一份对百年前工厂记录的分析里，每周干 70 小时和 56 小时的产量相差无几。你的界线未必在那里，但如果天天超时，该拿着记录去和上级谈的是任务的先后。走之前写下明早的第一步，免得整晚惦记。
+    事情不会自己做完，下班只能由钟点决定。[工时长到一定程度](app://item/cap-weekly-work-hours)，多出来的钟头就换不到多少成果；一份对百年前工厂记录的分析里，每周干 70 小时和 56 小时的产量相差无几。你的界线未必在那里，但如果天天超时，就该带上记录，请上级排出任务的先后。走之前写下明早的第一步，免得整晚惦记。
 
     十点，把[手机留在卧室外充电](app://item/screens-off-before-bed)。很多人舍不得睡，是因为这时才轮到属于自己的时间。那就把想看的剧、想聊的天正式排在晚饭之后，别让它们只能去抢睡眠。
 
@@ -71,11 +71,11 @@ en:
 
     ## Fix the two ends
 
-    Choose [a waking time you can keep at weekends](app://item/fixed-wake-time) and count back [seven to eight hours](app://item/get-enough-sleep). This example runs from 7 am to 11 pm, and you can shift it to suit. Do not bargain on the grounds that six hours feels fine. In one small trial, people who slept that little for two weeks kept getting worse at tests without feeling steadily sleepier. Trust the clock over the feeling.
+    Choose [a waking time you can keep at weekends](app://item/fixed-wake-time) and count back [seven to eight hours](app://item/get-enough-sleep). This example has you up at 7 am and in bed at 11 pm, so shift it to suit. Do not bargain on the grounds that six hours feels fine. In one small trial, people who slept that little for two weeks kept getting worse at tests without feeling steadily sleepier. Trust the clock over the feeling.
 
     ## Morning: plan less and protect it
 
-    Open the curtains and spend [a quarter of an hour outdoors](app://item/get-daily-daylight) on the way to work. At your desk, pick the one thing that matters most and allow it [as long as it really took last time](app://item/estimate-from-past-tasks). If the last report needed three hours, do not give this one an hour. A late evening is often decided at this moment.
+    Open the curtains and spend [a quarter of an hour outdoors](app://item/get-daily-daylight) on the way to work, to tell your body that the day has begun. At your desk, pick the one thing that matters most and allow it [as long as it really took last time](app://item/estimate-from-past-tasks). If the last report needed three hours, do not give this one an hour. A late evening is often decided at this moment.
 
     That time also needs to stay in one piece. [Silence your phone and put it away](app://item/silence-phone-notifications), letting through only essential calls. Read email and routine chats [at three set times](app://item/batch-messages), and ask colleagues to ring if something is urgent. The evidence here comes mostly from small experiments, but a week's trial costs nothing.
 
@@ -95,7 +95,7 @@ en:
 
     Children get fevers and projects hit trouble. Get up as usual if you can, go to bed earlier that night and carry on. If you work shifts or care for someone at night, ignore these clock times and count back from whenever you can sleep.
 
-    Some tiredness is not a scheduling problem. Three bad nights a week for three months, with your days suffering, call for [insomnia treatment](app://item/cbt-for-insomnia), which usually rules out naps. Constant sleepiness with [snoring and pauses in breathing](app://item/sleep-apnea-test) also needs a doctor rather than more discipline.
+    Some tiredness is not a scheduling problem. If you allow enough time yet sleep badly at least three nights a week for three months, and your days suffer, seek [insomnia treatment](app://item/cbt-for-insomnia), which usually rules out naps. Constant sleepiness with [snoring and pauses in breathing](app://item/sleep-apnea-test) also needs a doctor rather than more discipline.
 
     Do not attempt all of this tomorrow. Pick one change and write it as [an if-then plan](app://item/make-if-then-plans): “If the ten o'clock alarm rings, I leave my phone in the living room.” Once that takes no effort, add the next.
   keywords: [daily routine, time management, day planner, time blocking, energy management, self-discipline, morning routine, always tired, not enough time, bedtime procrastination, work-life balance, productivity, burnout]

@@ -23,24 +23,24 @@ links:
       en: GAIT trial of glucosamine and chondroitin, 2006
   - url: https://doi.org/10.1056/NEJMoa1102873
     label:
-      zh-Hans: 美国国家肺癌筛查试验（2011，英文）
+      zh-Hans: 美国国家肺癌筛查试验（2011）
       en: National Lung Screening Trial, 2011
 zh-Hans:
   title: “风险降三成”是什么意思：读懂证据和数字
   body: |
-    一条健康消息可以每个数字都没错，却让你做出错误的决定。分辨它不需要学统计，只需要在掏钱或害怕之前，把标题省掉的几件事问回来。
+    一条健康消息可以每个数字都没错，却让你做出错误的决定。分辨它不需要学统计，只需要在掏钱或害怕之前，问清标题省掉的几件事。
 
     ## 原来的风险有多大
 
     假设一种病每 100 人里有 10 人会得，降三成就是少 3 个人。如果每 1 万人里才有 10 人会得，降三成也是少 3 个人，只是得让 1 万人都照做。两种情况写成标题一模一样，对你的价值却差了一百倍。“三成”说的是相对风险，做决定要看的是人数。
 
-    坏消息也一样。美国一项[更年期激素治疗](app://item/menopause-treatment-assessment)的试验里，合用雌、孕激素的人乳腺癌多了约 26%；换个说法，是每 1 万人每年多 8 例。前一句让人只想拒绝，后一句才能拿到诊室里，连同血栓等其他风险，和夜夜被潮热弄醒的苦处一起掂量。
+    坏消息也一样。美国一项[更年期激素治疗](app://item/menopause-treatment-assessment)的试验里（参加者平均 63 岁），合用雌、孕激素的人乳腺癌多了约 26%；换个说法，是每 1 万人每年多 8 例。前一句让人只想拒绝，后一句才能拿到诊室里，连同中风、血栓等其他风险，和夜夜被潮热弄醒的苦处一起掂量。
 
     ## 是谁和谁在比
 
     [常喝咖啡的人](app://item/coffee-in-moderation)死亡率较低，[已婚的人](app://item/marriage-health-evidence)也是。可是喝不喝、结不结，都不是抽签决定的：心脏不好的人会少喝咖啡，体弱的人可能更难成家。这类观察研究看到的差别，有一部分也许早就存在。研究者可以扣除年龄、吸烟等因素的影响，却扣不掉没想到或没测到的。
 
-    随机试验让运气来分组，绕开了这个难题，结果有时和直觉正相反。抗氧化能防癌，听上去顺理成章，真让吸烟者[补充 β 胡萝卜素](app://item/avoid-antioxidant-supplements)，肺癌反倒多了 18%。
+    随机试验让运气来分组，绕开了这个难题，结果有时和直觉正相反。抗氧化能防癌，听上去顺理成章，真让男性吸烟者[补充 β 胡萝卜素](app://item/avoid-antioxidant-supplements)，肺癌反倒多了 18%。
 
     亲友的经验则连比较的对象都没有。在[氨糖治膝痛](app://item/skip-glucosamine-for-knees)的试验里，吃安慰剂的人也有六成觉得见好。他们若向你推荐那瓶胶囊，句句都是真心话。
 
@@ -67,13 +67,13 @@ en:
 
     Suppose a disease strikes 10 people in 100. Cutting it by 30% spares three of them. If it strikes 10 in 10,000, the same cut also spares three, but 10,000 people have to take the trouble. The headlines are identical, and the value to you differs a hundredfold. The 30% describes relative risk; a decision needs a head count.
 
-    Bad news works the same way. In a US trial of [menopausal hormone therapy](app://item/menopause-treatment-assessment), oestrogen plus progestogen raised breast cancer by about 26%. Put differently, that was 8 extra cases per 10,000 women a year. The first version only frightens. The second can be taken to a doctor and weighed, along with clots and other risks, against being woken by hot flushes every night.
+    Bad news works the same way. In a US trial of [menopausal hormone therapy](app://item/menopause-treatment-assessment) in women aged 63 on average, oestrogen plus progestogen raised breast cancer by about 26%. Put differently, that was 8 extra cases per 10,000 women a year. The first version only frightens. The second can be taken to a doctor and weighed, along with strokes, clots and other risks, against being woken by hot flushes every night.
 
     ## Who was compared with whom?
 
     [Coffee drinkers](app://item/coffee-in-moderation) have lower death rates, and so do [married people](app://item/marriage-health-evidence). But nobody drew lots for either. People with heart trouble drink less coffee, and frail people may be less likely to marry, so part of the gap in an observational study may have been there all along. Researchers can allow for age or smoking, but not for what they never measured.
 
-    A randomised trial avoids the problem by letting chance form the groups, and the answer sometimes defies intuition. It sounded obvious that antioxidants would prevent cancer. When smokers were actually given [beta-carotene supplements](app://item/avoid-antioxidant-supplements), they developed 18% more lung cancers.
+    A randomised trial avoids the problem by letting chance form the groups, and the answer sometimes defies intuition. It sounded obvious that antioxidants would prevent cancer. When male smokers were actually given [beta-carotene supplements](app://item/avoid-antioxidant-supplements), they developed 18% more lung cancers.
 
     A friend's experience has no comparison group at all. In a trial of [glucosamine for knee pain](app://item/skip-glucosamine-for-knees), six in ten people taking a placebo felt better. Every one of them could have recommended those capsules in perfect good faith.
 

@@ -35,13 +35,13 @@ zh-Hans:
 
     ## “在家里，哪儿觉得不方便？”
 
-    “你年纪大了要小心”只会换来一句“我没事”。问洗澡时扶哪里、起夜看不看得清，才会得到具体的回答。顺着回答去[装扶手、添夜灯，再约着练太极或平衡操](app://item/prevent-falls-at-home)，改造和锻炼各能减少两成左右的跌倒。这件小事也让父母看到，说出难处不会被管起来，只会住得更舒服。
+    “你年纪大了要小心”只会换来一句“我没事”。问洗澡时扶哪里、起夜看不看得清，才会得到具体的回答。顺着回答去[装扶手、添夜灯，再约着练太极或平衡操](app://item/prevent-falls-at-home)。试验中，请人上门评估后改造，或坚持锻炼，各能减少两成左右的跌倒。这件小事也让父母看到，说出难处不会被管起来，只会住得更舒服。
 
     气氛好的话，再提前约定一句：哪天忘事影响了过日子，就一起去[记忆门诊](app://item/memory-clinic-assessment)查原因。现在说是个假设，真有迹象时才提，就像在指责了。
 
     ## “以后花大钱，咱们互相说一声？”
 
-    谈钱最怕被听成惦记钱。先讲明存款还在他们名下、由他们管，再[商量一个数目](app://item/protect-elder-savings)，超过了就先通个气，你自己也照办。还可以把你借给他们当理由，[练熟一句“我得先问问家里”](app://item/rehearse-sales-refusal)，被推销的人围住时说完就走。
+    谈钱最怕被听成惦记钱。先讲明存款还在他们名下、由他们管，再[商量一个数目](app://item/protect-elder-savings)，超过了就先通个气，你自己也照办。还可以让他们拿你当挡箭牌，[练熟一句“我得先问问家里”](app://item/rehearse-sales-refusal)，被推销的人围住时说完就走。
 
     骗局的花样讲不完，记一条就够用：[先交钱、又许诺返利的养老项目](app://item/prepaid-eldercare-scams)不碰。你也要答应一件事：万一真上了当，绝不埋怨。怕挨说的人会瞒着，而追钱最怕耽搁。
 
@@ -57,8 +57,8 @@ zh-Hans:
 
     这一问最难，却有真正的期限，因为相关文件只能在本人头脑清楚时订立。父母已经开始健忘或查出重病的，要把它提到最前面。
 
-    - 生前由谁做主，靠[书面选定监护人](app://item/appoint-future-guardian)，也就是意定监护。签了以后照样自己当家，失去判断能力时对方才接手。
-    - 身后财产给谁，靠[遗嘱](app://item/make-valid-will)。最简单的是亲笔写全文、签名、写明年月日；打印的要有两名见证人，继承人不能充当。
+    - 生前由谁做主，靠[书面选定监护人](app://item/appoint-future-guardian)，也就是意定监护。签了以后照样自己当家，部分或完全失去判断能力时，对方才接手。
+    - 身后财产给谁，靠[遗嘱](app://item/make-valid-will)。最简单的是亲笔写全文、签名、写明年月日；打印的要有至少两名与遗产无利害关系的人在场见证，本人和见证人逐页签名并写明日期。
 
     开不了口，就先说你自己的打算。人选和分法都由他们定，即使选的不是你。
 
@@ -69,13 +69,13 @@ zh-Hans:
 en:
   title: Conversations to have while your parents are still well
   body: |
-    While your parents are fit, it seems too soon to discuss old age, and by the time you must, you may be in a hospital corridor without the person whose view matters most. Talking early is how the decisions stay theirs.
+    While your parents are fit, it seems too soon to discuss old age, and by the time you must, you may be in a hospital, with the person who matters most unable to speak. Talking early is how the decisions stay theirs.
 
     There is no need for a family summit. Raise one thing on a walk or over the cooking, start with the lightest, and ask more than you advise.
 
     ## “Is anything awkward around the house?”
 
-    “Be careful at your age” only gets you “I'm fine”. Ask what they hold on to in the shower and you get a real answer. Follow it up with [grab rails, night lights and tai chi or balance exercises](app://item/prevent-falls-at-home), since adapting the home and training each cut falls by about a fifth. It also shows that admitting a difficulty brings comfort rather than supervision.
+    “Be careful at your age” only gets you “I'm fine”. Ask what they hold on to in the shower and you get a real answer. Follow it up with [grab rails, night lights and tai chi or balance exercises](app://item/prevent-falls-at-home). In trials, exercise and professionally assessed home adaptations each cut falls by about a fifth. Acting also shows that admitting a difficulty brings comfort rather than supervision.
 
     If that goes well, agree that you will visit a [memory clinic](app://item/memory-clinic-assessment) (记忆门诊) together should forgetfulness ever disrupt daily life. Today that is hypothetical. Raised after the first signs, it sounds like an accusation.
 
@@ -89,7 +89,7 @@ en:
 
     A neighbour's experience makes a good opening. “We won't be a burden” is not yet an answer. Would they prefer help at home, living with you or a care home? What would they most hate to give up?
 
-    Then look at costs. Call 12393 to ask whether [long-term care insurance](app://item/long-term-care-insurance) (长期护理保险) runs locally. It shares care fees after severe disability, though not bed and board. If a home is an option, visit several together and [check the registration, contract and payment account](app://item/vet-nursing-home), without rushing to reserve.
+    Then look at costs. Call 12393 to ask whether [long-term care insurance](app://item/long-term-care-insurance) (长期护理保险) runs locally. It pays some care fees for severe disability, though not bed and board. If a home is an option, visit several together and [check the registration, contract and payment account](app://item/vet-nursing-home), without rushing to reserve.
 
     Siblings need their own conversation about who gives time, who pays and who provides relief. Otherwise everything tends to fall on whoever lives nearest, and [carers can wear out too](app://item/protect-caregiver-health).
 
@@ -97,8 +97,8 @@ en:
 
     The hardest question has a real deadline, because the documents can be made only with a clear mind. If memory is already slipping or a serious illness has been found, ask it first.
 
-    - For decisions in their lifetime, they can [appoint a guardian in writing](app://item/appoint-future-guardian) (意定监护), who takes over only if they lose capacity.
-    - For property afterwards, they need [a will](app://item/make-valid-will). The simplest is entirely handwritten, signed and fully dated. A printed one needs two witnesses, who cannot be heirs.
+    - For decisions in their lifetime, they can [appoint a guardian in writing](app://item/appoint-future-guardian) (意定监护), who takes over only if they lose some or all mental capacity.
+    - For property afterwards, they need [a will](app://item/make-valid-will). The simplest is entirely handwritten, signed and fully dated. A printed one needs at least two witnesses with no stake in the estate, and they and your parent must sign and date every page.
 
     If you cannot find an opening, describe your own plans first. The choices are theirs, even if they do not choose you.
 

@@ -8,5 +8,5 @@ zh-Hans:
 en:
   term: Automated external defibrillator (AED)
   definition: An AED (自动体外除颤器) is a portable machine, made for the public, that reads the heart's rhythm and can give a shock to restore it. The machine decides whether a shock is needed, so an untrained person need only switch it on and follow the voice. If someone in a station collapses, will not wake and is not breathing normally, one person starts chest compressions while another calls 120 and fetches it. Keep everyone clear while it analyses and shocks, then resume compressions at once.
-  aliases: [automated external defibrillator, defibrillator, AEDs, AED]
-  keywords: [defib, heart shock machine, heart starter, electrode pads, paddles, defibrillation]
+  aliases: [automated external defibrillator, defibrillator, AED]
+  keywords: [defib, heart shock machine, heart starter, electrode pads, paddles, defibrillation, AEDs]

@@ -7,6 +7,6 @@ zh-Hans:
   keywords: [年利率, 实际利率, 真实利率, 日息, 月费率, 分期划算吗, APR, IRR, 几分利]
 en:
   term: Annualised interest rate
-  definition: The annualised rate (年化利率) expresses interest and fees together as a yearly cost on the money you still owe. It lets you compare loans quoted by the day, month or instalment. A fee of 0.6% on each of 12 monthly instalments looks like 7.2%, for example, but compounds to about 13.8%, because the debt shrinks every month while the fee does not.
-  aliases: [annualised interest rate, annualised rates, annualised rate, annual interest rate]
+  definition: The annualised rate (年化利率) expresses interest and fees together as a yearly cost on the money you still owe. It lets you compare loans quoted by the day, month or instalment. A fee of 0.6% on each of 12 monthly instalments looks like 7.2%, for example, but its compound annual rate is about 13.8%, because the debt shrinks every month while the fee does not.
+  aliases: [annualised rates, annualised rate, annual interest rate]
   keywords: [APR, IRR, annualized, effective rate, true cost of borrowing, daily interest, installment fee]

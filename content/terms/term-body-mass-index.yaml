@@ -1,9 +1,9 @@
 order: 26
-itemIds: [maintain-healthy-weight, avoid-crash-diets]
+itemIds: [maintain-healthy-weight, blood-sugar-screening, avoid-crash-diets]
 zh-Hans:
   term: 体重指数（BMI）
   definition: 粗略衡量胖瘦的数字，等于体重（公斤）除以身高（米）的平方。比如身高 1.70 米、体重 65 公斤，算出来约是 22.5。按中国的成人标准，达到 24 为超重，达到 28 为肥胖。它分不清肌肉和脂肪，这些界线也不能用在儿童和孕妇身上。
-  aliases: [体重指数, 身体质量指数, BMI]
+  aliases: [体重指数, BMI]
   keywords: [身体质量指数, 体质指数, 标准体重, 我算胖吗, 身高体重比, 多少斤正常, 肥胖标准]
 en:
   term: Body mass index (BMI)

@@ -8,5 +8,5 @@ zh-Hans:
 en:
   term: Broad-market index fund
   definition: An index fund buys the shares on a published list instead of paying a manager to choose, so its fees are usually low, and it is broad-market (宽基) when that list spans many industries and companies. A fund tracking the S&P 500 qualifies, for example, while one holding only distillers or chipmakers does not. It softens the blow when one company fails, but your capital is not protected and it falls when the whole market does.
-  aliases: [broad-market index funds, broad-market index fund, broad index funds, broad index fund, index funds, index fund]
+  aliases: [broad index funds, broad index fund, index funds, index fund]
   keywords: [ETF, tracker fund, passive investing, CSI 300, total market, mutual fund, stocks for beginners]

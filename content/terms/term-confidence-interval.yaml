@@ -8,5 +8,5 @@ zh-Hans:
 en:
   term: Confidence interval
   definition: A study measures only a sample of people, so its result comes with a range of values that fit the data, and the narrower this interval, the more precise the result. Daily vitamin C shortens adults' colds by about 8%, for example, with a 95% confidence interval of 3% to 12%, so any true effect in that range is plausible. If the range includes “no difference”, an effect has not been established. The interval reflects the play of chance only, not flaws in the study's design.
-  aliases: [confidence intervals, confidence interval]
+  aliases: [confidence interval]
   keywords: [CI, margin of error, statistically significant, p-value, error bars, uncertainty]

@@ -9,5 +9,5 @@ zh-Hans:
 en:
   term: Joint marital debt
   definition: A joint marital debt (夫妻共同债务) is one that both spouses must repay, and not every debt run up during a marriage qualifies. It covers what both signed or later accepted, what was borrowed for everyday household needs, and what the creditor proves went on your shared life or business. A loan for your child's school fees binds you even if you knew nothing of it, for example, while a large secret loan for gambling should not. Adding your signature or saying “we will pay” can turn your spouse's debt into yours too.
-  aliases: [joint marital debts, joint marital debt, joint debt]
+  aliases: [joint marital debt, joint debts, joint debt]
   keywords: [husband's debt, wife's debt, am I liable, community debt, debt after divorce, spouse borrowed money, hidden loans]

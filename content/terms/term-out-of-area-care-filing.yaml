@@ -11,5 +11,5 @@ zh-Hans:
 en:
   term: Out-of-area care registration
   definition: This registration (异地就医备案) tells your public health insurer in advance that you will be treated outside the area where you are enrolled, so that the hospital bills it directly and you need not pay in full and claim at home. You can file in the insurance app or the national WeChat mini program. There are two categories, reimbursed differently. Parents moving to your city count as long-term residents, for example, while a trip to another province for one operation counts as temporary.
-  aliases: [out-of-area care registration, away-from-home registration, register for care away from home, 国家异地就医备案]
+  aliases: [away-from-home registration, register for care away from home, 国家异地就医备案]
   keywords: [hospital in another city, cross-province, direct billing, use insurance elsewhere, medical travel, yibao]

@@ -8,5 +8,5 @@ zh-Hans:
 en:
   term: Placebo
   definition: A placebo is a pill or injection that looks like the real treatment but has no active ingredient, used for comparison in trials. Symptoms come and go, and expectation changes how they feel, so people given one often improve too. In a trial of glucosamine for knee pain, for example, six in ten of those on the placebo reported relief. A remedy has to do clearly better than that to count as effective, which is why “it worked for me” proves little.
-  aliases: [placebo-controlled, placebos, placebo]
+  aliases: [placebo-controlled, placebo]
   keywords: [placebo effect, sugar pill, dummy pill, sham treatment, all in the mind, power of suggestion]

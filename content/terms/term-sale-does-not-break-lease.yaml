@@ -8,5 +8,5 @@ zh-Hans:
 en:
   term: Sale does not break a lease
   definition: Under this rule (买卖不破租赁), once you have moved in under a lease, it binds anyone who later buys the home. If your landlord sells six months into a two-year lease, for example, you can stay the other eighteen months at the same rent. It does not protect you before you take possession. You may also have to leave if the home was seized before it was let, or is auctioned under an earlier mortgage.
-  aliases: [sale does not break a lease, 买卖不破租赁]
+  aliases: [买卖不破租赁]
   keywords: [landlord selling, new owner, sitting tenant, flat sold, apartment sold, do I have to move, tenant rights]

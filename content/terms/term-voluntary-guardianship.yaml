@@ -8,5 +8,5 @@ zh-Hans:
 en:
   term: Guardianship by advance appointment
   definition: In this arrangement (意定监护), an adult of sound mind agrees in writing with a trusted person or organisation that they will act as guardian if the adult later loses some or all mental capacity. The choice need not be a relative, and it overrides the default order of spouse, parents and children. A man living alone might name the niece who looks in on him, for example, and keep running his own affairs unless dementia makes that impossible. Notarising it is optional but heads off disputes.
-  aliases: [guardianship by advance appointment, voluntary guardianship, guardianship agreement]
+  aliases: [voluntary guardianship, guardianship agreement]
   keywords: [voluntary guardianship, lasting power of attorney, health care proxy, next of kin, who decides for me, ageing without children]
