@@ -10,8 +10,8 @@ export function createTermPattern(termId: string, aliases: string[]): TermPatter
   const alternatives = [...aliases]
     .sort((first, second) => second.length - first.length)
     .map(alias => alias.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  // The lookarounds reject a match inside a Latin word or inside a 《statute title》.
-  const source = `(?<![a-z])(?:${alternatives.join('|')})(?![a-z])(?![^《]*》)`;
+  // The lookarounds reject a match inside a Latin word or inside a statute's title.
+  const source = `(?<![a-z])(?:${alternatives.join('|')})(?![a-z]| Law\\b|[^《]*》)`;
   return { termId, pattern: new RegExp(source, 'i') };
 }
 

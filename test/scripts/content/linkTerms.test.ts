@@ -12,7 +12,8 @@ test.each([
   ['a longer word', 'An illegal aide'],
   ['a heading', '## Legal aid'],
   ['a link', '[Ask for legal aid](app://item/apply)'],
-  ['a statute title', '《法律援助法》'],
+  ['a Chinese statute title', '《法律援助法》'],
+  ['an English statute title', 'The Legal Aid Law'],
 ])('a mention inside %s is not linked', (_name, markdown) => {
   expect(linkTerms(markdown, PATTERNS)).toBe(markdown);
 });
