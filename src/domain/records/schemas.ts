@@ -20,7 +20,8 @@ import {
 
 /** `toISOString` uses another format for later years. */
 const MAX_YEAR = 9999;
-const DATE_TIME_PATTERN = /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
+const DATE_TIME_PATTERN =
+  /^[1-9]\d{3}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d(:?\d\d)?)$/;
 
 /** Converts an ISO 8601 date-time with any UTC offset to a Timestamp, and other values to undefined. */
 function normalizeTimestamp(value: unknown): Timestamp | null | undefined {
