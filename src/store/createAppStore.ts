@@ -4,7 +4,7 @@ import { loadContent } from '@/content/loadContent';
 import { matchLanguage } from '@/domain/content/language';
 import { createDefaultSettings, EMPTY_RECORDS } from '@/domain/records/defaults';
 import type { PersonalRecords, RecordsUpdate, Settings } from '@/domain/records/types';
-import type { Services } from '@/services/types';
+import type { DeviceService, FileService, Services } from '@/services/types';
 import { readStorage, type StoredData } from './readStorage';
 import { createReminderSync, type ReminderStatus } from './syncReminders';
 import { createWidgetSync } from './syncWidgets';
@@ -38,7 +38,15 @@ export interface AppStore {
   clearAllData(): Promise<boolean>;
 }
 
-export function createAppStore(services: Services): AppStore {
+export interface StoreServices extends Pick<
+  Services,
+  'storage' | 'reminders' | 'widgets' | 'clock'
+> {
+  files: Pick<FileService, 'clearCache'>;
+  device: Pick<DeviceService, 'getLanguageTags' | 'createUuid'>;
+}
+
+export function createAppStore(services: StoreServices): AppStore {
   const { storage, clock, device, reminders, files } = services;
   const reminderSync = createReminderSync(reminders);
   const widgetSync = createWidgetSync(services.widgets);
