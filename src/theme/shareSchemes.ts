@@ -163,3 +163,10 @@ export const CARD_TEXT_VARIANTS = {
 };
 
 export type CardTextVariant = keyof typeof CARD_TEXT_VARIANTS;
+
+/** Limits the font step's effect on the header and footer, which must leave a page room for its body. */
+export const MAX_CARD_FONT_SCALES: Partial<Record<CardTextVariant, number>> = {
+  title: 1.3,
+  label: 1.3,
+  caption: 1.15,
+};

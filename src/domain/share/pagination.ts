@@ -45,7 +45,7 @@ function paginateBlocks(blocks: CardBlock[], metrics: CardMetrics): Page[] {
   const groups = groupHeadings(blocks).flatMap(group => splitOversizedGroup(group, metrics));
   let page: Page = { blocks: [], height: metrics.firstHeaderHeight + metrics.footerHeight };
   const pages = [page];
-  for (const group of groups) {
+  for (const group of attachSources(groups, metrics)) {
     const groupHeight = sumHeights(group, metrics);
     if (page.height + groupHeight > MAX_PAGE_HEIGHT) {
       page = { blocks: [], height: metrics.runningHeaderHeight + metrics.footerHeight };
@@ -73,8 +73,8 @@ function groupHeadings(blocks: CardBlock[]): CardBlock[][] {
 
 /** Splits the last block of `group` until each part fits a page. One that cannot be split stays whole. */
 function splitOversizedGroup(group: CardBlock[], metrics: CardMetrics): CardBlock[][] {
-  const capacity = MAX_PAGE_HEIGHT - metrics.runningHeaderHeight - metrics.footerHeight;
-  const parts = sumHeights(group, metrics) > capacity && splitBlock(group[group.length - 1]);
+  const parts =
+    sumHeights(group, metrics) > getPageCapacity(metrics) && splitBlock(group[group.length - 1]);
   if (!parts) {
     return [group];
   }
@@ -82,6 +82,19 @@ function splitOversizedGroup(group: CardBlock[], metrics: CardMetrics): CardBloc
     ...splitOversizedGroup([...group.slice(0, -1), parts[0]], metrics),
     ...splitOversizedGroup([parts[1]], metrics),
   ];
+}
+
+/** Joins the sources to the preceding group if both fit a page, so that the last page has other text too. */
+function attachSources(groups: CardBlock[][], metrics: CardMetrics): CardBlock[][] {
+  const lastBlocks = groups.slice(-2).flat();
+  const hasSources = lastBlocks.some(block => block.type === 'sources');
+  return hasSources && sumHeights(lastBlocks, metrics) <= getPageCapacity(metrics)
+    ? [...groups.slice(0, -2), lastBlocks]
+    : groups;
+}
+
+function getPageCapacity(metrics: CardMetrics): number {
+  return MAX_PAGE_HEIGHT - metrics.runningHeaderHeight - metrics.footerHeight;
 }
 
 function sumHeights(blocks: CardBlock[], metrics: CardMetrics): number {

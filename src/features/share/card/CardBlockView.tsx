@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CardBlock, ListItemBlock, SectionBlock, SourcesBlock } from '@/domain/share/types';
 import { useTranslator } from '@/hooks/useLanguage';
@@ -34,7 +34,11 @@ const SECTION_KEYS = {
 } as const satisfies Record<SectionBlock['name'], ParseKeys>;
 
 /** A block with its margins. Its height does not depend on its neighbours or its page. */
-export function CardBlockView({ block }: { block: CardBlock }): ReactNode {
+export const CardBlockView = memo(function CardBlockView({
+  block,
+}: {
+  block: CardBlock;
+}): ReactNode {
   return (
     <View
       style={{
@@ -45,7 +49,7 @@ export function CardBlockView({ block }: { block: CardBlock }): ReactNode {
       <BlockContent block={block} />
     </View>
   );
-}
+});
 
 function BlockContent({ block }: { block: CardBlock }): ReactNode {
   const t = useTranslator();
@@ -101,7 +105,11 @@ function ListItem({ marker, text }: ListItemBlock): ReactNode {
   const { toScaledPoints } = useCardTokens();
   return (
     <View className="flex-row">
-      <CardText weight="bold" color="accent" style={{ minWidth: toScaledPoints(54) }}>
+      <CardText
+        weight="bold"
+        color="accent"
+        style={{ minWidth: toScaledPoints(54), paddingRight: toPoints(10) }}
+      >
         {marker}
       </CardText>
       <CardText className="flex-1">{text}</CardText>

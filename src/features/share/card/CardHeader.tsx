@@ -67,7 +67,8 @@ export function RunningHeader({ entry }: { entry: ContentEntry }): ReactNode {
         <IconText icon="call" variant="label" weight="bold" color={color}>
           {t('emergency.call', {
             number: entry.phoneNumbers.map(phone => phone.number).join(' / '),
-          })}
+          })}{' '}
+          · {t('content.mainland')}
         </IconText>
       )}
     </View>

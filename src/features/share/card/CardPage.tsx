@@ -21,6 +21,7 @@ export function CardPage({ ref, entry, page, pageIndex, pageCount }: CardPagePro
   return (
     <View
       ref={ref}
+      testID="card-page"
       collapsable={false}
       className="justify-between"
       style={{

@@ -5,6 +5,7 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useTokens } from '@/hooks/useTokens';
 import {
   CARD_TEXT_VARIANTS,
+  MAX_CARD_FONT_SCALES,
   SHARE_SCHEMES,
   type CardTextVariant,
   type ShareColors,
@@ -36,7 +37,8 @@ export function useCardTokens(): CardTokens {
   const schemeName = useRequiredContext(ShareSchemeContext, 'ShareSchemeContext');
   const { colorScheme, colors, fontScale } = useTokens();
   const script = useLanguage() === 'en' ? 'latin' : 'han';
-  const toScaledPoints = (pixels: number) => toPoints(Math.round(pixels * fontScale));
+  const toScaledPoints = (pixels: number, maxScale = fontScale) =>
+    toPoints(Math.round(pixels * Math.min(fontScale, maxScale)));
   return {
     schemeName,
     colors: {
@@ -49,7 +51,11 @@ export function useCardTokens(): CardTokens {
     toScaledPoints,
     getTextMetrics(variant) {
       const { size, lineHeight } = CARD_TEXT_VARIANTS[variant][script];
-      return { fontSize: toScaledPoints(size), lineHeight: toScaledPoints(lineHeight) };
+      const maxScale = MAX_CARD_FONT_SCALES[variant];
+      return {
+        fontSize: toScaledPoints(size, maxScale),
+        lineHeight: toScaledPoints(lineHeight, maxScale),
+      };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import type { ContentEntry } from '@/domain/content/types';
@@ -8,6 +9,7 @@ import { toPoints } from '../card/cardTokens';
 
 // In points.
 const SPACING = 16;
+const MIN_PREVIEW_WIDTH = 160;
 const MAX_PREVIEW_WIDTH = 460;
 /** Leaves room for the edge of the next page. */
 const MAX_WIDTH_RATIO = 0.82;
@@ -20,13 +22,13 @@ interface CardPreviewProps {
 }
 
 /**
- * Shows the same views that are captured: one image scrolls vertically, several horizontally.
+ * Shows the same views that are captured, in a row if whole pages are legible, otherwise in a column.
  * Each view's parent is scaled, not the view, and a capture ignores the transforms of ancestors.
  */
 export function CardPreview({ entry, pages, viewport, setPageView }: CardPreviewProps): ReactNode {
   const t = useTranslator();
-  const isHorizontal = pages.length > 1;
   const wholePageWidth = ((viewport.height - 2 * SPACING) * CARD_WIDTH) / MAX_PAGE_HEIGHT;
+  const isHorizontal = pages.length > 1 && wholePageWidth >= MIN_PREVIEW_WIDTH;
   const width = Math.min(
     MAX_PREVIEW_WIDTH,
     viewport.width * MAX_WIDTH_RATIO,
@@ -41,7 +43,10 @@ export function CardPreview({ entry, pages, viewport, setPageView }: CardPreview
       horizontal={isHorizontal}
       contentContainerClassName="grow items-center justify-center"
     >
-      <View className="flex-row items-start" style={{ gap: SPACING, padding: SPACING }}>
+      <View
+        className={clsx('items-start', isHorizontal && 'flex-row')}
+        style={{ gap: SPACING, padding: SPACING }}
+      >
         {pages.map((page, pageIndex) => (
           <View
             key={pageIndex}

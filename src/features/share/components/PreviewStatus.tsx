@@ -29,7 +29,7 @@ export function PreviewStatus({ isLoading, pageCount, progress }: PreviewStatusP
       accessible
       role="status"
       aria-live="polite"
-      className="flex-row items-center justify-center gap-1.5 bg-surface px-3 py-1.5"
+      className="flex-row items-center justify-center gap-1.5 border-t border-border bg-surface px-3 py-1.5"
     >
       {progress && (
         <View

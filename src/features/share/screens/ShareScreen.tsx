@@ -15,7 +15,7 @@ import { createCardBlocks } from '@/domain/share/cardBlocks';
 import { useSelector } from '@/hooks/useAppContext';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
-import { useIsCompact, useIsWide } from '@/hooks/useLayout';
+import { useIsCompact } from '@/hooks/useLayout';
 import { useTokens } from '@/hooks/useTokens';
 import { ShareSchemeContext } from '../card/cardTokens';
 import { CardMeasurer } from '../components/CardMeasurer';
@@ -36,7 +36,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
   const t = useTranslator();
   const { colors } = useTokens();
   const { width, height } = useWindowDimensions();
-  const isSideBySide = useIsWide() || width > height;
+  const isSideBySide = width > height;
   const isCompact = useIsCompact();
   const library = useLibrary();
   const entry = getEntry(library, route.params.contentId);
@@ -60,8 +60,8 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
         <TopBar title={t('share.title')} isModal />
         <View
           className={clsx(
-            'w-full max-w-wide flex-1 self-center px-4',
-            isSideBySide ? 'flex-row gap-5 pb-4' : 'gap-3',
+            'w-full flex-1 self-center px-4',
+            isSideBySide ? 'max-w-wide flex-row gap-5 pb-4' : 'max-w-reading gap-3',
           )}
         >
           <View className="flex-1 overflow-hidden rounded-sheet border border-border bg-border">
@@ -84,7 +84,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
             <PreviewStatus isLoading={isLoading} pageCount={pages.length} progress={progress} />
           </View>
           <ScrollView
-            className={clsx('grow-0', isSideBySide ? 'w-[340px]' : 'max-h-[55%]')}
+            className={clsx('grow-0', isSideBySide ? 'w-[340px]' : 'max-h-[52%]')}
             contentContainerClassName="pb-3"
           >
             <ShareOptionsForm
