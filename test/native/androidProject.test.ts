@@ -106,7 +106,16 @@ test('the manifest requests only the permissions in use', () => {
     'VIBRATE',
     'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE',
+    'READ_EXTERNAL_STORAGE',
   ]);
+});
+
+test('both storage permissions end at Android 9', () => {
+  const maxSdkVersions = readElements(MANIFEST, 'uses-permission')
+    .filter(element => element.getAttribute('android:name').endsWith('_EXTERNAL_STORAGE'))
+    .map(element => element.getAttribute('android:maxSdkVersion'));
+
+  expect(maxSdkVersions).toEqual(['28', '28']);
 });
 
 test('the release manifest removes the INTERNET permission', () => {

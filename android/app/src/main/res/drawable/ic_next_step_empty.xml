@@ -8,7 +8,7 @@
         android:fillColor="@color/muted"
         android:pathData="M0,22 a22,22 0 1 0 44,0 a22,22 0 1 0 -44,0 z" />
     <path
-        android:pathData="M13,23 l5,5 M19,23 l5,5 l8,-11 M23,21 l3,-4"
+        android:pathData="M15,23 l5,5 l9,-11"
         android:strokeColor="@color/secondary"
         android:strokeLineCap="round"
         android:strokeLineJoin="round"
