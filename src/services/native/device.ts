@@ -13,12 +13,8 @@ export const device: DeviceService = {
 
   setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
 
-  // The compression pacer must also vibrate in silent mode and with touch feedback turned off.
-  triggerHaptic: () =>
-    HapticFeedback.trigger('impactHeavy', {
-      enableVibrateFallback: true,
-      ignoreAndroidSystemSettings: true,
-    }),
+  // The compression pacer must also vibrate in silent mode.
+  triggerHaptic: () => HapticFeedback.trigger('impactHeavy', { ignoreAndroidSystemSettings: true }),
 
   subscribeToLifecycle(listener) {
     const subscription = AppState.addEventListener('change', state => {
