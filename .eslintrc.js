@@ -36,7 +36,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'coverage/', 'test-results/'],
+  ignorePatterns: ['/android/', 'build/', 'coverage/', '/ios/', 'test-results/', 'vendor/'],
   settings: { 'import/resolver': { typescript: {} } },
   rules: {
     'import/no-duplicates': 'error',

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogProvider } from '@/components/common/DialogProvider';
 import { RenderErrorView } from '@/components/common/RenderErrorView';
 import { ToastHost } from '@/components/common/ToastHost';
@@ -27,7 +27,7 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <AppContext value={context}>
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <TokensProvider>
               <DialogProvider>

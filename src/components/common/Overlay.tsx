@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTokens } from '@/hooks/useTokens';
@@ -31,7 +32,7 @@ export function Overlay({
     >
       {/* A Modal has its own view root, so it declares the theme variables again. */}
       <View style={variables} className="flex-1 bg-backdrop" onAccessibilityEscape={onClose}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
           <View
             className={clsx(
               'flex-1 items-center',

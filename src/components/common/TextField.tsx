@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTokens } from '@/hooks/useTokens';
 import { Icon } from './Icon';
 import { MAX_SYSTEM_FONT_SCALE, Text } from './Text';
@@ -16,8 +16,13 @@ export function ThemedInput({
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       placeholderTextColor={colors.tertiary}
       cursorColor={colors.primary}
-      className={clsx('text-heading text-foreground', className)}
-      style={{ fontFamily: fontFamilies.regular }}
+      // iOS misaligns the text of a single-line input that has a line height.
+      className={clsx(
+        props.multiline ? 'text-heading' : 'text-[length:var(--font-size-heading)]',
+        'text-foreground',
+        className,
+      )}
+      style={[styles.input, { fontFamily: fontFamilies.regular }]}
       {...props}
     />
   );
@@ -79,3 +84,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
     </View>
   );
 }
+
+// On Android, the font padding of Noto Sans would nearly triple the input's height.
+const styles = StyleSheet.create({ input: { includeFontPadding: false } });
