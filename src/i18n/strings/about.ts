@@ -48,13 +48,13 @@ export const about = defineStrings({
     regionBody:
       '無論使用哪種語言，法規、辦事流程、價格和電話號碼都以中國大陸為準。請留意每條內容的日期和適用條件，並核對當地最新規定。',
     methodTitle: '內容是怎麼來的',
-    methodBody: '正文由 AI 模型撰寫，並由 AI 模型對照下面的參考資料核對，未經醫生或律師審閱。',
+    methodBody: '內文由 AI 模型撰寫，並由 AI 模型對照下面的參考資料核對，未經醫生或律師審閱。',
     privacyTitle: '記錄只屬於你',
     privacyBody:
       '沒有帳號、廣告和追蹤，也不收集任何資料。記錄儲存在本機，只有你主動匯出或分享時才會離開這部裝置。',
     creditTitle: '致謝',
     creditBody:
-      '事實、資料和引文取自劉宇航的《高性價比人生指南》（CC BY 4.0 許可），所用版本由 htlb-dataset 於 2027 年 1 月 2 日整理。錦囊的正文均為重新撰寫。字型 Inter 和 Noto Sans 依 SIL 開放字型許可使用，圖示 Ionicons 依 MIT 許可使用。',
+      '事實、數據和引文取自劉宇航的《高性價比人生指南》（CC BY 4.0 授權），所用版本由 htlb-dataset 於 2027 年 1 月 2 日整理。錦囊的內文均為重新撰寫。字型 Inter 和 Noto Sans 依 SIL 開放字型授權使用，圖示 Ionicons 依 MIT 授權使用。',
     referenceLink: '《高性價比人生指南》',
     datasetLink: 'htlb-dataset 資料集',
     licenseLink: 'CC BY 4.0 授權條款',

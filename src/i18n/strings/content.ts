@@ -48,7 +48,7 @@ export const content = defineStrings({
   },
   'zh-Hant': {
     item: '建議',
-    scenario: '場景',
+    scenario: '情境',
     article: '文章',
     term: '術語',
     emergency: '緊急情況',

@@ -50,7 +50,7 @@ export const emergency = defineStrings({
     illness: '突發急症',
     injury: '受傷與意外',
     child: '嬰幼兒與孕產婦',
-    hazard: '火災、燃氣與災害',
+    hazard: '火災、瓦斯與災害',
     warnings: '這些不要做',
     related: '如果情況變了',
     background: '說明與來源',

@@ -30,14 +30,14 @@ export const home = defineStrings({
   'zh-Hant': {
     title: '今天',
     emergency: '急救',
-    searchPrompt: '遇到什麼事了？比如「押金不退」',
+    searchPrompt: '遇到什麼事了？例如「押金不退」',
     dailyPick: '今日一條',
     continueReading: '繼續閱讀',
     nextSteps: '接下來要做',
     firstSteps: '從這三件小事開始',
-    nothingDue: '眼下沒有待辦',
-    nothingDueDetail: '去場景裡找找下一步',
-    topics: '按主題看',
+    nothingDue: '目前沒有待辦',
+    nothingDueDetail: '去情境裡找找下一步',
+    topics: '依主題瀏覽',
     commonSituations: '常見的事',
   },
 });

@@ -28,7 +28,7 @@ export const scenarios = defineStrings({
     scenarioCount_one: '{{count}} 個',
     scenarioCount_other: '{{count}} 個',
     steps: '現在先做這些',
-    items: '按順序看這些建議',
+    items: '依序看這些建議',
     addAll: '把這 {{count}} 條加入清單',
     addRemaining_one: '把其餘 {{count}} 條加入清單',
     addRemaining_other: '把其餘 {{count}} 條加入清單',

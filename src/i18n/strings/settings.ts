@@ -58,7 +58,7 @@ export const settings = defineStrings({
     records: '你的記錄',
     recordsNote: '記錄只儲存在本機，不會進入任何雲端備份。換手機之前，請先匯出一份。',
     clearAll: '清除全部個人資料',
-    clearAllMessage: '本機上的行動、備註、提醒、收藏、閱讀記錄和設定都會被刪除，無法恢復。',
+    clearAllMessage: '本機上的行動、備註、提醒、收藏、閱讀記錄和設定都會被刪除，無法復原。',
     clearAllWord: '刪除',
     clearAllPrompt: '輸入「{{word}}」以確認',
     clearAllConfirm: '全部清除',

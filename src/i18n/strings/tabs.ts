@@ -16,7 +16,7 @@ export const tabs = defineStrings({
   'zh-Hant': {
     home: '首頁',
     chapters: '章節',
-    scenarios: '場景',
+    scenarios: '情境',
     myList: '清單',
   },
 });
