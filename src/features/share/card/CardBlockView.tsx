@@ -34,22 +34,16 @@ const SECTION_KEYS = {
 } as const satisfies Record<SectionBlock['name'], ParseKeys>;
 
 /** A block with its margins. Its height does not depend on its neighbours or its page. */
-export const CardBlockView = memo(function CardBlockView({
-  block,
-}: {
-  block: CardBlock;
-}): ReactNode {
-  return (
-    <View
-      style={{
-        paddingHorizontal: toPoints(CARD_MARGIN),
-        paddingTop: toPoints(TOP_PADDINGS[block.type]),
-      }}
-    >
-      <BlockContent block={block} />
-    </View>
-  );
-});
+export const CardBlockView = memo(({ block }: { block: CardBlock }): ReactNode => (
+  <View
+    style={{
+      paddingHorizontal: toPoints(CARD_MARGIN),
+      paddingTop: toPoints(TOP_PADDINGS[block.type]),
+    }}
+  >
+    <BlockContent block={block} />
+  </View>
+));
 
 function BlockContent({ block }: { block: CardBlock }): ReactNode {
   const t = useTranslator();
