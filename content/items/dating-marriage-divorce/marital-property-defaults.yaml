@@ -5,6 +5,7 @@ updatedOn: 2027-01-02
 links:
   - url: https://flk.npc.gov.cn/detail?title=%E4%B8%AD%E5%8D%8E%E4%BA%BA%E6%B0%91%E5%85%B1%E5%92%8C%E5%9B%BD%E6%B0%91%E6%B3%95%E5%85%B8&id=ff808081729d1efe01729d50b5c500bf
     label: { zh-Hans: 《民法典》婚姻家庭编, en: 'Civil Code, book on marriage and family (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 婚后收入默认共有，想各归各就签协议
   body: |

@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 救助管理办法实施细则, en: 'Implementing rules for relief stations (in Chinese)' }
   - url: https://www.gov.cn/zhengce/zhengceku/2022-12/11/content_5731351.htm
     label: { zh-Hans: 民政部冬季专项救助通知（2022）, en: 'Winter relief notice, 2022 (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 没钱吃饭、没处过夜，去救助站
   body: |

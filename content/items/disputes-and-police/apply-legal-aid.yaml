@@ -5,6 +5,7 @@ updatedOn: 2027-01-02
 links:
   - url: https://www.beijing.gov.cn/zhengce/zhengcefagui/qtwj/202504/t20250402_4053713.html
     label: { zh-Hans: 《法律援助法》, en: 'Legal Aid Law (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 请不起律师，打 12348 申请法律援助
   body: |

@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: 《刑事诉讼法》第一百一十二、一百一十三条, en: 'Criminal Procedure Law, articles 112 and 113 (in Chinese)' }
   - url: https://www.gov.cn/gongbao/content/2020/content_5549884.htm
     label: { zh-Hans: 《公安机关办理刑事案件程序规定》, en: 'Police rules for criminal cases (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 报案拿回执，不立案 7 日内提复议
   body: |

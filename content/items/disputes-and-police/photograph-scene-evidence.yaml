@@ -5,6 +5,7 @@ updatedOn: 2027-01-02
 links:
   - url: https://www.court.gov.cn/zixun/xiangqing/212721.html
     label: { zh-Hans: 最高法民事诉讼证据规定第十四、十五条, en: 'Rules on civil evidence, articles 14 and 15 (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 出事后拍现场，由远到近，留好原图
   body: |

@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: 民事诉讼法司法解释第一百零六条, en: 'Civil procedure interpretation, article 106 (in Chinese)' }
   - url: https://www.court.gov.cn/zixun/xiangqing/212721.html
     label: { zh-Hans: 最高法民事诉讼证据规定, en: 'Rules on civil evidence (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 谈欠款、赔偿、离职时，全程录音
   body: |

@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 《刑法》第二十条, en: 'Criminal Law, article 20 (in Chinese)' }
   - url: https://www.spp.gov.cn/spp/jczdal/201812/t20181219_402920.shtml
     label: { zh-Hans: 最高检正当防卫指导性案例, en: 'Guiding cases on self-defence, 2018 (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 走不掉可以自卫，危险一停就收手
   body: |

@@ -5,6 +5,7 @@ updatedOn: 2027-01-02
 links:
   - url: https://www.moj.gov.cn/pub/sfbgw/zwxxgk/fdzdgknr/fdzdgknrtzwj/201908/P020210316701681025917.pdf
     label: { zh-Hans: 《人体损伤致残程度分级》, en: 'National standard for grading disability from injury (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 伤情稳定了，再去评伤残等级
   body: |

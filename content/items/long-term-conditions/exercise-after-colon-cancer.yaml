@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: CHALLENGE 结肠癌运动试验（2025）, en: 'CHALLENGE trial of exercise after colon cancer, 2025' }
   - url: https://clinicaltrials.gov/study/NCT00819208
     label: { zh-Hans: CHALLENGE 试验方案与入组条件, en: CHALLENGE protocol and eligibility }
+isSensitive: true
 zh-Hans:
   title: 结肠癌化疗后，跟着指导练三年
   body: |

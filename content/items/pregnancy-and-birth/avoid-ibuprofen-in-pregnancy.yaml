@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 美国 FDA 对乙酰氨基酚声明（2025）, en: 'US FDA statement on paracetamol, 2025' }
   - url: https://www.ema.europa.eu/en/news/use-paracetamol-during-pregnancy-unchanged-eu
     label: { zh-Hans: 欧洲药品管理局：孕期用对乙酰氨基酚, en: European Medicines Agency on paracetamol in pregnancy }
+isSensitive: true
 zh-Hans:
   title: 孕 20 周起，不要自行吃布洛芬
   body: |

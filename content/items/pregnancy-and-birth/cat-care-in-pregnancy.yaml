@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 欧洲孕妇弓形虫感染来源研究（2000）, en: 'European study of toxoplasma sources, 2000' }
   - url: https://www.nhs.uk/conditions/toxoplasmosis/
     label: { zh-Hans: 英国 NHS：弓形虫病, en: NHS on toxoplasmosis }
+isSensitive: true
 zh-Hans:
   title: 怀孕可以留着猫，猫砂交给家人
   body: |

@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: 美国预防服务工作组筛查建议（2021）, en: 'US Preventive Services Task Force screening advice, 2021' }
   - url: https://www.cdc.gov/diabetes/about/gestational-diabetes.html
     label: { zh-Hans: 美国疾控中心：妊娠期糖尿病, en: US CDC on gestational diabetes }
+isSensitive: true
 zh-Hans:
   title: 怀孕满 24 周，做一次糖尿病筛查
   body: |

@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 美国孕期睡姿跟踪研究（2019）, en: 'US prospective study of sleep position, 2019' }
   - url: https://www.nhs.uk/conditions/stillbirth/
     label: { zh-Hans: 英国 NHS：死胎, en: NHS on stillbirth }
+isSensitive: true
 zh-Hans:
   title: 孕 28 周起侧身入睡，左右都行
   body: |

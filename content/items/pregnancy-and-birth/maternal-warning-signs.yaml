@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: 美国疾控中心：孕产期紧急信号, en: US CDC urgent maternal warning signs }
   - url: https://www.who.int/news-room/fact-sheets/detail/maternal-mortality
     label: { zh-Hans: 世卫组织：孕产妇死亡, en: WHO fact sheet on maternal mortality }
+isSensitive: true
 zh-Hans:
   title: 孕期产后有这些症状，立刻就医
   body: |

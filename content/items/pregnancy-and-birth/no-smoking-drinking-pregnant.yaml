@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: 美国疾控中心：孕期吸烟, en: US CDC on smoking in pregnancy }
   - url: https://www.cdc.gov/alcohol-pregnancy/about/index.html
     label: { zh-Hans: 美国疾控中心：孕期饮酒, en: US CDC on alcohol in pregnancy }
+isSensitive: true
 zh-Hans:
   title: 怀孕后烟酒全停，家人别在屋里抽
   body: |

@@ -5,6 +5,7 @@ updatedOn: 2027-01-02
 links:
   - url: https://www.uspreventiveservicestaskforce.org/uspstf/recommendation/low-dose-aspirin-use-for-the-prevention-of-morbidity-and-mortality-from-preeclampsia-preventive-medication
     label: { zh-Hans: 美国预防服务工作组阿司匹林建议（2021）, en: 'US Preventive Services Task Force aspirin advice, 2021' }
+isSensitive: true
 zh-Hans:
   title: 子痫前期高危，问医生要不要吃阿司匹林
   body: |

@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 南非孕妇流感疫苗试验（2014）, en: 'South African trial of flu vaccine in pregnancy, 2014' }
   - url: https://doi.org/10.1016/j.vaccine.2019.09.035
     label: { zh-Hans: 流感疫苗与流产的后续研究（2019）, en: 'Follow-up study of flu vaccine and miscarriage, 2019' }
+isSensitive: true
 zh-Hans:
   title: 孕期打流感疫苗，一针护两人
   body: |

@@ -9,6 +9,7 @@ links:
     label: { zh-Hans: 英国 NHS：孕期要避开的食物, en: NHS on foods to avoid in pregnancy }
   - url: https://www.cfsa.net.cn/UpLoadFiles/news/upload/2022/2022-11/2d42f8f4-b6c4-47bd-956d-e24ff650e917.pdf
     label: { zh-Hans: 熟肉制品李斯特菌风险评估, en: Risk assessment of listeria in cooked meats (in Chinese) }
+isSensitive: true
 zh-Hans:
   title: 孕期吃熟食剩菜，先热到冒气
   body: |

@@ -7,6 +7,7 @@ links:
     label: { zh-Hans: 《国家基本公共卫生服务规范（第三版）》, en: 'National basic public health service standards (in Chinese)' }
   - url: https://www.gov.cn/zhengce/202505/content_7022301.htm
     label: { zh-Hans: 国家医保局生育保险问答（2025）, en: 'Official maternity insurance Q&A, 2025 (in Chinese)' }
+isSensitive: true
 zh-Hans:
   title: 孕 13 周前建册，领 5 次免费产检
   body: |
