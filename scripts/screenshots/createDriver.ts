@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 import { loadContent } from '@/content/loadContent';
 import { serializeBackup } from '@/domain/backup/exportFile';
-import { getEntry, getEntryTitle } from '@/domain/content/library';
+import { getTitleById } from '@/domain/content/library';
 import type { Language } from '@/domain/content/types';
 import { getTranslator, type Translator } from '@/i18n/translator';
 import { createSampleRecords } from '../../dev/sampleRecords';
@@ -40,7 +40,7 @@ export function createDriver(page: Page, language: Language): Driver {
     sampleBackupText: serializeBackup(createSampleRecords(new Date(), language), new Date()),
     pressControl,
     pressEntry: id =>
-      pressByPrefix(library.chaptersById.get(id)?.title ?? getEntryTitle(getEntry(library, id))),
+      pressByPrefix(library.chaptersById.get(id)?.title ?? getTitleById(library, id)),
     async importFile(text) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),

@@ -1,5 +1,5 @@
 import { getEntry } from './content/library';
-import type { Favorite, FavoriteGroup, RecordsUpdate } from './records/types';
+import type { Favorite, FavoriteGroup, RecordsUpdate, Timestamp } from './records/types';
 
 export const DEFAULT_GROUP_ID = '00000000-0000-0000-0000-000000000000';
 
@@ -20,13 +20,22 @@ export function renumberGroups(groups: Omit<FavoriteGroup, 'order'>[]): Favorite
   return groups.map((group, order) => ({ ...group, order }));
 }
 
-/** Adds the entry to the group, or moves it there from another group. */
-export function saveFavorite(contentId: string, groupId: string): RecordsUpdate {
+/** Adds the entry to the group, or moves it there from another group. `addedAt` defaults to now. */
+export function saveFavorite(
+  contentId: string,
+  groupId: string,
+  addedAt?: Timestamp,
+): RecordsUpdate {
   return (records, { library, now }) => ({
     ...records,
     favorites: [
       ...records.favorites.filter(favorite => favorite.contentId !== contentId),
-      { contentId, contentType: getEntry(library, contentId).type, groupId, addedAt: now },
+      {
+        contentId,
+        contentType: getEntry(library, contentId).type,
+        groupId,
+        addedAt: addedAt ?? now,
+      },
     ],
   });
 }
@@ -57,10 +66,10 @@ export function renameGroup(groupId: string, name: string): RecordsUpdate {
   });
 }
 
-export function moveGroup(fromIndex: number, toIndex: number): RecordsUpdate {
+export function moveGroup(groupId: string, toIndex: number): RecordsUpdate {
   return records => {
-    const groups = sortGroups(records.favoriteGroups);
-    const movedGroups = groups.splice(fromIndex, 1);
+    const groups = sortGroups(records.favoriteGroups).filter(group => group.id !== groupId);
+    const movedGroups = records.favoriteGroups.filter(group => group.id === groupId);
     groups.splice(toIndex, 0, ...movedGroups);
     return { ...records, favoriteGroups: renumberGroups(groups) };
   };

@@ -1,6 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { getDueActions, getVisibleActions } from './actions/queries';
-import { getChapter, getEntry, getEntryTitle, type Library } from './content/library';
+import {
+  getChapter,
+  getEntry,
+  getEntryTitle,
+  getPublicTitle,
+  type Library,
+} from './content/library';
 import type { ContentEntry } from './content/types';
 import { formatDateKey, getDailyPick } from './dailyPick';
 import { createActionUrl, createItemUrl } from './deepLinks';
@@ -61,10 +67,9 @@ export function createNextStepEntry(
   if (!action) {
     return null;
   }
-  const item = getEntry(library, action.contentId);
   return {
     id: action.id,
-    title: item.isSensitive ? neutralTitle : getEntryTitle(item),
+    title: getPublicTitle(getEntry(library, action.contentId), neutralTitle),
     subtitle: action.reminderAt ? formatReminder(action.reminderAt) : '',
     url: createActionUrl(action.id),
   };

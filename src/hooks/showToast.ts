@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { IconName } from '@/domain/content/types';
 
@@ -21,5 +21,7 @@ export function showToast(content: ToastContent): void {
 }
 
 export function showErrorToast(message: string): void {
+  // On Android the keyboard would cover the toast.
+  Keyboard.dismiss();
   showToast({ icon: 'alert-circle-outline', message });
 }

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+import { hasRecentCompletion } from '@/domain/actions/queries';
 import { hasActiveReminder } from '@/domain/actions/reminders';
 import {
   addActions,
   editAction,
-  removeActions,
+  removeAction,
+  removeUneditedActions,
   restoreAction,
   type ActionFields,
   type NewAction,
@@ -28,7 +30,7 @@ export function useActionCommands(): ActionCommands {
   const t = useTranslator();
   const store = useAppStore();
   const navigation = useAppNavigation();
-  const { systemSettings } = useServices();
+  const { clock, systemSettings } = useServices();
 
   return useMemo(() => {
     const { updateRecords } = store;
@@ -37,15 +39,10 @@ export function useActionCommands(): ActionCommands {
       onPress: () => updateRecords(update),
     });
 
-    /** Requests permission, then warns if a reminder of `contentIds` has no notification. */
-    async function activateReminders(contentIds: string[]): Promise<void> {
+    /** Requests permission, then warns if the reminder of `contentId` has no notification. */
+    async function activateReminder(contentId: string): Promise<void> {
       await store.requestReminderPermission();
-      const { records, reminderStatus } = store.state.getState();
-      const isBlocked = records.actionEntries.some(
-        entry =>
-          contentIds.includes(entry.contentId) && reminderStatus.blockedEntryIds.includes(entry.id),
-      );
-      if (isBlocked) {
+      if (store.state.getState().reminderStatus.blockedItemIds.includes(contentId)) {
         showToast({
           icon: 'notifications-off-outline',
           message: t('reminders.off'),
@@ -65,7 +62,7 @@ export function useActionCommands(): ActionCommands {
             message: t('actions.added', { count: 1 }),
             action: {
               label: t('actions.setReminder'),
-              onPress: () => navigation.push('ActionEditor', { contentId }),
+              onPress: () => navigation.navigate('ActionEditor', { contentId }, { pop: true }),
             },
           });
         }
@@ -79,10 +76,10 @@ export function useActionCommands(): ActionCommands {
         showToast({
           icon: 'checkmark-circle-outline',
           message: t('actions.added', { count: newActions.length }),
-          action: createUndo(removeActions(contentIds)),
+          action: createUndo(removeUneditedActions(contentIds)),
         });
         if (newActions.some(action => action.reminderAt)) {
-          await activateReminders(contentIds);
+          await store.requestReminderPermission();
         }
         return true;
       },
@@ -90,12 +87,18 @@ export function useActionCommands(): ActionCommands {
       async saveAction(entry, fields) {
         const isSaved = await updateRecords(editAction(entry.id, fields));
         if (isSaved && hasActiveReminder({ ...entry, ...fields })) {
-          await activateReminders([entry.contentId]);
+          await activateReminder(entry.contentId);
         }
         return isSaved;
       },
 
       async toggleDone(entry) {
+        // A completed row is replaced by the next one, which the second half of a double tap would hit.
+        if (
+          hasRecentCompletion(store.state.getState().records.actionEntries, clock.getCurrentTime())
+        ) {
+          return;
+        }
         const status = entry.status === 'done' ? 'todo' : 'done';
         if ((await updateRecords(editAction(entry.id, { status }))) && status === 'done') {
           showToast({
@@ -107,7 +110,7 @@ export function useActionCommands(): ActionCommands {
       },
 
       async deleteAction(entry) {
-        if (await updateRecords(removeActions([entry.contentId]))) {
+        if (await updateRecords(removeAction(entry.id))) {
           showToast({
             icon: 'trash-outline',
             message: t('actions.deleted'),
@@ -116,5 +119,5 @@ export function useActionCommands(): ActionCommands {
         }
       },
     };
-  }, [navigation, store, systemSettings, t]);
+  }, [clock, navigation, store, systemSettings, t]);
 }

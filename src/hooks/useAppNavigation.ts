@@ -9,7 +9,7 @@ export type TabRoutes = {
   Home: undefined;
   Chapters: undefined;
   Scenarios: undefined;
-  MyList: undefined;
+  MyList: { segment: 'actions' | 'favorites' } | undefined;
 };
 
 export type StackRoutes = {

@@ -1,4 +1,4 @@
-import { createContext, useContext, type RefObject } from 'react';
+import { createContext, useCallback, useContext, type RefObject } from 'react';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Resolves to true if the pane's content can be closed or replaced. */
@@ -21,5 +21,11 @@ export function useDetailPane(): DetailPane | null {
 /** Returns a function that closes the enclosing detail pane, or else the stack screen. */
 export function useGoBack(): () => void {
   const navigation = useAppNavigation();
-  return useDetailPane()?.closePane ?? navigation.goBack;
+  const popScreen = useCallback(() => {
+    // After a double tap, the second call would pop the screen below.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [navigation]);
+  return useDetailPane()?.closePane ?? popScreen;
 }

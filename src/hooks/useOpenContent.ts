@@ -27,7 +27,8 @@ function useOpenDetail(name: DetailRoute['name']): (contentId: string) => void {
       if (selectRoute && !isEmergency(getEntry(library, contentId))) {
         selectRoute({ name, contentId });
       } else {
-        navigation.push(name, { contentId });
+        // Returns to the screen if it is already in the stack, so an action never has two editors.
+        navigation.navigate(name, { contentId }, { pop: true });
       }
     },
     [library, name, navigation, selectRoute],

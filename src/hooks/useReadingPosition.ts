@@ -5,6 +5,9 @@ import { computeOffsetRatio, saveReadingPosition } from '@/domain/reading';
 import { useAppStore } from './useAppContext';
 import { useLifecycleEvent } from './useLifecycleEvent';
 
+/** In points. */
+const ROUNDING_TOLERANCE = 2;
+
 type PositionProps = Pick<
   ScrollViewProps,
   'onLayout' | 'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'
@@ -22,9 +25,8 @@ export function useReadingPosition(contentId: string): PositionProps {
   const offsetRatio = useRef<number | null>(null);
 
   const savePosition = useCallback(() => {
-    const isWritable = !store.state.getState().unreadableNames.includes('readingPositions');
-    if (offsetRatio.current !== null && isWritable) {
-      store.updateRecords(saveReadingPosition(contentId, offsetRatio.current));
+    if (offsetRatio.current !== null) {
+      store.updateHistory(saveReadingPosition(contentId, offsetRatio.current));
     }
   }, [contentId, store]);
 
@@ -58,13 +60,14 @@ export function useReadingPosition(contentId: string): PositionProps {
     scrollEventThrottle: 16,
     onLayout: event => updateHeight('viewport', event.nativeEvent.layout.height),
     onContentSizeChange: (_width, height) => updateHeight('content', height),
-    onScroll: event => {
-      if (offsetRatio.current !== null) {
-        const { viewport, content } = heights.current;
-        offsetRatio.current = computeOffsetRatio(
-          event.nativeEvent.contentOffset.y,
-          content - viewport,
-        );
+    onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      const scrollRange = contentSize.height - layoutMeasurement.height;
+      // A size change can move the offset before `updateHeight` is called. That is not the reader scrolling.
+      const isResizing =
+        Math.abs(heights.current.content - heights.current.viewport - scrollRange) >
+        ROUNDING_TOLERANCE;
+      if (offsetRatio.current !== null && !isResizing) {
+        offsetRatio.current = computeOffsetRatio(contentOffset.y, scrollRange);
       }
     },
   };

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { getVisibleActions } from '@/domain/actions/queries';
 import { DEFAULT_GROUP_ID, resolveGroupId, sortGroups } from '@/domain/favorites';
 import { sortNewestFirst } from '@/domain/records/timestamps';
-import type { ActionEntry, Favorite } from '@/domain/records/types';
+import type { ActionEntry, CollectionName, Favorite } from '@/domain/records/types';
 import { useSelector } from './useAppContext';
 import { useLibrary, useTranslator } from './useLanguage';
 
@@ -16,6 +16,19 @@ export function useVisibleActions(): ActionEntry[] {
   const entries = useSelector(state => state.records.actionEntries);
   const library = useLibrary();
   return useMemo(() => getVisibleActions(entries, library), [entries, library]);
+}
+
+/** Returns the ids of the items that have an action. */
+export function useListedItemIds(): string[] {
+  return useVisibleActions().map(entry => entry.contentId);
+}
+
+export function useHasUnreadableData(): boolean {
+  return useSelector(state => state.unreadableNames.length > 0);
+}
+
+export function useIsUnreadable(name: CollectionName): boolean {
+  return useSelector(state => state.unreadableNames.includes(name));
 }
 
 export function useActionForItem(contentId: string): ActionEntry | undefined {

@@ -23,9 +23,7 @@ export function ContentScreen({ contentId, onReplace }: ContentScreenProps): Rea
 
   useFocusEffect(
     useCallback(() => {
-      if (!store.state.getState().unreadableNames.includes('recentViews')) {
-        store.updateRecords(recordView(contentId));
-      }
+      store.updateHistory(recordView(contentId));
     }, [contentId, store]),
   );
 

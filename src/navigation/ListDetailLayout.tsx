@@ -11,6 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { MessageView } from '@/components/common/MessageView';
 import { ActionEditorScreen } from '@/features/actions/screens/ActionEditorScreen';
 import { useServices } from '@/hooks/useAppContext';
@@ -37,11 +38,14 @@ function ListDetailLayout({ children }: PropsWithChildren): ReactNode {
   const leaveGuard = useRef<LeaveGuard>(null);
   const isListCovered = !isWide && route !== null;
 
-  const selectRoute = useCallback(async (nextRoute: DetailRoute | null) => {
-    if (!leaveGuard.current || (await leaveGuard.current())) {
-      setRoute(nextRoute);
-    }
-  }, []);
+  const selectRoute = useCallback(
+    async (nextRoute: DetailRoute | null) => {
+      if (!shallow(nextRoute, route) && (!leaveGuard.current || (await leaveGuard.current()))) {
+        setRoute(nextRoute);
+      }
+    },
+    [route],
+  );
   const selection = useMemo(
     () => (isWide ? { selectedId: route?.contentId, selectRoute } : null),
     [isWide, route, selectRoute],
@@ -94,7 +98,12 @@ function DetailScreen({ route, onSelect }: DetailScreenProps): ReactNode {
         />
       );
     case 'ActionEditor':
-      return <ActionEditorScreen contentId={route.contentId} />;
+      // Its link to the advice replaces the editor, so that a second editor cannot be opened above it.
+      return (
+        <DetailSelectionContext value={{ selectRoute: onSelect }}>
+          <ActionEditorScreen contentId={route.contentId} />
+        </DetailSelectionContext>
+      );
     default:
       return (
         <MessageView

@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { ActionEditorScreen } from '@/features/actions/screens/ActionEditorScreen';
 import { ChapterScreen } from '@/features/chapters/screens/ChapterScreen';
 import { EmergenciesScreen } from '@/features/emergency/screens/EmergenciesScreen';
@@ -15,17 +14,21 @@ import type { ScreenProps, StackRoutes } from '@/hooks/useAppNavigation';
 import { ContentScreen } from './ContentScreen';
 import { renderListDetailLayout } from './ListDetailLayout';
 import { MainTabs } from './MainTabs';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function MainStack(): ReactNode {
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackOptions('default');
+  const modalOptions = useStackOptions('slide_from_bottom');
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-    >
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Content" component={ContentRoute} />
+      <Stack.Screen
+        name="Content"
+        component={ContentRoute}
+        getId={({ params }) => params.contentId}
+      />
       <Stack.Screen name="Emergencies" component={EmergenciesScreen} />
       <Stack.Screen name="Groups" component={GroupsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -36,13 +39,12 @@ export function MainStack(): ReactNode {
         <Stack.Screen name="Chapter" component={ChapterScreen} />
       </Stack.Group>
       {/* Not `presentation: 'modal'`: on iOS a native modal would cover toasts and block dialogs. */}
-      <Stack.Group
-        screenOptions={{
-          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
-          animationDuration: 250,
-        }}
-      >
-        <Stack.Screen name="ActionEditor" component={ActionEditorRoute} />
+      <Stack.Group screenOptions={modalOptions}>
+        <Stack.Screen
+          name="ActionEditor"
+          component={ActionEditorRoute}
+          getId={({ params }) => params.contentId}
+        />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
       </Stack.Group>

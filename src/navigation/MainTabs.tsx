@@ -1,7 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { ArticlesScreen } from '@/features/chapters/screens/ArticlesScreen';
 import { ChapterListScreen } from '@/features/chapters/screens/ChapterListScreen';
 import { ChapterScreen } from '@/features/chapters/screens/ChapterScreen';
@@ -14,6 +13,7 @@ import { useIsWide } from '@/hooks/useLayout';
 import { useSearchIndexPreload } from '@/hooks/useSearchIndex';
 import { renderListDetailLayout } from './ListDetailLayout';
 import { TabBar } from './TabBar';
+import { useStackOptions } from './useStackOptions';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -38,9 +38,9 @@ export function MainTabs(): ReactNode {
 
 /** Keeps the tab bar visible while the reader browses a chapter. */
 function ChaptersStack(): ReactNode {
-  const animation = useReducedMotion() ? 'fade' : 'default';
+  const screenOptions = useStackOptions('default');
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="ChapterList" component={ChapterListScreen} />
       <Stack.Group screenLayout={renderListDetailLayout}>
         <Stack.Screen name="Chapter" component={ChapterScreen} />

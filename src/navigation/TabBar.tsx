@@ -25,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     const route = state.routes[index];
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (index !== state.index) {
-      navigation.navigate(route.name);
+      navigation.navigate(route.name, route.params);
     }
   }
 

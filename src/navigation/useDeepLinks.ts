@@ -2,9 +2,10 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { loadContent } from '@/content/loadContent';
 import { getVisibleActions } from '@/domain/actions/queries';
-import { createActionUrl, parseDeepLink } from '@/domain/deepLinks';
+import { parseDeepLink } from '@/domain/deepLinks';
 import { useAppStore, useServices } from '@/hooks/useAppContext';
 import type { StackRoutes } from '@/hooks/useAppNavigation';
+import { useIncomingUrl } from '@/hooks/useIncomingUrl';
 import type { AppState } from '@/store/createAppStore';
 
 /**
@@ -13,7 +14,7 @@ import type { AppState } from '@/store/createAppStore';
  */
 export function useDeepLinks(container: NavigationContainerRef<StackRoutes>): () => void {
   const store = useAppStore();
-  const { links, reminders } = useServices();
+  const { links } = useServices();
   const pendingUrl = useRef<string | null>(null);
 
   const openPendingLink = useCallback(() => {
@@ -27,21 +28,18 @@ export function useDeepLinks(container: NavigationContainerRef<StackRoutes>): ()
     }
   }, [container, store]);
 
-  useEffect(() => {
-    function receiveUrl(url: string): void {
+  const receiveUrl = useCallback(
+    (url: string) => {
       pendingUrl.current = url;
       openPendingLink();
-    }
+    },
+    [openPendingLink],
+  );
+
+  useIncomingUrl(receiveUrl);
+  useEffect(() => {
     links.getInitialUrl().then(url => url && receiveUrl(url));
-    const unsubscribeFromUrls = links.subscribeToUrls(receiveUrl);
-    const unsubscribeFromPresses = reminders.subscribeToPresses(entryId =>
-      receiveUrl(createActionUrl(entryId)),
-    );
-    return () => {
-      unsubscribeFromUrls();
-      unsubscribeFromPresses();
-    };
-  }, [links, openPendingLink, reminders]);
+  }, [links, receiveUrl]);
 
   return openPendingLink;
 }

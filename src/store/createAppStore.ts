@@ -10,7 +10,8 @@ import { createReminderSync, type ReminderStatus } from './syncReminders';
 import { createWidgetSync } from './syncWidgets';
 import {
   getChangedCollections,
-  removeSecondaryKeys,
+  isClearingPending,
+  removeClearedKeys,
   resetStorage,
   writeRecords,
   writeSettings,
@@ -30,6 +31,8 @@ export interface AppStore {
   loadData(): Promise<boolean>;
   /** The state changes only after the storage has. */
   updateRecords(update: RecordsUpdate): Promise<boolean>;
+  /** For views and reading positions, which are skipped without an error while data is unreadable. */
+  updateHistory(update: RecordsUpdate): Promise<boolean>;
   /** The state changes even if the storage fails, so that a full disk cannot block onboarding. */
   updateSettings(changes: Partial<Settings>): Promise<boolean>;
   /** Repairs reminders and widgets after time in the background. */
@@ -56,7 +59,7 @@ export function createAppStore(services: StoreServices): AppStore {
     settings: defaultSettings,
     records: EMPTY_RECORDS,
     unreadableNames: [],
-    reminderStatus: { blockedEntryIds: [], isInexact: false },
+    reminderStatus: { blockedItemIds: [], inexactItemIds: [] },
     lastFailure: null,
   }));
   let queue = Promise.resolve(true);
@@ -108,28 +111,46 @@ export function createAppStore(services: StoreServices): AppStore {
     await widgetSync.syncWidgets(records, library, now);
   }
 
-  const refreshDevice = () => enqueueOperation(reminderSync.clearCache);
+  function updateRecords(update: RecordsUpdate): Promise<boolean> {
+    return enqueueOperation(async () => {
+      const { settings, records } = state.getState();
+      // Screens that unmount after "Clear all" must not write their reading position back.
+      if (settings.onboarded) {
+        const library = loadContent(settings.language);
+        const now = clock.getCurrentTime().toISOString();
+        await commitRecords(update(records, { library, now, createId: device.createUuid }));
+      }
+    });
+  }
+
+  /** Removes what `resetStorage` cannot include in its transaction. An interrupted run repeats at launch. */
+  async function finishClearing(): Promise<void> {
+    await Promise.all([
+      reminders.cancelAllReminders(),
+      widgetSync.clearWidgets(),
+      files.clearCache(),
+    ]);
+    await removeClearedKeys(storage);
+  }
 
   return {
     state,
-    refreshDevice,
+    updateRecords,
 
     loadData: () =>
       enqueueOperation(async () => {
         const storedData = await readStorage(storage, defaultSettings, clock.getCurrentTime());
         state.setState({ ...storedData, isLoaded: true });
-      }),
-
-    updateRecords: update =>
-      enqueueOperation(async () => {
-        const { settings, records } = state.getState();
-        // Screens that unmount after "Clear all" must not write their reading position back.
-        if (settings.onboarded) {
-          const library = loadContent(settings.language);
-          const now = clock.getCurrentTime().toISOString();
-          await commitRecords(update(records, { library, now, createId: device.createUuid }));
+        // The clean-up removes every action key, so it must not run once there are new actions.
+        const hasNoActions =
+          storedData.unreadableNames.length === 0 && storedData.records.actionEntries.length === 0;
+        if (hasNoActions && (await isClearingPending(storage))) {
+          await finishClearing();
         }
       }),
+
+    updateHistory: async update =>
+      state.getState().unreadableNames.length === 0 && updateRecords(update),
 
     updateSettings: changes =>
       enqueueOperation(async () => {
@@ -140,22 +161,19 @@ export function createAppStore(services: StoreServices): AppStore {
         }
       }),
 
+    refreshDevice: () => enqueueOperation(reminderSync.clearCache),
+
     async requestReminderPermission() {
       // The prompt is outside the queue, so writes do not wait for it. The sync reads the answer.
       await reminders.requestPermission().catch(() => {});
-      return refreshDevice();
+      return enqueueOperation(() => {});
     },
 
     clearAllData: () =>
       enqueueOperation(async () => {
         await resetStorage(storage, defaultSettings);
         state.setState({ ...state.getInitialState(), isLoaded: true });
-        await Promise.all([
-          removeSecondaryKeys(storage),
-          reminders.cancelAllReminders(),
-          widgetSync.clearWidgets(),
-          files.clearCache(),
-        ]);
+        await finishClearing();
       }),
   };
 }

@@ -14,6 +14,9 @@ export const STORAGE_KEYS: Record<DataName, string> = {
   actionEntries: 'v1:actionIds',
 };
 
+/** Present from the transaction of "Clear all" until its clean-up has finished. */
+export const PENDING_CLEAR_KEY = 'v1:pendingClear';
+
 export const ACTION_KEY_PREFIX = 'v1:action:';
 
 export function getActionKey(entryId: string): string {

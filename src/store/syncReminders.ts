@@ -1,6 +1,6 @@
 import { compareByDueOrder, getVisibleActions } from '@/domain/actions/queries';
 import { hasActiveReminder, type ActionWithReminder } from '@/domain/actions/reminders';
-import { getEntry, getEntryTitle, type Library } from '@/domain/content/library';
+import { getEntry, getPublicTitle, type Library } from '@/domain/content/library';
 import type { ActionEntry } from '@/domain/records/types';
 import { getTranslator } from '@/i18n/translator';
 import type { ReminderScheduler } from '@/services/types';
@@ -9,10 +9,10 @@ import type { ReminderScheduler } from '@/services/types';
 const MAX_SCHEDULED_REMINDERS = 50;
 
 export interface ReminderStatus {
-  /** Entries whose future reminder has no notification, because of denied permission or a scheduler error. */
-  blockedEntryIds: string[];
-  /** True if reminders are scheduled without the exact-alarm permission. */
-  isInexact: boolean;
+  /** Items whose future reminder has no notification, because of denied permission or a scheduler error. */
+  blockedItemIds: string[];
+  /** Items whose reminder is scheduled without the exact-alarm permission. */
+  inexactItemIds: string[];
 }
 
 export interface ReminderSync {
@@ -41,8 +41,7 @@ export function createReminderSync(scheduler: ReminderScheduler): ReminderSync {
     if (isScheduled && signatures.get(entry.id) === signature) {
       return true;
     }
-    const item = getEntry(library, entry.contentId);
-    const title = item.isSensitive ? t('reminders.neutralTitle') : getEntryTitle(item);
+    const title = getPublicTitle(getEntry(library, entry.contentId), t('reminders.neutralTitle'));
     try {
       await scheduler.scheduleReminder(
         entry.id,
@@ -69,19 +68,18 @@ export function createReminderSync(scheduler: ReminderScheduler): ReminderSync {
     for (const id of scheduledIds.filter(scheduledId => !retainedIds.has(scheduledId))) {
       await scheduler.cancelReminder(id);
     }
-    const blockedEntryIds: string[] = [];
+    const isExact = (await scheduler.getExactAlarmStatus()) === 'granted';
+    const status: ReminderStatus = { blockedItemIds: [], inexactItemIds: [] };
     for (const entry of nextEntries) {
       const isScheduled =
         isGranted && (await scheduleEntry(entry, library, scheduledIds.includes(entry.id)));
       if (!isScheduled) {
-        blockedEntryIds.push(entry.id);
+        status.blockedItemIds.push(entry.contentId);
+      } else if (!isExact) {
+        status.inexactItemIds.push(entry.contentId);
       }
     }
-    const hasScheduled = blockedEntryIds.length < nextEntries.length;
-    return {
-      blockedEntryIds,
-      isInexact: hasScheduled && (await scheduler.getExactAlarmStatus()) === 'denied',
-    };
+    return status;
   }
 
   return {
@@ -89,19 +87,21 @@ export function createReminderSync(scheduler: ReminderScheduler): ReminderSync {
       const nowTimestamp = now.toISOString();
       const activeEntries = getVisibleActions(entries, library).filter(hasActiveReminder);
       // A due notification can still be undelivered, so it is left as it is.
-      const dueEntries = activeEntries.filter(entry => entry.reminderAt <= nowTimestamp);
+      const dueEntries = activeEntries.filter(
+        entry => entry.reminderAt <= nowTimestamp && entry.notificationId !== null,
+      );
       const nextEntries = activeEntries
         .filter(entry => entry.reminderAt > nowTimestamp)
         .sort(compareByDueOrder)
         .slice(0, MAX_SCHEDULED_REMINDERS);
       const status = await updateScheduler(nextEntries, dueEntries, library).catch(() => ({
-        blockedEntryIds: getIds(nextEntries),
-        isInexact: false,
+        blockedItemIds: nextEntries.map(entry => entry.contentId),
+        inexactItemIds: [],
       }));
 
       const dueIds = new Set(getIds(dueEntries));
       const scheduledIds = new Set(
-        getIds(nextEntries).filter(id => !status.blockedEntryIds.includes(id)),
+        getIds(nextEntries.filter(entry => !status.blockedItemIds.includes(entry.contentId))),
       );
       const syncedEntries = entries.map(entry => {
         const notificationId = scheduledIds.has(entry.id) ? entry.id : null;

@@ -17,11 +17,11 @@ export interface WidgetSync {
   clearWidgets(): Promise<void>;
 }
 
-/** The part of the snapshot that depends only on the language and the date. */
-type DailyPart = Pick<WidgetSnapshot, 'labels' | 'dailyPicks'>;
+/** The snapshot's fields that depend only on the language and the date. */
+type DailyFields = Pick<WidgetSnapshot, 'labels' | 'dailyPicks'>;
 
 export function createWidgetSync(writer: WidgetSnapshotWriter): WidgetSync {
-  let dailyCache: { key: string; part: DailyPart } | undefined;
+  let dailyCache: { key: string; fields: DailyFields } | undefined;
   let writtenSignature: string | undefined;
 
   return {
@@ -41,9 +41,9 @@ export function createWidgetSync(writer: WidgetSnapshotWriter): WidgetSync {
         return;
       }
       if (dailyCache?.key !== dailyKey) {
-        dailyCache = { key: dailyKey, part: createDailyPart(library, now) };
+        dailyCache = { key: dailyKey, fields: createDailyFields(library, now) };
       }
-      const snapshot: WidgetSnapshot = { ...dailyCache.part, nextStep, recentView };
+      const snapshot: WidgetSnapshot = { ...dailyCache.fields, nextStep, recentView };
       try {
         await writer.writeSnapshot(JSON.stringify(snapshot));
         writtenSignature = signature;
@@ -60,7 +60,7 @@ export function createWidgetSync(writer: WidgetSnapshotWriter): WidgetSync {
   };
 }
 
-function createDailyPart(library: Library, now: Date): DailyPart {
+function createDailyFields(library: Library, now: Date): DailyFields {
   const t = getTranslator(library.language);
   return {
     labels: {

@@ -5,7 +5,7 @@ import {
   type Settings,
 } from '@/domain/records/types';
 import type { KeyValueStorage } from '@/services/types';
-import { ACTION_KEY_PREFIX, getActionKey, STORAGE_KEYS } from './storageKeys';
+import { ACTION_KEY_PREFIX, getActionKey, PENDING_CLEAR_KEY, STORAGE_KEYS } from './storageKeys';
 
 export function getChangedCollections(
   previous: PersonalRecords,
@@ -46,16 +46,22 @@ export async function writeRecords(
   }
 }
 
-/** Empties every collection and stores `settings`, in one transaction. */
-export function resetStorage(storage: KeyValueStorage, settings: Settings): Promise<void> {
-  return storage.setMany({
-    ...Object.fromEntries(COLLECTION_NAMES.map(name => [STORAGE_KEYS[name], '[]'])),
+/** Overwrites every stored value, stores `settings` and marks the clearing as pending, in one transaction. */
+export async function resetStorage(storage: KeyValueStorage, settings: Settings): Promise<void> {
+  const keys = await storage.getAllKeys();
+  await storage.setMany({
+    ...Object.fromEntries(keys.map(key => [key, '[]'])),
     [STORAGE_KEYS.settings]: JSON.stringify(settings),
+    [PENDING_CLEAR_KEY]: 'true',
   });
 }
 
-/** Removes the action and recovery keys that `resetStorage` leaves. */
-export async function removeSecondaryKeys(storage: KeyValueStorage): Promise<void> {
+export async function isClearingPending(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.getAllKeys()).includes(PENDING_CLEAR_KEY);
+}
+
+/** Removes the action and recovery keys that `resetStorage` has emptied, and its pending mark. */
+export async function removeClearedKeys(storage: KeyValueStorage): Promise<void> {
   const primaryKeys = Object.values(STORAGE_KEYS);
   const keys = await storage.getAllKeys();
   await storage.removeMany(keys.filter(key => !primaryKeys.includes(key)));

@@ -1,3 +1,5 @@
+import type { TopicKey } from '../domain/content/types';
+
 export type ColorScheme = 'light' | 'dark';
 
 /** Colours that are the same in both schemes. */
@@ -44,17 +46,17 @@ const LIGHT_COLORS = {
   'warning-border': '#FDE68A',
   highlight: '#FEF08A',
   toast: '#1E293B',
-  safety: '#EA580C',
-  health: '#E11D48',
-  time: '#7C3AED',
-  money: '#D97706',
-  work: '#2563EB',
-  housing: '#059669',
-  family: '#DB2777',
-  law: '#0891B2',
+  orange: '#EA580C',
+  rose: '#E11D48',
+  violet: '#7C3AED',
+  amber: '#D97706',
+  blue: '#2563EB',
+  green: '#059669',
+  pink: '#DB2777',
+  cyan: '#0891B2',
 };
 
-/** A colour token. Each TopicKey is also one, for icons and bars. */
+/** A colour token. The eight hues are for icons and bars, not for text. */
 export type ColorName = keyof typeof LIGHT_COLORS;
 export type Colors = Record<ColorName, string>;
 
@@ -85,14 +87,25 @@ const DARK_COLORS: Colors = {
   'warning-border': '#713F12',
   highlight: '#713F12',
   toast: '#334155',
-  safety: '#FB923C',
-  health: '#FB7185',
-  time: '#A78BFA',
-  money: '#FBBF24',
-  work: '#60A5FA',
-  housing: '#34D399',
-  family: '#F472B6',
-  law: '#22D3EE',
+  orange: '#FB923C',
+  rose: '#FB7185',
+  violet: '#A78BFA',
+  amber: '#FBBF24',
+  blue: '#60A5FA',
+  green: '#34D399',
+  pink: '#F472B6',
+  cyan: '#22D3EE',
+};
+
+export const TOPIC_COLORS: Record<TopicKey, ColorName> = {
+  safety: 'orange',
+  health: 'rose',
+  time: 'violet',
+  money: 'amber',
+  work: 'blue',
+  housing: 'green',
+  family: 'pink',
+  law: 'cyan',
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };

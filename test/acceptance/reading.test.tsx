@@ -9,12 +9,12 @@ const openChineseItem = () =>
 
 test('check 2: an item left halfway reopens at the same point', async () => {
   await openChineseItem();
-  layOutReadingBody({ viewportHeight: 700, contentHeight: 1700 });
-  scrollReadingBody(500);
+  layOutReadingBody(1000);
+  scrollReadingBody(500, 1000);
 
   await pressButton('返回');
   await pressButton(/继续阅读/);
-  layOutReadingBody({ viewportHeight: 700, contentHeight: 1700 });
+  layOutReadingBody(1000);
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 500, animated: false });
 });

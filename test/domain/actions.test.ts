@@ -1,6 +1,11 @@
 import { getDueActions } from '@/domain/actions/queries';
 import { getQuickTimes } from '@/domain/actions/reminders';
-import { addActions, editAction, restoreAction } from '@/domain/actions/updates';
+import {
+  addActions,
+  editAction,
+  removeUneditedActions,
+  restoreAction,
+} from '@/domain/actions/updates';
 import { library } from '../fixtures/content';
 import { buildAction, buildRecords, ITEM_ID, NOW, TOMORROW, YESTERDAY } from '../fixtures/records';
 
@@ -31,6 +36,12 @@ test('a deleted action is not restored over a newer one for its item', () => {
   expect(applyUpdate(restoreAction(buildAction()), [buildAction({ id: 'newer' })])).toMatchObject([
     { id: 'newer' },
   ]);
+});
+
+test('undoing an addition keeps an action that has been edited since', () => {
+  const editedEntry = buildAction({ note: 'Call the buyer', updatedAt: NOW });
+
+  expect(applyUpdate(removeUneditedActions([ITEM_ID]), [editedEntry])).toEqual([editedEntry]);
 });
 
 test('due order is by reminder, then doing, then creation', () => {

@@ -5,7 +5,7 @@ export class FakeReminderScheduler {
   exactAlarmStatus = 'granted';
   permissionRequestCount = 0;
   isSchedulingFailing = false;
-  pressListener = null;
+  pressListeners = new Set();
   queuedPresses = [];
 
   constructor(clock) {
@@ -48,10 +48,10 @@ export class FakeReminderScheduler {
   }
 
   subscribeToPresses(listener) {
-    this.pressListener = listener;
+    this.pressListeners.add(listener);
     this.queuedPresses.splice(0).forEach(entryId => listener(entryId));
     return () => {
-      this.pressListener = null;
+      this.pressListeners.delete(listener);
     };
   }
 
@@ -64,8 +64,8 @@ export class FakeReminderScheduler {
   }
 
   pressNotification(entryId) {
-    if (this.pressListener) {
-      this.pressListener(entryId);
+    if (this.pressListeners.size > 0) {
+      this.pressListeners.forEach(listener => listener(entryId));
     } else {
       this.queuedPresses.push(entryId);
     }

@@ -33,8 +33,19 @@ test('deleting closes the editor despite unsaved changes', async () => {
   await enterText('Note', 'Call the buyer');
 
   await pressButton('Delete');
+  await pressButton('Delete action');
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
+test('"Edit action" on the advice returns to the open editor and its draft', async () => {
+  await openEditor();
+  await enterText('Note', 'Draft');
+  await pressButton(/Read the advice/);
+
+  await pressButton('Edit action');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Draft');
 });
 
 test('a failed save is reported and keeps the typed note', async () => {

@@ -73,6 +73,22 @@ test('ticking an action completes it', async () => {
   expect((await readStoredRecords(services)).actionEntries).toMatchObject([{ status: 'done' }]);
 });
 
+test('a double tap does not complete the row that moves under the finger', async () => {
+  const services = await openActionList([
+    buildAction(),
+    buildAction({ id: 'b', contentId: 'annual-flu-vaccine' }),
+  ]);
+
+  await pressControl('checkbox', matchTitle(ITEM_ID));
+  services.clock.advanceTime(250);
+  await pressControl('checkbox', matchTitle('annual-flu-vaccine'));
+
+  expect((await readStoredRecords(services)).actionEntries).toMatchObject([
+    { status: 'done' },
+    { status: 'todo' },
+  ]);
+});
+
 test('Undo after a tick restores the earlier status', async () => {
   const services = await openActionList([buildAction({ status: 'doing' })]);
   await pressControl('checkbox', matchTitle(ITEM_ID));

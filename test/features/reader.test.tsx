@@ -107,8 +107,8 @@ describe('the reading position', () => {
 
   test('is saved when the app goes to the background', async () => {
     const services = await launchApp({ url: ITEM_URL });
-    layOutReadingBody({ viewportHeight: 700, contentHeight: 1700 });
-    scrollReadingBody(250);
+    layOutReadingBody(1000);
+    scrollReadingBody(250, 1000);
 
     await runAndFlush(() => services.device.emitLifecycleEvent('background'));
 
@@ -119,18 +119,28 @@ describe('the reading position', () => {
 
   test('is not reset by a visit that ends before layout', async () => {
     const services = await launchApp({ url: ITEM_URL, readingPositions });
-    scrollReadingBody(0);
+    scrollReadingBody(0, 1000);
 
     await pressButton('Back');
 
     expect((await readStoredRecords(services)).readingPositions).toEqual(readingPositions);
   });
 
+  test('keeps its ratio when shrinking text moves the offset first', async () => {
+    await launchApp({ url: ITEM_URL, readingPositions });
+    layOutReadingBody(1000);
+
+    scrollReadingBody(300, 300);
+    layOutReadingBody(300);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 120, animated: false });
+  });
+
   test('keeps its ratio when the text becomes taller', async () => {
     await launchApp({ url: ITEM_URL, readingPositions });
-    layOutReadingBody({ viewportHeight: 700, contentHeight: 1700 });
+    layOutReadingBody(1000);
 
-    layOutReadingBody({ viewportHeight: 700, contentHeight: 2700 });
+    layOutReadingBody(2000);
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 800, animated: false });
   });

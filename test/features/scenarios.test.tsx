@@ -32,7 +32,7 @@ describe('a scenario', () => {
   test('adds all of its items at once', async () => {
     const services = await launchApp({ url: SCENARIO_URL });
 
-    await pressButton(/^Add all/);
+    await pressButton('Add all');
 
     expect((await readActions(services)).map(entry => entry.contentId)).toEqual(SCENARIO.itemIds);
   });
@@ -40,11 +40,33 @@ describe('a scenario', () => {
   test('keeps the earlier actions when adding the rest is undone', async () => {
     const actionEntries = [buildAction({ contentId: STEP_ID })];
     const services = await launchApp({ url: SCENARIO_URL, actionEntries });
-    await pressButton(/^Add the other/);
+    await pressButton('Add all');
 
     await pressButton('Undo');
 
     expect(await readActions(services)).toEqual(actionEntries);
+  });
+
+  test('without a schedule offers its remaining items as the main button', async () => {
+    const { id, itemIds } = library.entriesById.get('scenario-cannot-sleep');
+
+    await launchApp({
+      url: `app://item/${id}`,
+      actionEntries: [buildAction({ contentId: itemIds[0] })],
+    });
+
+    expect(
+      screen.getByRole('button', { name: `Add the other ${itemIds.length - 1} to my list` }),
+    ).toBeVisible();
+  });
+
+  test('leads to the action list once all of its items are added', async () => {
+    await launchApp({ url: SCENARIO_URL });
+    await pressButton('Add all');
+
+    await pressButton('All of these are in your list');
+
+    expect(screen.getByRole('radio', { name: 'Actions' })).toBeChecked();
   });
 });
 
@@ -95,6 +117,25 @@ describe('a dated plan', () => {
     await confirmPlan();
 
     expect(await readStep(services)).toMatchObject({ status: 'todo', reminderAt: null });
+  });
+
+  test("reminds at the next full hour if today's 09:00 has passed", async () => {
+    const services = await launchApp({ url: SCENARIO_URL });
+    await previewPlan('Saturday, 9 January');
+
+    await confirmPlan();
+
+    expect((await readStep(services)).reminderAt).toBe('2027-01-08T16:00:00.000Z');
+  });
+
+  test('starts with a step unticked if its day was months ago', async () => {
+    await launchApp({ url: 'app://item/scenario-newly-pregnant' });
+
+    await previewPlan();
+
+    expect(
+      screen.getByRole('checkbox', { name: matchTitle('register-for-prenatal-care') }),
+    ).not.toBeChecked();
   });
 
   test('leaves out an unticked step', async () => {

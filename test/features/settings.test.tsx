@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildAction, buildBackupText, FULL_RECORDS } from '../fixtures/records';
+import { buildAction, buildBackupText, FULL_RECORDS, NOW } from '../fixtures/records';
 import { confirmClearAll } from '../support/appActions';
 import { enterText, launchApp, pressButton, renderApp } from '../support/renderApp';
 import { createSeededServices } from '../support/seededServices';
@@ -76,6 +76,7 @@ describe('import', () => {
     const { files } = await launchApp({ ...FULL_RECORDS, url: 'app://action/action-1' });
     files.setPickedText(buildBackupText(FULL_RECORDS));
     await pressButton('Delete');
+    await pressButton('Delete action');
 
     await pressButton('Settings');
     await pressButton(/Import a backup/);
@@ -84,6 +85,27 @@ describe('import', () => {
     await pressButton('Back');
 
     expect(screen.getByText('Call the buyer')).toBeVisible();
+  });
+
+  test('on a new phone requests permission, so that its reminders are scheduled', async () => {
+    const { files, reminders } = await openSettings();
+    files.setPickedText(buildBackupText(FULL_RECORDS));
+    reminders.permissionStatus = 'denied';
+    reminders.requestPermission = async () => (reminders.permissionStatus = 'granted');
+
+    await pressButton(/Import a backup/);
+    await pressButton('Merge records');
+
+    expect(await reminders.getScheduledIds()).toEqual(['action-1']);
+  });
+
+  test("warns before a merge leaves out the backup's note for a newer local action", async () => {
+    const { files } = await openSettings({ actionEntries: [buildAction({ updatedAt: NOW })] });
+    files.setPickedText(buildBackupText(FULL_RECORDS));
+
+    await pressButton(/Import a backup/);
+
+    expect(screen.getByText(/^1 action is newer on this device/)).toBeVisible();
   });
 
   test('reports a failed write in place of a summary', async () => {

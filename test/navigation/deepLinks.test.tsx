@@ -44,6 +44,15 @@ test('Back from a link that launched the app leads to Home', async () => {
   expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
+test('a link closes an open dialog', async () => {
+  const { links } = await launchApp({ url: 'app://action/action-1', actionEntries });
+  await pressButton('Delete');
+
+  await runAndFlush(() => links.emitUrl('app://emergency'));
+
+  expect(screen.queryByText('Delete this action?')).toBeNull();
+});
+
 test('a link waits for onboarding', async () => {
   const services = createFakeServices();
   services.links.getInitialUrl.mockResolvedValue(`app://item/${ITEM_ID}`);

@@ -1,4 +1,4 @@
-import { addActions, editAction, removeActions } from '@/domain/actions/updates';
+import { addActions, editAction, removeAction } from '@/domain/actions/updates';
 import { saveFavorite } from '@/domain/favorites';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { FakeStorage } from '../fakes/FakeStorage';
@@ -31,7 +31,7 @@ describe('a write', () => {
   test("that removes an action deletes the action's key", async () => {
     const { store, storage } = await openStore({ actionEntries: [buildAction()] });
 
-    await store.updateRecords(removeActions([ITEM_ID]));
+    await store.updateRecords(removeAction('action-1'));
 
     expect(await storage.getAllKeys()).not.toContain('v1:action:action-1');
   });

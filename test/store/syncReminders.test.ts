@@ -1,7 +1,7 @@
-import { editAction, removeActions } from '@/domain/actions/updates';
+import { editAction, removeAction } from '@/domain/actions/updates';
 import { importBackup } from '@/domain/backup/importBackup';
 import { library, SENSITIVE_ITEM_ID } from '../fixtures/content';
-import { buildAction, buildRecords, ITEM_ID, NOW, TOMORROW, YESTERDAY } from '../fixtures/records';
+import { buildAction, buildRecords, NOW, TOMORROW, YESTERDAY } from '../fixtures/records';
 import { openStore } from '../support/openStore';
 import { readStoredRecords } from '../support/seededServices';
 
@@ -54,7 +54,7 @@ test('a paused action still has its notification', async () => {
 test('deleting an action cancels its notification', async () => {
   const { reminders, store } = await openWithReminder();
 
-  await store.updateRecords(removeActions([ITEM_ID]));
+  await store.updateRecords(removeAction('action-1'));
 
   expect(reminders.scheduled).toEqual([]);
 });
@@ -109,6 +109,15 @@ test('an imported reminder fires', async () => {
   expect(reminders.delivered).toMatchObject([{ entryId: 'action-1' }]);
 });
 
+test('replacing an entry with an overdue one cancels its future notification', async () => {
+  const { reminders, store } = await openWithReminder();
+  const backup = buildRecords({ actionEntries: [buildAction({ reminderAt: YESTERDAY })] });
+
+  await store.updateRecords(importBackup(backup, 'replace'));
+
+  expect(reminders.scheduled).toEqual([]);
+});
+
 test('a language switch translates scheduled notifications', async () => {
   const { reminders, store } = await openWithReminder();
 
@@ -148,7 +157,7 @@ describe('with 52 reminders on consecutive days', () => {
   test('the waiting ones are not reported as off', async () => {
     const { store } = await openStore({ actionEntries });
 
-    expect(store.state.getState().reminderStatus.blockedEntryIds).toEqual([]);
+    expect(store.state.getState().reminderStatus.blockedItemIds).toEqual([]);
   });
 
   test('the next is scheduled after the first fires', async () => {

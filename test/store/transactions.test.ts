@@ -9,7 +9,7 @@ import {
   ITEM_ID,
   TOMORROW,
 } from '../fixtures/records';
-import { openStore } from '../support/openStore';
+import { loadStore, openStore } from '../support/openStore';
 import { readStoredRecords } from '../support/seededServices';
 
 const BACKUP = buildRecords({
@@ -65,6 +65,25 @@ describe('clearing all data', () => {
     await store.clearAllData();
 
     expect([...storage.values.values()].join()).not.toContain('Call the buyer');
+  });
+
+  test('leaves no note if the storage fails after its transaction', async () => {
+    const { storage, store } = await openStore(FULL_RECORDS);
+    storage.remainingWriteCount = 1;
+
+    await store.clearAllData();
+
+    expect([...storage.values.values()].join()).not.toContain('Call the buyer');
+  });
+
+  test('finishes an interrupted clean-up at the next launch', async () => {
+    const { reminders, services, store } = await openStore(FULL_RECORDS);
+    jest.spyOn(reminders, 'cancelAllReminders').mockRejectedValueOnce(new Error('Interrupted'));
+    await store.clearAllData();
+
+    await loadStore(services);
+
+    expect(reminders.scheduled).toEqual([]);
   });
 
   test('cancels all reminders', async () => {

@@ -20,14 +20,23 @@ export async function confirmClearAll() {
   await pressButton('Clear everything');
 }
 
-export function layOutReadingBody({ viewportHeight, contentHeight }) {
+const VIEWPORT_HEIGHT = 700;
+
+/** Lays the open entry out with `scrollRange` points of text beyond the viewport. */
+export function layOutReadingBody(scrollRange) {
   const body = screen.getByTestId('reading-body');
-  fireEvent(body, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
-  fireEvent(body, 'contentSizeChange', 390, contentHeight);
+  fireEvent(body, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
+  fireEvent(body, 'contentSizeChange', 390, VIEWPORT_HEIGHT + scrollRange);
 }
 
-export function scrollReadingBody(y) {
-  fireEvent.scroll(screen.getByTestId('reading-body'), { nativeEvent: { contentOffset: { y } } });
+export function scrollReadingBody(y, scrollRange) {
+  fireEvent.scroll(screen.getByTestId('reading-body'), {
+    nativeEvent: {
+      contentOffset: { y },
+      contentSize: { height: VIEWPORT_HEIGHT + scrollRange },
+      layoutMeasurement: { height: VIEWPORT_HEIGHT },
+    },
+  });
 }
 
 export function getHeadings() {

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { getEntry, getEntryTitle } from '@/domain/content/library';
+import { getTitleById } from '@/domain/content/library';
 import type { ActionEntry, ActionStatus } from '@/domain/records/types';
 import { useActionCommands } from '@/hooks/useActionCommands';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
@@ -17,7 +17,7 @@ export function ActionRow({ entry, now }: { entry: ActionEntry; now: Date }): Re
   const openEditor = useOpenEditor();
   const isSelected = useIsSelected(entry.contentId);
   const { toggleDone, deleteAction } = useActionCommands();
-  const title = getEntryTitle(getEntry(useLibrary(), entry.contentId));
+  const title = getTitleById(useLibrary(), entry.contentId);
   const isDone = entry.status === 'done';
 
   return (

@@ -3,14 +3,15 @@ import { useSelector, useServices } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
 import { Notice } from '../common/Notice';
 
-/** Warns that reminders are off or can be late: for one entry, or for any if `entryId` is omitted. */
-export function ReminderNotice({ entryId }: { entryId?: string }): ReactNode {
+/** Warns that reminders are off or can be late: those of `itemIds`, or any if it is omitted. */
+export function ReminderNotice({ itemIds }: { itemIds?: string[] }): ReactNode {
   const t = useTranslator();
   const { systemSettings } = useServices();
-  const { blockedEntryIds, isInexact } = useSelector(state => state.reminderStatus);
+  const { blockedItemIds, inexactItemIds } = useSelector(state => state.reminderStatus);
+  const isIncluded = (itemId: string) => itemIds?.includes(itemId) ?? true;
   const label = t('common.openSettings');
 
-  if (entryId ? blockedEntryIds.includes(entryId) : blockedEntryIds.length > 0) {
+  if (blockedItemIds.some(isIncluded)) {
     return (
       <Notice
         icon="notifications-off-outline"
@@ -20,7 +21,7 @@ export function ReminderNotice({ entryId }: { entryId?: string }): ReactNode {
     );
   }
   return (
-    isInexact && (
+    inexactItemIds.some(isIncluded) && (
       <Notice
         icon="alarm-outline"
         title={t('reminders.inexact')}

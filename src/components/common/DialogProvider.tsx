@@ -23,7 +23,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
         setDialogProps({
           options,
           onClose: choiceIndex => {
-            setDialogProps(null);
+            setDialogProps(current => (current?.options === options ? null : current));
             resolve(choiceIndex === null ? null : options.choices[choiceIndex].value);
           },
         });

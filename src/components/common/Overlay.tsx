@@ -4,11 +4,12 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIncomingUrl } from '@/hooks/useIncomingUrl';
 import { useTokens } from '@/hooks/useTokens';
 
 interface OverlayProps {
   position: 'center' | 'bottom';
-  /** Called by a press on the backdrop, Android's Back and VoiceOver's escape gesture. */
+  /** Called by a press on the backdrop, Android's Back, VoiceOver's escape gesture and a deep link. */
   onClose: () => void;
 }
 
@@ -21,6 +22,7 @@ export function Overlay({
   const { variables } = useTokens();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useIncomingUrl(onClose);
   return (
     <Modal
       transparent

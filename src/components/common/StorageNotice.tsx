@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { useAppStore, useSelector } from '@/hooks/useAppContext';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
+import { useHasUnreadableData } from '@/hooks/useRecords';
 import { Notice } from './Notice';
 
 /** Offers Retry while any stored data is unreadable. */
 export function StorageNotice(): ReactNode {
   const t = useTranslator();
   const store = useAppStore();
-  const hasUnreadableData = useSelector(state => state.unreadableNames.length > 0);
+  const hasUnreadableData = useHasUnreadableData();
   return (
     hasUnreadableData && (
       <Notice

@@ -3,6 +3,7 @@ import type { Chapter } from '@/domain/content/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslator } from '@/hooks/useLanguage';
 import { useReadCount } from '@/hooks/useRecords';
+import { TOPIC_COLORS } from '@/theme/colors';
 import { TintedIcon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
@@ -12,7 +13,7 @@ export function ChapterRow({ chapter }: { chapter: Chapter }): ReactNode {
   return (
     <ListRow
       title={chapter.title}
-      leading={<TintedIcon name={chapter.icon} color={chapter.topic} />}
+      leading={<TintedIcon name={chapter.icon} color={TOPIC_COLORS[chapter.topic]} />}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
     >
       <ChapterProgress chapter={chapter} />
@@ -27,7 +28,7 @@ export function ChapterProgress({ chapter }: { chapter: Chapter }): ReactNode {
   return (
     <ProgressBar
       ratio={readCount / totalCount}
-      color={chapter.topic}
+      color={TOPIC_COLORS[chapter.topic]}
       label={t('content.readProgress', { readCount, totalCount })}
     />
   );

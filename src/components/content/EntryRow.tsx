@@ -3,16 +3,17 @@ import { getEntryIcon, getEntryTitle, getEntryTopic, isEmergency } from '@/domai
 import type { AdviceItem, ContentEntry } from '@/domain/content/types';
 import { useLibrary } from '@/hooks/useLanguage';
 import { useIsSelected, useOpenContent } from '@/hooks/useOpenContent';
+import { TOPIC_COLORS } from '@/theme/colors';
 import { TintedIcon } from '../common/Icon';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { ItemBadges } from './ItemBadges';
 
-export function EntryIcon({ entry }: { entry: ContentEntry }): ReactNode {
+function EntryIcon({ entry }: { entry: ContentEntry }): ReactNode {
   const library = useLibrary();
   return (
     <TintedIcon
       name={getEntryIcon(library, entry)}
-      color={isEmergency(entry) ? 'danger' : getEntryTopic(library, entry)}
+      color={isEmergency(entry) ? 'danger' : TOPIC_COLORS[getEntryTopic(library, entry)]}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslator } from '@/hooks/useLanguage';
 import { useIsFavorite } from '@/hooks/useRecords';
 import type { ColorName } from '@/theme/colors';
 import { IconButton } from '../common/IconButton';
-import { ToolbarToggle } from '../common/ToolbarToggle';
+import { ToolbarButton } from '../common/ToolbarButton';
 import { GroupPickerSheet } from './GroupPickerSheet';
 
 interface FavoriteButtonProps {
@@ -25,7 +25,7 @@ export function FavoriteButton({ contentId, placement, color }: FavoriteButtonPr
       {placement === 'topBar' ? (
         <IconButton icon={icon} label={label} color={color} onPress={openPicker} />
       ) : (
-        <ToolbarToggle icon={icon} label={label} isSelected={isFavorite} onPress={openPicker} />
+        <ToolbarButton icon={icon} label={label} isSelected={isFavorite} onPress={openPicker} />
       )}
       {isPickerOpen && (
         <GroupPickerSheet contentId={contentId} onClose={() => setIsPickerOpen(false)} />

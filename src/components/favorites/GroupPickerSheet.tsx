@@ -43,6 +43,7 @@ export function GroupPickerSheet({ contentId, onClose }: GroupPickerSheetProps):
   }
 
   async function removeFromGroup(group: GroupWithFavorites): Promise<void> {
+    const addedAt = group.favorites.find(favorite => favorite.contentId === contentId)?.addedAt;
     onClose();
     if (await updateRecords(removeFavorite(contentId))) {
       showToast({
@@ -50,7 +51,7 @@ export function GroupPickerSheet({ contentId, onClose }: GroupPickerSheetProps):
         message: t('favorites.removed'),
         action: {
           label: t('common.undo'),
-          onPress: () => updateRecords(saveFavorite(contentId, group.id)),
+          onPress: () => updateRecords(saveFavorite(contentId, group.id, addedAt)),
         },
       });
     }
@@ -77,7 +78,7 @@ export function GroupPickerSheet({ contentId, onClose }: GroupPickerSheetProps):
             aria-checked={group === currentGroup}
             title={group.name}
             subtitle={t('favorites.favoriteCount', { count: group.favorites.length })}
-            leading={<TintedIcon name="folder-outline" color="money" />}
+            leading={<TintedIcon name="folder-outline" color="amber" />}
             trailing={<CheckMark isChecked={group === currentGroup} />}
             onPress={() => saveToGroup(group)}
           />

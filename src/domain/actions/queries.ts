@@ -3,6 +3,7 @@ import { findItem, type Library } from '../content/library';
 import { compareTimestamps } from '../records/timestamps';
 import type { ActionEntry, Timestamp } from '../records/types';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const ACTION_SECTION_KEYS = ['overdue', 'today', 'upcoming', 'undated', 'done'] as const;
 
 export type ActionSectionKey = (typeof ACTION_SECTION_KEYS)[number];
@@ -31,6 +32,15 @@ export function getDueActions(entries: ActionEntry[]): ActionEntry[] {
   return entries
     .filter(entry => entry.status === 'doing' || entry.status === 'todo')
     .sort(compareByDueOrder);
+}
+
+/** True if an entry became `done` within the double-tap interval before `now`. */
+export function hasRecentCompletion(entries: ActionEntry[], now: Date): boolean {
+  return entries.some(
+    entry =>
+      entry.status === 'done' &&
+      Math.abs(now.getTime() - Date.parse(entry.updatedAt)) < DOUBLE_TAP_INTERVAL_MS,
+  );
 }
 
 export function classifyReminder(

@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
 import { addMonths } from 'date-fns/addMonths';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { set } from 'date-fns/set';
+import { startOfHour } from 'date-fns/startOfHour';
 import type { ActionEntry, Timestamp } from '../records/types';
 
 export type QuickTimeKey = 'evening' | 'tomorrow' | 'saturday' | 'nextWeek' | 'nextMonth';
@@ -21,6 +23,10 @@ export function hasActiveReminder(entry: ActionEntry): entry is ActionWithRemind
 /** Returns the given local time on the day of `date`. */
 export function setLocalTime(date: Date, hours: number, minutes = 0): Date {
   return set(date, { hours, minutes, seconds: 0, milliseconds: 0 });
+}
+
+export function getNextFullHour(now: Date): Date {
+  return startOfHour(addHours(now, 1));
 }
 
 /** Returns the typed time on the day of `date`, or null if it is not from 00:00 to 23:59. */

@@ -42,10 +42,20 @@ export function editAction(entryId: string, fields: Partial<ActionFields>): Reco
   });
 }
 
-export function removeActions(contentIds: string[]): RecordsUpdate {
+export function removeAction(entryId: string): RecordsUpdate {
   return records => ({
     ...records,
-    actionEntries: records.actionEntries.filter(entry => !contentIds.includes(entry.contentId)),
+    actionEntries: records.actionEntries.filter(entry => entry.id !== entryId),
+  });
+}
+
+/** Undoes `addActions`, except for entries that have been edited since. */
+export function removeUneditedActions(contentIds: string[]): RecordsUpdate {
+  return records => ({
+    ...records,
+    actionEntries: records.actionEntries.filter(
+      entry => !contentIds.includes(entry.contentId) || entry.updatedAt !== entry.createdAt,
+    ),
   });
 }
 

@@ -37,6 +37,19 @@ export function importBackup(backup: PersonalRecords, mode: ImportMode): Records
     );
 }
 
+/** Counts the backup's actions that a merge discards for a different local action that is at least as new. */
+export function countSupersededActions(local: PersonalRecords, backup: PersonalRecords): number {
+  const localEntries = new Map(local.actionEntries.map(entry => [entry.contentId, entry]));
+  return backup.actionEntries.filter(({ contentId, updatedAt, status, note, reminderAt }) => {
+    const entry = localEntries.get(contentId);
+    return (
+      entry &&
+      entry.updatedAt >= updatedAt &&
+      (entry.status !== status || entry.note !== note || entry.reminderAt !== reminderAt)
+    );
+  }).length;
+}
+
 function countContentRecords(records: PersonalRecords): number {
   const { favorites, readMarks, readingPositions, actionEntries, recentViews } = records;
   return [favorites, readMarks, readingPositions, actionEntries, recentViews].flat().length;

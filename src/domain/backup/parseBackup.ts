@@ -53,14 +53,14 @@ export function checkBackupSize(byteCount: number): void {
 /** Returns the validated backup in `text`, or throws a BackupError that names the cause. */
 export function parseBackup(text: string): ExportFile {
   const json = parseJson(text);
-  const { version } = validatePart(headerSchema, json, 'notBackup', 'File is not a backup');
+  const { version } = validateBackupJson(headerSchema, json, 'notBackup', 'File is not a backup');
   if (version > BACKUP_VERSION) {
     throw new BackupError(
       'newerVersion',
       `Backup has a newer version (${version}) than the supported version (${BACKUP_VERSION})`,
     );
   }
-  const body = validatePart(bodySchema, json, 'damagedRecord', 'Backup has a damaged record');
+  const body = validateBackupJson(bodySchema, json, 'damagedRecord', 'Backup has a damaged record');
   return { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...body };
 }
 
@@ -73,12 +73,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-function validatePart<Part>(
-  schema: Schema<Part>,
+function validateBackupJson<Value>(
+  schema: Schema<Value>,
   json: unknown,
   reason: BackupErrorReason,
   summary: string,
-): Part {
+): Value {
   try {
     return validateValue(schema, json);
   } catch (error) {

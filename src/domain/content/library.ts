@@ -76,6 +76,15 @@ export function getEntryTitle(entry: ContentEntry): string {
   return entry.type === 'term' ? entry.term : entry.title;
 }
 
+export function getTitleById(library: Library, contentId: string): string {
+  return getEntryTitle(getEntry(library, contentId));
+}
+
+/** Returns the title for a notification or a widget, which someone else may see. */
+export function getPublicTitle(entry: ContentEntry, neutralTitle: string): string {
+  return entry.isSensitive ? neutralTitle : getEntryTitle(entry);
+}
+
 /** A term has the topic of its first item. */
 export function getEntryTopic(library: Library, entry: ContentEntry): TopicKey {
   switch (entry.type) {

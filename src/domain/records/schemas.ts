@@ -35,13 +35,13 @@ function normalizeTimestamp(value: unknown): Timestamp | null | undefined {
   return isValid(date) && date.getUTCFullYear() <= MAX_YEAR ? date.toISOString() : undefined;
 }
 
-const text = string().strict().required();
+const requiredStringSchema = string().strict().required();
 
 export const timestampSchema = mixed<Timestamp>()
   .transform(normalizeTimestamp)
   .required('${path} must be an ISO 8601 date-time with a UTC offset');
 
-export const noteSchema = string()
+const noteSchema = string()
   .strict()
   .defined()
   .test(
@@ -50,49 +50,51 @@ export const noteSchema = string()
     note => countCodePoints(note) <= MAX_NOTE_LENGTH,
   );
 
-export const groupNameSchema = text.test(
-  'maxLength',
-  `\${path} exceeds ${MAX_GROUP_NAME_LENGTH} code points`,
-  name => countCodePoints(name) <= MAX_GROUP_NAME_LENGTH,
-);
+export const groupNameSchema = requiredStringSchema
+  .matches(/\S/)
+  .test(
+    'maxLength',
+    `\${path} exceeds ${MAX_GROUP_NAME_LENGTH} code points`,
+    name => countCodePoints(name) <= MAX_GROUP_NAME_LENGTH,
+  );
 
 export const settingsSchema: ObjectSchema<Settings> = object({
-  language: text.oneOf(LANGUAGES),
+  language: requiredStringSchema.oneOf(LANGUAGES),
   fontStep: number<FontStep>().strict().required().oneOf(FONT_STEPS),
-  appearance: text.oneOf(APPEARANCES),
+  appearance: requiredStringSchema.oneOf(APPEARANCES),
   onboarded: boolean().strict().required(),
   lastExportedAt: timestampSchema.nullable(),
 });
 
 export const favoriteSchema: ObjectSchema<Favorite> = object({
-  contentId: text,
-  contentType: text.oneOf(CONTENT_TYPES),
-  groupId: text,
+  contentId: requiredStringSchema,
+  contentType: requiredStringSchema.oneOf(CONTENT_TYPES),
+  groupId: requiredStringSchema,
   addedAt: timestampSchema,
 });
 
 export const favoriteGroupSchema: ObjectSchema<FavoriteGroup> = object({
-  id: text,
+  id: requiredStringSchema,
   name: groupNameSchema,
   order: number().strict().required().integer(),
 });
 
 export const readMarkSchema: ObjectSchema<ReadMark> = object({
-  contentId: text,
+  contentId: requiredStringSchema,
   readAt: timestampSchema,
 });
 
 export const readingPositionSchema: ObjectSchema<ReadingPosition> = object({
-  contentId: text,
+  contentId: requiredStringSchema,
   offsetRatio: number().strict().required().min(0).max(1),
   savedAt: timestampSchema,
 });
 
 export const actionEntrySchema: ObjectSchema<ActionEntry> = object({
   // The id becomes part of a storage key and of a deep link.
-  id: text.matches(/^[\w-]{1,64}$/),
-  contentId: text,
-  status: text.oneOf(ACTION_STATUSES),
+  id: requiredStringSchema.matches(/^[\w-]{1,64}$/),
+  contentId: requiredStringSchema,
+  status: requiredStringSchema.oneOf(ACTION_STATUSES),
   note: noteSchema,
   reminderAt: timestampSchema.nullable(),
   notificationId: string().strict().defined().nullable(),
@@ -101,7 +103,7 @@ export const actionEntrySchema: ObjectSchema<ActionEntry> = object({
 });
 
 export const recentViewSchema: ObjectSchema<RecentView> = object({
-  contentId: text,
+  contentId: requiredStringSchema,
   viewedAt: timestampSchema,
 });
 

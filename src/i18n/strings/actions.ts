@@ -38,6 +38,9 @@ export const actions = defineStrings({
     discardMessage: 'They have not been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+    deleteTitle: 'Delete this action?',
+    deleteMessage: 'Its note and reminder go with it.',
+    deleteConfirm: 'Delete action',
   },
   'zh-Hans': {
     todo: '待办',
@@ -76,6 +79,9 @@ export const actions = defineStrings({
     discardMessage: '修改还没有保存。',
     discard: '放弃修改',
     keepEditing: '继续编辑',
+    deleteTitle: '删除这项行动？',
+    deleteMessage: '它的备注和提醒也会一起删除。',
+    deleteConfirm: '删除行动',
   },
   'zh-Hant': {
     todo: '待辦',
@@ -114,5 +120,8 @@ export const actions = defineStrings({
     discardMessage: '修改還沒有儲存。',
     discard: '放棄修改',
     keepEditing: '繼續編輯',
+    deleteTitle: '刪除這項行動？',
+    deleteMessage: '它的備註和提醒也會一併刪除。',
+    deleteConfirm: '刪除行動',
   },
 });

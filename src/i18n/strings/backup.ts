@@ -39,6 +39,10 @@ export const backup = defineStrings({
     noneDropped: 'No records were left out.',
     mergeConfirm: 'Merge records',
     replaceConfirm: 'Replace my records',
+    superseded_one:
+      '{{count}} action is newer on this device, so a merge leaves out the backup’s status, note and reminder for it.',
+    superseded_other:
+      '{{count}} actions are newer on this device, so a merge leaves out the backup’s status, note and reminder for them.',
   },
   'zh-Hans': {
     export: '导出备份',
@@ -77,6 +81,8 @@ export const backup = defineStrings({
     noneDropped: '没有遗漏任何记录。',
     mergeConfirm: '合并记录',
     replaceConfirm: '替换本机记录',
+    superseded_one: '有 {{count}} 项行动在本机上较新，合并时不采用备份里对应的状态、备注和提醒。',
+    superseded_other: '有 {{count}} 项行动在本机上较新，合并时不采用备份里对应的状态、备注和提醒。',
   },
   'zh-Hant': {
     export: '匯出備份',
@@ -115,5 +121,7 @@ export const backup = defineStrings({
     noneDropped: '沒有遺漏任何記錄。',
     mergeConfirm: '合併記錄',
     replaceConfirm: '取代本機記錄',
+    superseded_one: '有 {{count}} 項行動在本機上較新，合併時不採用備份裡對應的狀態、備註和提醒。',
+    superseded_other: '有 {{count}} 項行動在本機上較新，合併時不採用備份裡對應的狀態、備註和提醒。',
   },
 });

@@ -3,8 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const plan = defineStrings({
   en: {
     title: 'Plan from a date',
-    entryDetail: 'Get a reminder for each step on its day',
-    chooseDate: 'Choose the date to see each step on its day',
+    chooseDate: 'Choose the date, and each step gets a reminder on its day',
     changeDate: 'Change',
     steps: 'Suggested dates',
     suggestionNotice:
@@ -18,11 +17,11 @@ export const plan = defineStrings({
     daysAfter_other: '{{count}} days after',
     confirm_one: 'Add {{count}} step to my list',
     confirm_other: 'Add {{count}} steps to my list',
+    stale: 'May no longer apply',
   },
   'zh-Hans': {
     title: '按日期排计划',
-    entryDetail: '每一步到了日子就提醒你',
-    chooseDate: '选好日期，就能看到每一步排在哪天',
+    chooseDate: '选好日期，每一步到了日子就提醒你',
     changeDate: '修改',
     steps: '建议日期',
     suggestionNotice: '这些日期只是建议，不是法定期限。具体时限以每条建议的正文为准。',
@@ -35,11 +34,11 @@ export const plan = defineStrings({
     daysAfter_other: '{{count}} 天后',
     confirm_one: '把 {{count}} 步加入清单',
     confirm_other: '把 {{count}} 步加入清单',
+    stale: '可能已不适用',
   },
   'zh-Hant': {
     title: '依日期排計畫',
-    entryDetail: '每一步到了日子就提醒你',
-    chooseDate: '選好日期，就能看到每一步排在哪天',
+    chooseDate: '選好日期，每一步到了日子就提醒你',
     changeDate: '修改',
     steps: '建議日期',
     suggestionNotice: '這些日期只是建議，不是法定期限。具體時限以每條建議的內文為準。',
@@ -52,5 +51,6 @@ export const plan = defineStrings({
     daysAfter_other: '{{count}} 天後',
     confirm_one: '把 {{count}} 步加入清單',
     confirm_other: '把 {{count}} 步加入清單',
+    stale: '可能已不適用',
   },
 });

@@ -11,6 +11,7 @@ export const scenarios = defineStrings({
     addRemaining_one: 'Add the last one to my list',
     addRemaining_other: 'Add the other {{count}} to my list',
     allAdded: 'All of these are in your list',
+    addAllShort: 'Add all',
   },
   'zh-Hans': {
     subtitle: '从你遇到的事开始',
@@ -22,6 +23,7 @@ export const scenarios = defineStrings({
     addRemaining_one: '把其余 {{count}} 条加入清单',
     addRemaining_other: '把其余 {{count}} 条加入清单',
     allAdded: '已全部加入清单',
+    addAllShort: '全部加入',
   },
   'zh-Hant': {
     subtitle: '從你遇到的事開始',
@@ -33,5 +35,6 @@ export const scenarios = defineStrings({
     addRemaining_one: '把其餘 {{count}} 條加入清單',
     addRemaining_other: '把其餘 {{count}} 條加入清單',
     allAdded: '已全部加入清單',
+    addAllShort: '全部加入',
   },
 });

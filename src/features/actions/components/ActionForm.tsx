@@ -94,7 +94,7 @@ export function ActionForm({ entry, isSaved, onSaved }: ActionFormProps): ReactN
                   onChange={field.onChange}
                 />
                 {fieldState.invalid && <FieldError message={reminderError} />}
-                {field.value && <ReminderNotice entryId={entry.id} />}
+                {field.value && <ReminderNotice itemIds={[entry.contentId]} />}
               </Section>
             )}
           />
@@ -104,6 +104,7 @@ export function ActionForm({ entry, isSaved, onSaved }: ActionFormProps): ReactN
             render={({ field, fieldState }) => (
               <TextField
                 multiline
+                editable={!formState.isSubmitting}
                 label={t('actions.note')}
                 placeholder={t('actions.notePlaceholder')}
                 value={field.value}

@@ -1,15 +1,12 @@
-import { addHours } from 'date-fns/addHours';
 import { lightFormat } from 'date-fns/lightFormat';
-import { startOfHour } from 'date-fns/startOfHour';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Calendar } from '@/components/common/Calendar';
 import { Sheet } from '@/components/common/Sheet';
 import { FieldError } from '@/components/common/TextField';
-import { parseLocalTime } from '@/domain/actions/reminders';
+import { getNextFullHour, parseLocalTime } from '@/domain/actions/reminders';
 import type { Timestamp } from '@/domain/records/types';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLanguage, useTranslator } from '@/hooks/useLanguage';
 import { formatRelativeTime } from '@/i18n/dates';
 import { TimeStepper } from './TimeStepper';
@@ -29,16 +26,12 @@ export function DateTimeSheet({
 }: DateTimeSheetProps): ReactNode {
   const t = useTranslator();
   const language = useLanguage();
-  const navigation = useAppNavigation();
   const initialDate =
-    reminderAt && new Date(reminderAt) > now ? new Date(reminderAt) : startOfHour(addHours(now, 1));
+    reminderAt && new Date(reminderAt) > now ? new Date(reminderAt) : getNextFullHour(now);
   const [day, setDay] = useState(initialDate);
   const [hourText, setHourText] = useState(lightFormat(initialDate, 'HH'));
   const [minuteText, setMinuteText] = useState(lightFormat(initialDate, 'mm'));
   const selectedAt = parseLocalTime(day, hourText, minuteText)?.toISOString();
-
-  // A deep link can raise the discard dialog, which iOS cannot present above this sheet.
-  useEffect(() => navigation.addListener('beforeRemove', onClose), [navigation, onClose]);
 
   // The time inputs are in the footer, so that they stay above the keyboard.
   const footer = (

@@ -23,7 +23,7 @@ export function ReminderField({ reminderAt, isDone, onChange }: ReminderFieldPro
   const now = useCurrentTime();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const rowProps = {
-    leading: <TintedIcon name="notifications-outline" color="money" />,
+    leading: <TintedIcon name="notifications-outline" color="amber" />,
     onPress: () => setIsPickerOpen(true),
   };
 

@@ -37,13 +37,13 @@ export function ChapterListScreen(): ReactNode {
         <ShortcutCard
           title={t('chapters.articles')}
           subtitle={t('chapters.articleCount', { count: articles.length })}
-          leading={<TintedIcon name="newspaper-outline" color="time" size={32} />}
+          leading={<TintedIcon name="newspaper-outline" color="violet" size={32} />}
           onPress={() => navigation.navigate('Articles')}
         />
         <ShortcutCard
           title={t('chapters.glossary')}
           subtitle={t('chapters.termCount', { count: terms.length })}
-          leading={<TintedIcon name="text-outline" color="law" size={32} />}
+          leading={<TintedIcon name="text-outline" color="cyan" size={32} />}
           onPress={() => navigation.navigate('Glossary')}
         />
       </View>

@@ -10,14 +10,13 @@ import { EMERGENCY_GROUPS, type EmergencyScenario } from '@/domain/content/types
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { useIsCompact } from '@/hooks/useLayout';
 import { useOpenContent } from '@/hooks/useOpenContent';
-import { EmergencyBanner } from '../components/EmergencyBanner';
+import { EmergencyLayout } from '../components/EmergencyLayout';
 
 export function EmergenciesScreen(): ReactNode {
   const t = useTranslator();
   const library = useLibrary();
   return (
-    <View className="flex-1 bg-background">
-      <EmergencyBanner title={t('emergency.title')} phoneNumbers={getMainPhoneNumbers(library)} />
+    <EmergencyLayout title={t('emergency.title')} phoneNumbers={getMainPhoneNumbers(library)}>
       <ScrollBody contentContainerClassName="pt-1.5">
         {EMERGENCY_GROUPS.map(group => (
           <Section key={group} title={t(`emergency.${group}`)}>
@@ -31,7 +30,7 @@ export function EmergenciesScreen(): ReactNode {
           </Section>
         ))}
       </ScrollBody>
-    </View>
+    </EmergencyLayout>
   );
 }
 

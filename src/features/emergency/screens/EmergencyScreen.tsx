@@ -16,7 +16,7 @@ import type { EmergencyScenario } from '@/domain/content/types';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { useIsCompact } from '@/hooks/useLayout';
 import { CompressionPacer } from '../components/CompressionPacer';
-import { EmergencyBanner } from '../components/EmergencyBanner';
+import { EmergencyLayout } from '../components/EmergencyLayout';
 
 /** The quick-reference layout. It always opens at the first step, and has no add or tick control. */
 export function EmergencyScreen({ emergency }: { emergency: EmergencyScenario }): ReactNode {
@@ -27,11 +27,15 @@ export function EmergencyScreen({ emergency }: { emergency: EmergencyScenario })
   const isIntroFirst = !isCompact || emergency.emergencyGroup === 'hazard';
   const intro = <Text color="secondary">{emergency.intro}</Text>;
   return (
-    <View className="flex-1 bg-page">
-      <EmergencyBanner phoneNumbers={emergency.phoneNumbers}>
-        <FavoriteButton contentId={emergency.id} placement="topBar" color="on-emergency" />
-        <ShareButton contentId={emergency.id} color="on-emergency" />
-      </EmergencyBanner>
+    <EmergencyLayout
+      phoneNumbers={emergency.phoneNumbers}
+      topBarButtons={
+        <>
+          <FavoriteButton contentId={emergency.id} placement="topBar" color="on-emergency" />
+          <ShareButton contentId={emergency.id} color="on-emergency" />
+        </>
+      }
+    >
       <ScrollBody columnClassName="max-w-reading px-5" contentContainerClassName="pt-3">
         <View className="gap-1.5">
           <Heading variant={isCompact ? 'heading' : 'title'}>{emergency.title}</Heading>
@@ -46,7 +50,7 @@ export function EmergencyScreen({ emergency }: { emergency: EmergencyScenario })
         <Disclaimer />
       </ScrollBody>
       {emergency.hasPacer && <CompressionPacer />}
-    </View>
+    </EmergencyLayout>
   );
 }
 

@@ -14,7 +14,7 @@ import type { AdviceItem } from '@/domain/content/types';
 import type { ActionEntry } from '@/domain/records/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
-import { useVisibleActions } from '@/hooks/useRecords';
+import { useIsUnreadable, useVisibleActions } from '@/hooks/useRecords';
 
 const DUE_ACTION_COUNT = 3;
 
@@ -28,6 +28,9 @@ export function NextSteps({ now }: { now: Date }): ReactNode {
   const firstSteps = getFirstSteps(library);
   const isSuggesting = useIsSuggesting(entries, firstSteps);
 
+  if (useIsUnreadable('actionEntries')) {
+    return null;
+  }
   if (isSuggesting) {
     return (
       <Section title={t('home.firstSteps')}>
@@ -45,7 +48,9 @@ export function NextSteps({ now }: { now: Date }): ReactNode {
       trailing={
         <TextButton
           label={t('common.seeAll')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'MyList' })}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'MyList', params: { segment: 'actions' } })
+          }
         />
       }
     >
@@ -65,7 +70,7 @@ export function NextSteps({ now }: { now: Date }): ReactNode {
           />
         </Card>
       )}
-      <ReminderNotice />
+      <ReminderNotice itemIds={dueEntries.map(entry => entry.contentId)} />
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { TOPICS } from '@/domain/content/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslator } from '@/hooks/useLanguage';
 import { useTokens } from '@/hooks/useTokens';
+import { TOPIC_COLORS } from '@/theme/colors';
 import { TOPIC_ICONS } from '@/theme/icons';
 
 /** Fits the longest label at the default text size. Larger text gives fewer columns. */
@@ -27,7 +28,11 @@ export function TopicGrid(): ReactNode {
           className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
           style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
         >
-          <TintedIcon name={`${TOPIC_ICONS[topic]}-outline`} color={topic} size={44} />
+          <TintedIcon
+            name={`${TOPIC_ICONS[topic]}-outline`}
+            color={TOPIC_COLORS[topic]}
+            size={44}
+          />
           <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-center">
             {t(`topics.${topic}Short`)}
           </Text>

@@ -49,7 +49,11 @@ export function ActionList({ header }: { header: ReactElement }): ReactNode {
       }
       emptyView={
         entries.length === 0 ? (
-          <EmptyListView icon="checkmark-done" message={t('actions.emptyDetail')} />
+          <EmptyListView
+            collectionName="actionEntries"
+            icon="checkmark-done"
+            message={t('actions.emptyDetail')}
+          />
         ) : (
           <MessageView
             icon="funnel-outline"

@@ -45,13 +45,19 @@ export function FavoriteList({ header }: { header: ReactElement }): ReactNode {
               <ListRow
                 title={t('favorites.manageGroups')}
                 subtitle={t('favorites.groupCount', { count: groups.length })}
-                leading={<TintedIcon name="folder-outline" color="money" />}
+                leading={<TintedIcon name="folder-outline" color="amber" />}
                 onPress={() => navigation.navigate('Groups')}
               />
             </Card>
           </View>
         }
-        emptyView={<EmptyListView icon="bookmark-outline" message={t('favorites.emptyDetail')} />}
+        emptyView={
+          <EmptyListView
+            collectionName="favorites"
+            icon="bookmark-outline"
+            message={t('favorites.emptyDetail')}
+          />
+        }
       />
       {pickerContentId && (
         <GroupPickerSheet contentId={pickerContentId} onClose={() => setPickerContentId(null)} />

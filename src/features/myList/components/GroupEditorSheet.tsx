@@ -44,7 +44,7 @@ export function GroupEditorSheet({ groups, index, onClose }: GroupEditorSheetPro
               variant="tonal"
               className="grow"
               isDisabled={!groups[toIndex]}
-              onPress={() => updateRecords(moveGroup(index, toIndex))}
+              onPress={() => updateRecords(moveGroup(group.id, toIndex))}
             />
           ))}
         </View>

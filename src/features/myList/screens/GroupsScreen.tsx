@@ -49,7 +49,7 @@ export function GroupsScreen(): ReactNode {
                 renderItem={({ item }) => (
                   <GroupCard group={item} onEdit={() => setEditedId(item.id)} />
                 )}
-                onDragEnd={({ fromIndex, toIndex }) => updateRecords(moveGroup(fromIndex, toIndex))}
+                onDragEnd={({ key, toIndex }) => updateRecords(moveGroup(key, toIndex))}
               />
               <Text variant="caption" color="tertiary" className="px-1 pt-1">
                 {t('favorites.groupsHint')}

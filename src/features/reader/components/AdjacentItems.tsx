@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/common/Card';
 import { TintedIcon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
-import { getEntry, getEntryTitle } from '@/domain/content/library';
+import { getTitleById } from '@/domain/content/library';
+import { saveReadingPosition } from '@/domain/reading';
+import { useAppStore } from '@/hooks/useAppContext';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 
 interface AdjacentItemsProps {
@@ -13,11 +15,19 @@ interface AdjacentItemsProps {
 
 export function AdjacentItems({ previousId, nextId, onSelect }: AdjacentItemsProps): ReactNode {
   const t = useTranslator();
+  const { updateHistory } = useAppStore();
   const library = useLibrary();
   const links = [
     { contentId: previousId, label: t('reader.previous'), icon: 'arrow-back' },
     { contentId: nextId, label: t('reader.next'), icon: 'arrow-forward' },
   ] as const;
+
+  /** These links end the page, so a page left through one has its end as the saved position. */
+  async function openAtStart(contentId: string): Promise<void> {
+    await updateHistory(saveReadingPosition(contentId, 0));
+    onSelect(contentId);
+  }
+
   return (
     <RowGroup className="mt-1.5">
       {links.map(
@@ -26,9 +36,9 @@ export function AdjacentItems({ previousId, nextId, onSelect }: AdjacentItemsPro
             <ListRow
               key={contentId}
               overline={label}
-              title={getEntryTitle(getEntry(library, contentId))}
+              title={getTitleById(library, contentId)}
               trailing={<TintedIcon name={icon} size={36} />}
-              onPress={() => onSelect(contentId)}
+              onPress={() => openAtStart(contentId)}
             />
           ),
       )}

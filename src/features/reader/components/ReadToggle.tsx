@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ToolbarToggle } from '@/components/common/ToolbarToggle';
+import { ToolbarButton } from '@/components/common/ToolbarButton';
 import { toggleReadMark } from '@/domain/reading';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
@@ -10,7 +10,7 @@ export function ReadToggle({ contentId }: { contentId: string }): ReactNode {
   const { updateRecords } = useAppStore();
   const isRead = useIsRead(contentId);
   return (
-    <ToolbarToggle
+    <ToolbarButton
       icon={isRead ? 'checkmark-done-circle' : 'checkmark-done'}
       label={t(isRead ? 'content.read' : 'reader.markRead')}
       isSelected={isRead}

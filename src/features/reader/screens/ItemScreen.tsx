@@ -32,7 +32,7 @@ interface ItemScreenProps {
 export function ItemScreen({ item, onReplace }: ItemScreenProps): ReactNode {
   const t = useTranslator();
   const library = useLibrary();
-  const { title: chapter, itemIds } = getChapter(library, item.chapterId);
+  const { title: chapterTitle, itemIds } = getChapter(library, item.chapterId);
   const index = itemIds.indexOf(item.id);
   const scenarios = library.ordinaryScenarios.filter(scenario =>
     scenario.itemIds.includes(item.id),
@@ -48,7 +48,7 @@ export function ItemScreen({ item, onReplace }: ItemScreenProps): ReactNode {
         <EntryTitle
           entry={item}
           overline={t('reader.position', {
-            chapter,
+            chapter: chapterTitle,
             position: index + 1,
             totalCount: itemIds.length,
           })}

@@ -4,7 +4,7 @@ import { CheckMark } from '@/components/common/CheckMark';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import type { PlanStep } from '@/domain/actions/plan';
-import { getEntry, getEntryTitle } from '@/domain/content/library';
+import { getTitleById } from '@/domain/content/library';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { formatRelativeTime } from '@/i18n/dates';
 import type { Translator } from '@/i18n/translator';
@@ -42,7 +42,7 @@ export function PlanStepRow({
       aria-checked={isChecked}
       disabled={isInList}
       overline={formatOffset(step.offsetDays, t)}
-      title={getEntryTitle(getEntry(library, step.contentId))}
+      title={getTitleById(library, step.contentId)}
       titleColor={isChecked ? 'foreground' : 'tertiary'}
       leading={
         isInList ? (
@@ -54,7 +54,10 @@ export function PlanStepRow({
       trailing={null}
       onPress={onToggle}
     >
-      <BadgeRow>{isInList ? <Badge label={t('plan.alreadyAdded')} /> : timeBadge}</BadgeRow>
+      <BadgeRow>
+        {isInList ? <Badge label={t('plan.alreadyAdded')} /> : timeBadge}
+        {step.isStale && !isInList && <Badge label={t('plan.stale')} />}
+      </BadgeRow>
     </ListRow>
   );
 }

@@ -14,7 +14,7 @@ import { useActionCommands } from '@/hooks/useActionCommands';
 import type { ScreenProps } from '@/hooks/useAppNavigation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
-import { useVisibleActions } from '@/hooks/useRecords';
+import { useListedItemIds } from '@/hooks/useRecords';
 import { formatDate } from '@/i18n/dates';
 import { PlanStepRow } from '../components/PlanStepRow';
 
@@ -23,7 +23,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactNod
   const library = useLibrary();
   const now = useCurrentTime();
   const { addItems } = useActionCommands();
-  const existingIds = useVisibleActions().map(entry => entry.contentId);
+  const listedIds = useListedItemIds();
   const [anchorDate, setAnchorDate] = useState<Date | null>(null);
   const [isPicking, setIsPicking] = useState(true);
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
@@ -33,6 +33,8 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactNod
   const topBar = <TopBar isModal title={t('plan.title')} />;
 
   function selectDate(date: Date): void {
+    const staleSteps = createPlan(schedule, date, now).filter(step => step.isStale);
+    setExcludedIds(staleSteps.map(step => step.contentId));
     setAnchorDate(date);
     setIsPicking(false);
   }
@@ -56,7 +58,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactNod
 
   const steps = createPlan(schedule, anchorDate, now);
   const selectedSteps = steps.filter(
-    ({ contentId }) => !existingIds.includes(contentId) && !excludedIds.includes(contentId),
+    ({ contentId }) => !listedIds.includes(contentId) && !excludedIds.includes(contentId),
   );
 
   function toggleStep(contentId: string): void {
@@ -95,7 +97,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<'Plan'>): ReactNod
                 key={step.contentId}
                 step={step}
                 now={now}
-                isInList={existingIds.includes(step.contentId)}
+                isInList={listedIds.includes(step.contentId)}
                 isChecked={selectedSteps.includes(step)}
                 onToggle={() => toggleStep(step.contentId)}
               />

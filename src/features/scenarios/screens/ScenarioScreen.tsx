@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/common/Button';
+import { ReminderNotice } from '@/components/actions/ReminderNotice';
 import { Card } from '@/components/common/Card';
-import { TintedIcon } from '@/components/common/Icon';
-import { ListRow } from '@/components/common/ListRow';
-import { Footer, Screen } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { Text } from '@/components/common/Text';
 import { TopBar } from '@/components/common/TopBar';
@@ -18,16 +16,13 @@ import { CallButtons } from '@/components/emergency/CallButtons';
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
 import { getItems } from '@/domain/content/library';
 import type { OrdinaryScenario } from '@/domain/content/types';
-import { useActionCommands } from '@/hooks/useActionCommands';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
-import { useVisibleActions } from '@/hooks/useRecords';
 import { NumberedItem } from '../components/NumberedItem';
+import { ScenarioFooter } from '../components/ScenarioFooter';
 
 export function ScenarioScreen({ scenario }: { scenario: OrdinaryScenario }): ReactNode {
   const t = useTranslator();
-  const navigation = useAppNavigation();
   const now = useCurrentTime();
   const items = getItems(useLibrary(), scenario.itemIds);
   return (
@@ -46,16 +41,7 @@ export function ScenarioScreen({ scenario }: { scenario: OrdinaryScenario }): Re
         <Text variant="reading" color="secondary" className="-mt-1.5">
           {scenario.intro}
         </Text>
-        {scenario.schedule && (
-          <View className="rounded-card border border-primary-fill bg-tint">
-            <ListRow
-              title={t('plan.title')}
-              subtitle={t('plan.entryDetail')}
-              leading={<TintedIcon name="calendar-outline" />}
-              onPress={() => navigation.navigate('Plan', { scenarioId: scenario.id })}
-            />
-          </View>
-        )}
+        <ReminderNotice itemIds={scenario.itemIds} />
         {scenario.steps.length > 0 && (
           <Section title={t('scenarios.steps')}>
             <Card className="p-3.5">
@@ -71,37 +57,7 @@ export function ScenarioScreen({ scenario }: { scenario: OrdinaryScenario }): Re
         </Section>
         <EntrySources entry={scenario} />
       </ReadingBody>
-      <Footer>
-        <AddRemainingButton itemIds={scenario.itemIds} />
-      </Footer>
+      <ScenarioFooter scenario={scenario} />
     </Screen>
-  );
-}
-
-function AddRemainingButton({ itemIds }: { itemIds: string[] }): ReactNode {
-  const t = useTranslator();
-  const navigation = useAppNavigation();
-  const { addItems } = useActionCommands();
-  const entries = useVisibleActions();
-  const remainingIds = itemIds.filter(itemId => !entries.some(entry => entry.contentId === itemId));
-  const count = remainingIds.length;
-  if (count === 0) {
-    return (
-      <Button
-        label={t('scenarios.allAdded')}
-        icon="checkmark"
-        variant="tonal"
-        className="flex-1"
-        onPress={() => navigation.popTo('Tabs', { screen: 'MyList' })}
-      />
-    );
-  }
-  return (
-    <Button
-      label={t(count === itemIds.length ? 'scenarios.addAll' : 'scenarios.addRemaining', { count })}
-      icon="add"
-      className="flex-1"
-      onPress={() => addItems(remainingIds.map(contentId => ({ contentId })))}
-    />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TintedIcon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { serializeBackup } from '@/domain/backup/exportFile';
@@ -6,6 +6,7 @@ import { formatDateKey } from '@/domain/dailyPick';
 import { showErrorToast, showToast } from '@/hooks/showToast';
 import { useAppStore, useSelector, useServices } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
+import { useHasUnreadableData } from '@/hooks/useRecords';
 import { formatDate } from '@/i18n/dates';
 
 export function ExportRow(): ReactNode {
@@ -13,13 +14,16 @@ export function ExportRow(): ReactNode {
   const store = useAppStore();
   const { clock, files, sharing } = useServices();
   const { language, lastExportedAt } = useSelector(state => state.settings);
+  const hasUnreadableData = useHasUnreadableData();
+  const [isExporting, setIsExporting] = useState(false);
 
   async function exportBackup(): Promise<void> {
-    const { records, unreadableNames } = store.state.getState();
-    if (unreadableNames.length > 0) {
+    if (hasUnreadableData) {
       showErrorToast(t('backup.unreadable'));
       return;
     }
+    setIsExporting(true);
+    const { records } = store.state.getState();
     const now = clock.getCurrentTime();
     try {
       const uri = await files.writeCacheFile(
@@ -33,6 +37,7 @@ export function ExportRow(): ReactNode {
     } catch {
       showErrorToast(t('backup.exportFailed'));
     }
+    setIsExporting(false);
   }
 
   return (
@@ -44,6 +49,7 @@ export function ExportRow(): ReactNode {
           : t('backup.neverExported')
       }
       leading={<TintedIcon name="share-outline" />}
+      disabled={isExporting}
       onPress={exportBackup}
     />
   );

@@ -5,9 +5,10 @@ import { ListRow } from '@/components/common/ListRow';
 import type { ExportFile } from '@/domain/backup/exportFile';
 import { BackupError, checkBackupSize, parseBackup } from '@/domain/backup/parseBackup';
 import { showErrorToast } from '@/hooks/showToast';
-import { useSelector, useServices } from '@/hooks/useAppContext';
+import { useServices } from '@/hooks/useAppContext';
 import { useDialog } from '@/hooks/useDialog';
 import { useTranslator } from '@/hooks/useLanguage';
+import { useHasUnreadableData } from '@/hooks/useRecords';
 import { useTokens } from '@/hooks/useTokens';
 import type { PickedFile } from '@/services/types';
 import { ImportSheet } from './ImportSheet';
@@ -17,7 +18,7 @@ export function ImportRow(): ReactNode {
   const showDialog = useDialog();
   const { colors } = useTokens();
   const { files } = useServices();
-  const hasUnreadableData = useSelector(state => state.unreadableNames.length > 0);
+  const hasUnreadableData = useHasUnreadableData();
   const [isReading, setIsReading] = useState(false);
   const [backup, setBackup] = useState<ExportFile | null>(null);
 
@@ -56,7 +57,7 @@ export function ImportRow(): ReactNode {
       <ListRow
         title={t('backup.import')}
         subtitle={t(isReading ? 'backup.reading' : 'backup.importDetail')}
-        leading={<TintedIcon name="download-outline" color="time" />}
+        leading={<TintedIcon name="download-outline" color="violet" />}
         trailing={isReading ? <ActivityIndicator color={colors.primary} /> : <Chevron />}
         disabled={isReading}
         onPress={chooseBackup}

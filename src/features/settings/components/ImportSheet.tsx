@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { ReminderNotice } from '@/components/actions/ReminderNotice';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { CheckMark } from '@/components/common/CheckMark';
@@ -8,8 +9,13 @@ import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { FieldError } from '@/components/common/TextField';
 import type { ExportFile } from '@/domain/backup/exportFile';
-import { importBackup, previewImport, type ImportMode } from '@/domain/backup/importBackup';
-import { useAppStore } from '@/hooks/useAppContext';
+import {
+  countSupersededActions,
+  importBackup,
+  previewImport,
+  type ImportMode,
+} from '@/domain/backup/importBackup';
+import { useAppStore, useSelector } from '@/hooks/useAppContext';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { formatDate } from '@/i18n/dates';
 import { RecordCounts } from './RecordCounts';
@@ -26,14 +32,24 @@ export function ImportSheet({
 }): ReactNode {
   const t = useTranslator();
   const library = useLibrary();
-  const { updateRecords } = useAppStore();
+  const store = useAppStore();
+  const records = useSelector(state => state.records);
   const [mode, setMode] = useState<ImportMode>('merge');
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed' | 'imported'>('idle');
   const { droppedCount } = useMemo(() => previewImport(backup, library), [backup, library]);
+  const supersededCount = countSupersededActions(records, backup);
+  const supersededNotice = mode === 'merge' && supersededCount > 0 && (
+    <Notice icon="git-merge-outline" message={t('backup.superseded', { count: supersededCount })} />
+  );
 
   async function runImport(): Promise<void> {
     setStatus('saving');
-    setStatus((await updateRecords(importBackup(backup, mode))) ? 'imported' : 'failed');
+    const isSaved = await store.updateRecords(importBackup(backup, mode));
+    // On a new phone, the imported reminders are the first ones, so permission has not been requested.
+    if (isSaved && store.state.getState().reminderStatus.blockedItemIds.length > 0) {
+      await store.requestReminderPermission();
+    }
+    setStatus(isSaved ? 'imported' : 'failed');
   }
 
   if (status === 'imported') {
@@ -44,14 +60,17 @@ export function ImportSheet({
         onClose={onClose}
       >
         <RecordCounts backup={backup} />
-        {droppedCount > 0 ? (
+        {droppedCount > 0 && (
           <Notice
             icon="information-circle-outline"
             message={t('backup.dropped', { count: droppedCount })}
           />
-        ) : (
+        )}
+        {supersededNotice}
+        {droppedCount === 0 && !supersededNotice && (
           <Text color="secondary">{t('backup.noneDropped')}</Text>
         )}
+        <ReminderNotice />
       </Sheet>
     );
   }
@@ -76,6 +95,7 @@ export function ImportSheet({
       onClose={onClose}
     >
       <RecordCounts backup={backup} />
+      {supersededNotice}
       <RowGroup role="radiogroup">
         {IMPORT_MODES.map(option => (
           <ListRow

@@ -11,11 +11,11 @@ import { useTranslator } from '@/hooks/useLanguage';
 import { VersionLabel } from '../components/VersionLabel';
 
 const SECTIONS = [
-  { key: 'disclaimer', icon: 'alert-circle-outline', color: 'safety' },
-  { key: 'region', icon: 'location-outline', color: 'money' },
-  { key: 'method', icon: 'create-outline', color: 'time' },
+  { key: 'disclaimer', icon: 'alert-circle-outline', color: 'orange' },
+  { key: 'region', icon: 'location-outline', color: 'amber' },
+  { key: 'method', icon: 'create-outline', color: 'violet' },
   { key: 'privacy', icon: 'lock-closed-outline', color: 'primary' },
-  { key: 'credit', icon: 'library-outline', color: 'work' },
+  { key: 'credit', icon: 'library-outline', color: 'blue' },
 ] as const;
 
 export function AboutScreen(): ReactNode {

@@ -5,15 +5,15 @@ import { useIsCompact } from '@/hooks/useLayout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface ToolbarToggleProps {
+interface ToolbarButtonProps {
   icon: IconName;
   label: string;
-  isSelected: boolean;
+  isSelected?: boolean;
   onPress: () => void;
 }
 
 /** A footer icon above its label. In a compact layout the label is for screen readers only. */
-export function ToolbarToggle({ icon, label, isSelected, onPress }: ToolbarToggleProps): ReactNode {
+export function ToolbarButton({ icon, label, isSelected, onPress }: ToolbarButtonProps): ReactNode {
   const isCompact = useIsCompact();
   const color = isSelected ? 'primary' : 'secondary';
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -9,24 +10,27 @@ import { CallButtons, MAX_BANNER_FONT_SCALE } from '@/components/emergency/CallB
 import type { PhoneNumber } from '@/domain/content/types';
 import { useServices } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
-import { useIsCompact } from '@/hooks/useLayout';
+import { PaneWidthContext, useIsCompact } from '@/hooks/useLayout';
 
-interface EmergencyBannerProps {
+/** In a shorter window, such as a phone held sideways, the banner is beside the steps. */
+const MIN_STACKED_HEIGHT = 500;
+
+interface BannerProps {
   title?: string;
+  topBarButtons?: ReactNode;
   phoneNumbers: PhoneNumber[];
 }
 
-/** The fixed top of every emergency page, which also keeps the screen awake. Its children are top bar buttons. */
-export function EmergencyBanner({
-  title,
-  phoneNumbers,
+/** An emergency page with its fixed banner. It keeps the screen awake while it has focus. */
+export function EmergencyLayout({
   children,
-}: PropsWithChildren<EmergencyBannerProps>): ReactNode {
-  const t = useTranslator();
+  ...bannerProps
+}: PropsWithChildren<BannerProps>): ReactNode {
   const { device } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isCompact = useIsCompact();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = height < MIN_STACKED_HEIGHT && width > MIN_STACKED_HEIGHT;
 
   // React runs all clean-ups before new effects, so moving between two emergency pages ends enabled.
   useEffect(() => {
@@ -37,10 +41,28 @@ export function EmergencyBanner({
   }, [device, isFocused]);
 
   return (
-    <View className="bg-emergency" style={{ paddingTop: insets.top }}>
+    <PaneWidthContext value={isSideBySide ? width / 2 : null}>
       {isFocused && <StatusBar barStyle="light-content" />}
+      <View
+        className={clsx('flex-1 bg-emergency', isSideBySide && 'flex-row')}
+        style={{ paddingTop: insets.top }}
+      >
+        <View className={clsx(isSideBySide && 'w-2/5')}>
+          <Banner {...bannerProps} />
+        </View>
+        <View className="flex-1 bg-background">{children}</View>
+      </View>
+    </PaneWidthContext>
+  );
+}
+
+function Banner({ title, topBarButtons, phoneNumbers }: BannerProps): ReactNode {
+  const t = useTranslator();
+  const isCompact = useIsCompact();
+  return (
+    <>
       <TopBar title={title} color="on-emergency">
-        {children}
+        {topBarButtons}
       </TopBar>
       <View className="-mt-1 w-full max-w-reading gap-2 self-center px-4 pb-2">
         <View className="flex-row items-center gap-2">
@@ -57,6 +79,6 @@ export function EmergencyBanner({
         </View>
         <CallButtons phoneNumbers={phoneNumbers} isOnBanner />
       </View>
-    </View>
+    </>
   );
 }
