@@ -3,15 +3,15 @@
 
 # Words that frame a question. They are not searched for unless the query has no other word.
 stopWords:
-  - 的, 了, 吗, 呢, 吧, 啊, 呀, 么, 啥, 咋, 着, 得, 我, 你, 他, 她, 它, 们, 是, 在, 有, 和, 跟, 与, 或, 把, 被, 给, 让, 就, 都, 也, 又, 很, 太, 挺, 个, 这, 那, 该, 能, 要, 会, 想, 去, 到, 说, 才, 再, 从, 往, 对, 但, 谁, 哪, 几, 人
+  - 的, 了, 吗, 呢, 吧, 啊, 呀, 么, 啥, 咋, 着, 得, 我, 你, 他, 她, 它, 们, 是, 在, 有, 和, 跟, 与, 或, 把, 被, 给, 让, 就, 都, 也, 又, 很, 太, 挺, 个, 这, 那, 该, 能, 要, 会, 去, 到, 说, 才, 再, 从, 往, 对, 但, 谁, 哪, 几, 人
   - 怎么, 怎么办, 怎么样, 怎么回事, 怎么做, 怎么处理, 怎样, 咋办, 咋整, 如何, 什么, 为什么, 做什么, 什么时候, 哪些, 哪里, 哪个, 哪儿, 多少, 多久, 请问, 点算, 点样
-  - 是不是, 能不能, 要不要, 会不会, 该不该, 有没有, 可不可以, 算不算, 好不好, 行不行, 用不用, 是否, 可以, 应该, 需要, 有必要, 还能, 还是, 还要, 注意, 注意事项, 办法, 方法, 合适, 比较, 比较好
+  - 是不是, 能不能, 要不要, 会不会, 该不该, 有没有, 可不可以, 算不算, 好不好, 行不行, 用不用, 是否, 可以, 我想, 想要, 打算, 不小心, 应该, 需要, 有必要, 还能, 还是, 还要, 注意, 注意事项, 办法, 方法, 合适, 比较, 比较好
   - 一下, 一个, 一点, 一些, 一直, 有点, 总是, 老是, 天天, 最近, 现在, 今天, 昨天, 刚才, 刚刚, 已经, 的时候, 但是, 可是, 而且, 因为, 所以, 如果, 然后, 特别, 非常, 真的, 好像, 感觉, 觉得, 到底, 非要, 厉害, 知道, 不知道
-  - 技巧, 攻略, 妙招, 秘诀, 窍门, 推荐, 大全, 步骤, 流程, 危害, 好处, 原因, 之前, 之后, 以后, 越来越, 出来, 起来
+  - 技巧, 攻略, 妙招, 秘诀, 窍门, 推荐, 大全, 步骤, 流程, 危害, 好处, 坏处, 整天, 每天, 经常, 原因, 之前, 之后, 以后, 越来越, 出来, 起来
   - a, an, the, i, me, my, we, our, you, your, he, him, his, she, her, it, they, them, their, this, that, these, those, there, s, m, re, ve, ll, d, im, ive
   - am, is, are, was, were, be, been, do, does, did, have, has, had, get, got, can, could, should, would, might, must, shall
   - of, to, in, on, at, for, from, by, with, about, as, into, and, or, but, if, so, than, then, when, while, because
-  - what, how, why, where, who, which, just, really, very, actually, even, still, any, some, something, now, please, need, ok, okay, best, tips, advice, lots of, a lot, all the time, how many, how much, how long, how often, anymore, idea, trick, every, terrible, awful
+  - what, how, why, where, who, which, just, really, very, accidentally, actually, even, still, any, some, something, now, please, need, ok, okay, best, tips, advice, lots of, a lot, all the time, how many, how long, how often, worried about, anymore, idea, trick, every, terrible, awful
   - 北京, 上海, 广州, 深圳, 杭州, 成都, 武汉, 南京, 重庆, 天津, 台北, beijing, shanghai, guangzhou, shenzhen
 
 # Words for who is affected. They count for less, and never put an emergency first on their own.
@@ -22,6 +22,7 @@ personWords:
   - parent, mom, mum, mother, dad, father, grandma, grandpa, grandmother, grandfather, granny, grandad, husband, wife, boyfriend, girlfriend, partner, brother, sister
 
 # "a, b" makes each word find the others. "a, b => c" makes a and b find c, but not the reverse.
+# Chinese has no word boundaries here: avoid a short entry that can span two words (天台 in 今天台风).
 synonyms:
   # People
   - 孩子, 小孩, 小朋友, 儿童
@@ -63,7 +64,7 @@ synonyms:
   - drink, drank
   - eat, ate, eaten
   - take, took, taken
-  - break, broke, broken
+  - break, broken
   - lose, lost
   - steal, stole, stolen, theft
   - pay, paid
@@ -88,24 +89,25 @@ synonyms:
   - 喘不上气, 喘不过气, 喘不上来气, 上不来气, 透不过气, 吸不上气, 不能呼吸, 无法呼吸, 呼吸不了, 呼吸费劲, 呼吸急促, 憋气, 憋得慌 => 呼吸困难, 喘不上气
   - 发紫, 发青, 青紫, 发乌, 变紫, 紫了, 乌了 => 发紫, 发青
   - 喉咙, 嗓子, 咽喉, 气管
-  - 噎, 噎住, 卡住, 堵住, 哽住, 卡到, 梗住 => 噎住, 卡住
+  - 噎, 噎住, 卡住, 堵住, 哽住, 梗住 => 噎住, 卡住
   - 胸口, 心口, 胸部, 前胸, 左胸, 心窝 => 胸口, 心口
   - 心脏难受, 心脏不舒服, 胸口难受, 胸口不舒服 => 胸闷
   - 冷汗, 虚汗, 大汗, 冒汗 => 冷汗
   - 讲话, 说话
-  - 说不出话, 讲不出话, 不会说话, 说不了话, 含糊, 不利索, 吐字不清, 舌头发硬 => 说不清话, 口齿不清
+  - 说不出话, 讲不出话, 说不明白, 讲不清, 语无伦次, 不会说话, 说不了话, 含糊, 不利索, 吐字不清, 舌头发硬 => 说不清话, 口齿不清
   - 歪, 斜, 垮, 耷拉 => 歪
   - 半边, 一边, 一侧, 半身, 单侧, 左边, 右边 => 半边, 一侧
   - 没力气, 没力, 没劲, 无力, 使不上劲, 拿不住, 握不住, 抬不动, 不听使唤 => 无力, 没劲, 抬不起来
   - 偏瘫, 面瘫 => 半身不遂, 脸歪
-  - 流血, 出血, 淌血, 有血, 见血, 多血, 是血, 血一直 => 流血, 出血
-  - 划伤, 划破, 磕破, 摔破, 撞破, 割破, 割到, 切到, 口子, 砍到, 捅伤 => 割伤, 伤口
+  - 流血, 出血, 淌血, 有血, 见血, 多血, 都是血, 全是血, 血一直 => 流血, 出血
+  - 划伤, 划破, 磕破, 摔破, 撞破, 割破, 割到, 割了, 切到, 切了, 划了, 锯到, 扎破, 口子, 砍到, 捅伤 => 割伤, 伤口
   - 抽搐, 抽动, 抽筋, 痉挛, 抽过去 => 抽搐
   - 疹子, 红疹, 疙瘩, 荨麻疹, 风团 => 起疹, 风团, 过敏
   - 全身, 浑身, 满身
   - 蜇, 蛰, 螫, 叮
   - 摔倒, 跌倒, 滑倒, 绊倒, 摔跤, 踩空, 摔下, 掉下来, 滚下 => 摔倒, 跌倒
   - 吞, 咽, 咽下, 吞下, 吃进, 吃下 => 吞, 误吞
+  - 硬币, 弹珠, 玻璃球, 螺丝, 别针, 枣核, 鱼刺 => 异物
   - 一整瓶, 一整盒, 几十片, 一把药, 很多药 => 药物过量
   - 河里, 江里, 湖里, 海里, 水库, 池塘, 井里 => 水里, 落水
   - 溅到, 溅进, 弄到, 弄进, 喷到, 泼到, 洒到 => 溅到, 溅进
@@ -121,10 +123,10 @@ synonyms:
   - 怀孕, 孕妇, 孕期, 有喜, 怀上, 孕 => 怀孕, 孕妇, 孕期
   - 宫缩, 阵痛, 临产, 发动了 => 要生了
   - 肚子里的宝宝, 肚子里的孩子, 胎儿 => 胎儿, 胎动
-  - 去死, 死了算了, 不如死, 怎么死, 死掉, 活够, 活腻, 不想活, 不想再活, 不活了, 生无可恋, 想解脱, 了结, 自尽, 上吊, 轻生, 结束一切, 结束这一切, 离开这个世界, 离开人世, 不想醒, 不想再醒, 想烧炭, 想跳河, 天台 => 不想活了, 自杀, 轻生
+  - 去死, 想着死, 想到死, 只想死, 求死, 累赘, 没有我会更好, 没有我大家, 撑不住了, 死了算了, 不如死, 怎么死, 想死掉, 活够了, 活腻, 不想活, 不想再活, 不活了, 生无可恋, 想解脱, 自我了结, 了结自己, 自尽, 上吊, 轻生, 结束一切, 结束这一切, 离开这个世界, 离开人世, 不想醒, 不想再醒, 想烧炭, 想跳河, 在天台, 上天台 => 不想活了, 自杀, 轻生
   - 意义, 意思, 盼头
   - 伤害自己, 划自己, 割自己, 划手, 割手腕 => 自残
-  - 揍, 殴打, 动手, 动粗, 耳光, 巴掌, 踹, 踢我, 施暴, 拳打脚踢, 毒打, 暴打, 挨打, 被打 => 打我, 被打, 动手
+  - 揍, 殴打, 动手, 动粗, 耳光, 巴掌, 踹, 踢我, 砸我, 推我, 掐我, 扇我, 施暴, 拳打脚踢, 毒打, 暴打, 挨打, 被打 => 打我, 被打, 动手
   - 弄死我, 杀了我, 打死我, 砍我, 恐吓 => 杀我, 威胁
   - 锁在家, 关在家, 不让出门, 不让我出门 => 家暴
   - 强暴, 强奸, 侵犯, 强迫发生, 性骚扰, 乱摸, 摸我, 被摸, 咸猪手 => 性侵, 猥亵
@@ -132,9 +134,10 @@ synonyms:
   - unconscious, unresponsive, fainted, passed out, keeled over, knocked out, not moving => unconscious, unresponsive, collapsed
   - gasping, breathless, wheezing => can't breathe, wheezing
   - limp, floppy
+  - isn't moving, won't move, stopped moving => not responding, not kicking
   - blue, purple
   - stuck, lodged, trapped
-  - slurred, mumbling, garbled, talking funny, can't talk, can't speak => slurred speech, slurring
+  - slurred, mumbling, garbled, talking funny, words out, gibberish, can't talk, can't speak => slurred speech, slurring
   - droop, lopsided, sagging, crooked
   - left side, right side, one side, half of => one side
   - hurt, pain, ache, sore, painful
@@ -146,6 +149,7 @@ synonyms:
   - poured, spilled, spilt, splashed
   - scald, scorched, hot pan, hot stove, hot water, hot oil => scald, burn
   - pill, tablet, medicine, medication, meds, drug
+  - cleaning fluid, cleaning product, disinfectant => cleaner, bleach
   - whole bottle, whole pack, od => overdose
   - vomit, throw up, throwing up, threw up, puke
   - smell, stink, reek, odour, odor
@@ -154,10 +158,10 @@ synonyms:
   - wasted, hammered, intoxicated => drunk
   - in labor, in labour, having contractions, minutes apart => going into labour
   - baby move, baby not moving => fetal movement, not kicking, not responding
-  - own life, ending things, ending it, way to die, not worth living, worth living, point in living, point of living, tired of living, off without me, do this anymore, take it anymore, hang myself, not wake up again, kms => suicide, suicidal
+  - take my own life, take his own life, take her own life, ending things, ending it, way to die, not worth living, worth living, to live for, done with life, a burden, point in living, point of living, tired of living, off without me, do this anymore, take it anymore, hang myself, not wake up again, kms => suicide, suicidal
   - hurt myself, harm myself, hurt herself, hurt himself, slit => self-harm
   - hit, beat, beaten, slap, punch, smack, shove
-  - hurts me, kicks me, attacked me, violent => hits me, violent
+  - hurts me, kicks me, pushed me, things at me, attacked me, violent => hits me, violent
   - choked me, strangle => strangled
   - kill me, safe at home => threatens me, afraid to go home
   - scared, afraid, frightened, terrified, fear
@@ -172,7 +176,7 @@ synonyms:
   - 月经, 大姨妈, 姨妈, 例假, 生理期, 经期
   - 止痛药, 止疼药, 止疼片, 止痛片, 去痛片
   - 输液, 挂水, 吊水, 吊针, 点滴, 吊瓶
-  - 手术, 开刀
+  - 手术, 开刀, 动手术
   - 疫苗, 预防针
   - 体检, 健检, 健康检查, 身体检查
   - 癌症, 肿瘤
@@ -192,6 +196,9 @@ synonyms:
   - 忘事, 健忘, 记性差, 记不住
   - 避孕套, 安全套, 保险套, 套套
   - 母乳, 奶水, 喂奶, 哺乳
+  - 食道, 食管
+  - 逆流 => 反流
+  - 尿布, 尿片, 尿不湿 => 纸尿裤
   - 身心科 => 精神科, 心理
   - 咨商 => 咨询
   - 复健 => 康复
@@ -217,6 +224,8 @@ synonyms:
   - tylenol, panadol, acetaminophen, calpol => paracetamol
   - advil, motrin, nurofen => ibuprofen
   - doctor, gp, physician
+  - surgery, operation
+  - mistake, error
   - pregnant, pregnancy
   - exercise, workout, work out, in shape, get fit
   - overweight, obese, obesity, chubby
@@ -232,20 +241,21 @@ synonyms:
 
   # Work and money
   - 工资, 薪水, 薪资, 工钱, 薪酬, 出粮
-  - 裁员, 辞退, 开除, 解雇, 资遣, 炒鱿鱼, 被炒, 被裁, 被开, 被优化, 劝退, 别来了, 不用来了 => 裁员, 辞退
+  - 裁员, 辞退, 开除, 解雇, 资遣, 炒鱿鱼, 被炒, 被裁, 被开了, 被优化, 劝退, 别来了, 不用来了 => 裁员, 辞退
   - 辞职, 离职, 辞工, 不干了
   - 失业, 没工作, 丢了工作, 下岗, 待业
   - 找工作, 求职, 应聘, 揾工
   - 简历, 履历
   - 合同, 合约, 契约, 协议
   - 赔偿, 赔钱, 索赔, 补偿, 求偿
-  - 劳保 => 社保
+  - 劳保, 劳健保 => 社保
   - 劳退, 退休金, 年金, 强积金 => 养老金
   - 劳基法 => 劳动法, 劳动合同
   - 职灾 => 工伤
   - 特休 => 年假
   - 给付, 津贴, 补助, 补贴
   - 被骗, 受骗, 上当, 诈骗, 被坑, 忽悠
+  - 讹, 碰瓷 => 冤枉, 诬告
   - 欠钱, 欠债, 负债, 欠款, 债务
   - 还不起, 还不上, 还不出, 没钱还
   - 花呗, 借呗, 白条, 微粒贷, 信贷 => 网贷, 分期
@@ -257,6 +267,7 @@ synonyms:
   - 炒股, 股票, 股市
   - 开店, 做生意, 创业, 做买卖
   - 地摊, 摆摊
+  - 开会, 会议
   - 走神, 分心, 不专心, 注意力, 专注, 看不进去
   - wage, salary, paycheck, paycheque, pay
   - got fired, been fired, was fired, being fired, fired me, sacked, let me go, let go, laid off, layoff, redundant, terminated => dismissal, laid off, sacked
@@ -277,6 +288,7 @@ synonyms:
   - 中介, 仲介, 房仲
   - 房贷, 月供, 按揭
   - 首付, 头期款, 首期
+  - 顶楼加盖, 雅房, 劏房 => 隔断
   - 建商 => 开发商
   - 管理费, 管委会 => 物业
   - 电动车, 电瓶车, 电驴, 电单车
@@ -302,6 +314,7 @@ synonyms:
   - 过不下去 => 离婚
   - 吵架, 争吵, 吵嘴, 拌嘴
   - 欺负, 霸凌, 欺凌
+  - 人走了, 人没了, 不在了 => 去世
   - 去世, 过世, 往生, 离世, 死亡, 身故
   - 照顾, 照护, 伺候, 护理, 看护
   - 养老院, 安养院, 敬老院, 老人院, 护理之家
@@ -311,6 +324,7 @@ synonyms:
   - 报警, 报案
   - 警察, 公安, 派出所, 民警
   - 丢了, 弄丢, 丢失, 遗失, 不见了
+  - truck, lorry, van, bus, taxi, vehicle => car
   - flat, apartment
   - house, home
   - lease, tenancy, rental agreement

@@ -7,7 +7,7 @@ import type { QueryTerm, Range } from './types';
 import { containsIndex } from './words';
 
 const MIN_CORRECTED_LENGTH = 4;
-const MIN_TWO_EDIT_LENGTH = 9;
+const MIN_LONG_WORD_LENGTH = 9;
 /** A shorter unknown word is often a real one that the library lacks: "chess", not "chest". */
 const MIN_CERTAIN_LENGTHS = { han: 3, latin: 6 };
 
@@ -70,14 +70,12 @@ function findSpellings({ index }: Query, word: string): string[] {
   return likelyCandidates.length > 0 ? likelyCandidates : candidates;
 }
 
-/** Accepts one edit or one transposition, and two edits in a long word. */
+/** Accepts one edit or one transposition. A long word can have two edits or a wrong first letter. */
 function isMisspelling(word: string, candidate: string): boolean {
   const editCount = distance(word, candidate);
-  if (editCount !== 2) {
-    return editCount === 1;
-  }
-  const allowsTwoEdits = word.length >= MIN_TWO_EDIT_LENGTH && word[0] === candidate[0];
-  return allowsTwoEdits || (word.length === candidate.length && hasSameLetters(word, candidate));
+  const errorCount = editCount + (word[0] === candidate[0] ? 0 : 1);
+  const isTransposition = editCount === 2 && word.length === candidate.length && hasSameLetters(word, candidate);
+  return isTransposition || errorCount <= (word.length >= MIN_LONG_WORD_LENGTH ? 2 : 1);
 }
 
 function hasSameLetters(first: string, second: string): boolean {

@@ -1,10 +1,12 @@
-import { createPattern, findMatches } from './findMatches';
-import { getPhrases, type SearchIndex } from './searchIndex';
+import { createMatchMask, createPattern, findMatches } from './findMatches';
+import { getPhrases, getPhraseTokens, type SearchIndex } from './searchIndex';
 import { sumBy } from './sumBy';
 import type { Hit, ParsedQuery, QueryTerm, WeightedToken } from './types';
-import { containsIndex, createWeightedTokens } from './words';
+import { containsIndex } from './words';
 
 const WEAK_TERM_COVERAGE = 0.5;
+/** No entry has every word of a long sentence, so this much of one counts as all of it. */
+const MAX_QUERY_WEIGHT = 3;
 
 /** True if each of `tokens` is a stop word or has a term that is not weak. */
 export function coversEveryWord(terms: QueryTerm[], tokens: WeightedToken[]): boolean {
@@ -24,7 +26,9 @@ export function getQueryCoverage({ tokens }: ParsedQuery, { terms }: Hit): numbe
       .map(term => (term.isWeak ? WEAK_TERM_COVERAGE : 1));
     return weight * Math.max(0, ...coverages);
   });
-  return totalWeight === 0 ? 1 : matchedWeight / totalWeight;
+  return totalWeight === 0
+    ? 1
+    : Math.min(1, matchedWeight / Math.min(totalWeight, MAX_QUERY_WEIGHT));
 }
 
 /**
@@ -32,21 +36,26 @@ export function getQueryCoverage({ tokens }: ParsedQuery, { terms }: Hit): numbe
  * Person words and stop words count only beside another word, and prefixes do not count.
  */
 export function getPhraseCoverage(index: SearchIndex, hit: Hit): number {
-  const terms = hit.terms.filter(term => term.mode !== 'prefix');
-  const coverages = getPhrases(index, hit.entryIndex).map(phrase => {
-    const matches = terms.flatMap(term => findMatches(phrase, term));
-    if (matches.length === 0) {
-      return 0;
+  const phrases = getPhrases(index, hit.entryIndex);
+  const text = phrases.join('\n');
+  const matchMask = createMatchMask(
+    text,
+    hit.terms.filter(term => term.mode !== 'prefix'),
+  );
+  let bestCoverage = 0;
+  let offset = 0;
+  for (const phrase of phrases) {
+    const phraseMask = matchMask.slice(offset, offset + phrase.length);
+    const tokens = phraseMask.includes(true) ? getPhraseTokens(index, phrase) : [];
+    const matchedTokens = tokens.filter(token => phraseMask[token.start]);
+    if (matchedTokens.some(token => token.role === 'content')) {
+      const coverage =
+        sumBy(matchedTokens, token => token.weight) / sumBy(tokens, token => token.weight);
+      bestCoverage = Math.max(bestCoverage, coverage);
     }
-    const tokens = createWeightedTokens(phrase, index.tables);
-    const matchedTokens = tokens.filter(token =>
-      matches.some(match => containsIndex(match, token.start)),
-    );
-    return matchedTokens.some(token => token.role === 'content')
-      ? sumBy(matchedTokens, token => token.weight) / sumBy(tokens, token => token.weight)
-      : 0;
-  });
-  return Math.max(...coverages);
+    offset += phrase.length + 1;
+  }
+  return bestCoverage;
 }
 
 /** True if the query contains one of the hit's titles or keywords verbatim. */

@@ -1,15 +1,16 @@
 import { getEntryTitle } from '../content/library';
+import type { Language } from '../content/types';
 import { getBodyText, getKeywords, getTitles } from './entryText';
-import { findMatches } from './findMatches';
+import { createMatchMask, findMatches } from './findMatches';
 import type { SearchIndex } from './searchIndex';
 import { sumBy } from './sumBy';
 import { foldText } from './text';
 import type { QueryTerm, Range, SearchResult } from './types';
 
 const ELLIPSIS = '…';
-/** In characters. `context` is how much text can precede the match. */
-const HAN_SNIPPET_LENGTHS = { total: 46, context: 12 };
-const LATIN_SNIPPET_LENGTHS = { total: 100, context: 30 };
+const SNIPPET_LENGTHS: Record<Language, number> = { 'zh-Hans': 44, 'zh-Hant': 44, en: 96 };
+/** Matches up to the last sentence boundary. */
+const EARLIER_SENTENCES_PATTERN = /^.*(?:[。！？]|[.!?] )/;
 const MAX_KEYWORD_COUNT = 3;
 
 export interface TextSegment {
@@ -31,14 +32,20 @@ export function createExcerpt(index: SearchIndex, result: SearchResult): Excerpt
   const terms = wordTerms.length > 0 ? wordTerms : result.terms;
 
   const title = splitSegments(index, getEntryTitle(entry), terms);
-  const snippet = splitSegments(index, selectSnippet(index, getBodyText(entry), terms), terms);
-  if ([...title, ...snippet].some(segment => segment.isMatch)) {
+  // A matching title already explains the result, so the summary is the most useful snippet.
+  const lines = getBodyText(entry).split('\n', hasMatch(title) ? 1 : undefined);
+  const snippet = splitSegments(index, selectSnippet(index, lines, terms), terms);
+  if (hasMatch(title) || hasMatch(snippet)) {
     return { title, snippet, keywords: [] };
   }
   const keywords = [...getTitles(entry), ...getKeywords(entry)]
     .filter(keyword => findTermMatches(index, keyword, terms).length > 0)
     .slice(0, MAX_KEYWORD_COUNT);
   return { title, snippet, keywords: splitSegments(index, keywords.join(' · '), terms) };
+}
+
+function hasMatch(segments: TextSegment[]): boolean {
+  return segments.some(segment => segment.isMatch);
 }
 
 /** Returns the weight and the ranges of each of `terms` that occurs in `text`, heaviest first. */
@@ -54,26 +61,21 @@ function findTermMatches(
     .sort((first, second) => second.weight - first.weight);
 }
 
-/** Returns the text around the heaviest match in the first line of `body` that matches best. */
-function selectSnippet(index: SearchIndex, body: string, terms: QueryTerm[]): string {
-  const { line, matches } = body
-    .split('\n')
+/** Returns the sentences around the heaviest match in the first of `lines` that matches best. */
+function selectSnippet(index: SearchIndex, lines: string[], terms: QueryTerm[]): string {
+  const { line, matches } = lines
     .map(text => ({ line: text, matches: findTermMatches(index, text, terms) }))
     .map(candidate => ({ ...candidate, score: sumBy(candidate.matches, match => match.weight) }))
     .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
   const match = matches.at(0)?.ranges[0] ?? { start: 0, end: 0 };
-  const { total, context } =
-    index.library.language === 'en' ? LATIN_SNIPPET_LENGTHS : HAN_SNIPPET_LENGTHS;
-  const start =
-    match.end <= total
-      ? 0
-      : findWordStart(line, Math.min(match.start - context, line.length - total));
-  const end = Math.max(match.end, findWordStart(line, start + total));
-  return (
-    (start > 0 ? ELLIPSIS : '') +
-    line.slice(start, end).trim() +
-    (end < line.length ? ELLIPSIS : '')
-  );
+  // Starting inside a sentence could drop a negation and reverse the advice.
+  const maxLength = SNIPPET_LENGTHS[index.library.language];
+  const earlierSentences = EARLIER_SENTENCES_PATTERN.exec(line.slice(0, match.start))?.[0] ?? '';
+  const start = match.end <= maxLength ? 0 : earlierSentences.length;
+  const end = Math.max(match.end, findWordStart(line, start + maxLength));
+  return end < line.length
+    ? line.slice(start, end).replace(/[\s,.，。、；]+$/, '') + ELLIPSIS
+    : line.slice(start);
 }
 
 /** Moves `offset` back until it is not inside a Latin word or a number. */
@@ -85,10 +87,7 @@ function findWordStart(text: string, offset: number): number {
 
 /** Splits `text` into alternating plain and matching segments. Adjacent matches are merged. */
 function splitSegments(index: SearchIndex, text: string, terms: QueryTerm[]): TextSegment[] {
-  const matchMask = new Array<boolean>(text.length).fill(false);
-  for (const { start, end } of findTermMatches(index, text, terms).flatMap(match => match.ranges)) {
-    matchMask.fill(true, start, end);
-  }
+  const matchMask = createMatchMask(foldText(text, index.tables.simplifiedByTraditional), terms);
   const segments: TextSegment[] = [];
   for (let start = 0; start < text.length;) {
     const isMatch = matchMask[start];

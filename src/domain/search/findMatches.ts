@@ -11,7 +11,7 @@ export function createPattern(word: string): Pattern {
 export function findMatches(foldedText: string, { text, mode }: Pattern): Range[] {
   const prefix = mode === 'word' ? getInflectionPrefix(text) : text;
   const matches: Range[] = [];
-  let start = foldedText.indexOf(prefix);
+  let start = prefix === '' ? -1 : foldedText.indexOf(prefix);
   for (; start >= 0; start = foldedText.indexOf(prefix, start + prefix.length)) {
     if (mode === 'substring') {
       matches.push({ start, end: start + prefix.length });
@@ -25,11 +25,20 @@ export function findMatches(foldedText: string, { text, mode }: Pattern): Range[
   return matches;
 }
 
-/** Returns the letters that every inflection of `word` starts with: "bab" for "baby" and "babies". */
+/** Returns, for each character of `foldedText`, whether one of `patterns` matches it. */
+export function createMatchMask(foldedText: string, patterns: Pattern[]): boolean[] {
+  const matchMask = new Array<boolean>(foldedText.length).fill(false);
+  for (const { start, end } of patterns.flatMap(pattern => findMatches(foldedText, pattern))) {
+    matchMask.fill(true, start, end);
+  }
+  return matchMask;
+}
+
+/** Returns the letters that every inflection of `word` starts with: "snor" for "snored". */
 function getInflectionPrefix(word: string): string {
   const stem = getStem(word);
-  const hasVariableEnding = !word.startsWith(stem) || (stem.endsWith('i') && stem !== word);
-  return hasVariableEnding ? stem.slice(0, -1) : stem;
+  const hasVariableEnding = /[eiy]$/.test(stem) || !word.startsWith(stem);
+  return hasVariableEnding && stem.length > 2 ? stem.slice(0, -1) : stem;
 }
 
 function findWordEnd(text: string, offset: number): number {

@@ -1,13 +1,15 @@
 import { createCorrectionTerms } from './corrections';
 import { createPattern } from './findMatches';
-import { createTerm, findNgrams, getPattern, type Query } from './queryTerms';
+import { createTerm, findNgrams, getPattern, type Query, type TermKind } from './queryTerms';
 import type { SearchIndex } from './searchIndex';
 import { isHan } from './text';
 import type { ParsedQuery, QueryTerm, Range, WeightedToken } from './types';
 import { createWeightedTokens, findWords } from './words';
 
-/** A shorter word is a prefix only while it is being typed, at the end of the query. */
+/** A shorter known word is a prefix only while it is being typed, at the end of the query. */
 const MIN_PREFIX_LENGTH = 4;
+const MAX_SHORT_PREFIX_LENGTH = 2;
+const NARRATIVE_PATTERN = /[我他她了被]|突然|不小心|总是|老是|一直|\b(?:i|my|he|his|she|her|got|just|suddenly|accidentally)\b/;
 
 /** Expands the normalized query `text` into the terms that occur in the library. */
 export function parseQuery(index: SearchIndex, text: string): ParsedQuery {
@@ -17,8 +19,10 @@ export function parseQuery(index: SearchIndex, text: string): ParsedQuery {
     ...createSynonymTerms(query),
     ...createNgramTerms(query),
     ...createLatinTerms(query),
+    ...createPhrasePrefixTerms(query),
   ].filter(hasPostings);
-  return { text, tokens, terms: [...terms, ...createCorrectionTerms(query, terms)] };
+  const isNarrative = NARRATIVE_PATTERN.test(text) || tokens.some(token => token.role === 'person');
+  return { text, tokens, isNarrative, terms: [...terms, ...createCorrectionTerms(query, terms)] };
 }
 
 function createNgramTerms(query: Query): QueryTerm[] {
@@ -42,15 +46,35 @@ function createLatinTerms(query: Query): QueryTerm[] {
     if (isHan(text) || !isSearchable(query, range)) {
       return [];
     }
-    const word = createTerm(query, { text, mode: 'word' }, range, 'literal');
-    if (!hasPostings(word)) {
-      return [createTerm(query, { text, mode: 'prefix' }, range, 'literal')];
-    }
-    // A past tense can differ in meaning from its stem ("fired", "fire"), so it counts in full.
-    const kind = text.endsWith('ed') ? 'literal' : 'extension';
-    const isPrefix = text.length >= MIN_PREFIX_LENGTH || range.end === query.tokens.length;
-    return isPrefix ? [word, createTerm(query, { text, mode: 'prefix' }, range, kind)] : [word];
+    const word = createTerm(
+      query,
+      { text, mode: 'word' },
+      range,
+      text.length === 1 ? 'character' : 'literal',
+    );
+    const isPrefix =
+      text.length >= MIN_PREFIX_LENGTH || range.end === query.tokens.length || !hasPostings(word);
+    return isPrefix
+      ? [word, createTerm(query, { text, mode: 'prefix' }, range, getPrefixKind(word))]
+      : [word];
   });
+}
+
+/** Treats the last two Latin words as the start of a keyword: "blood pre" for "blood pressure". */
+function createPhrasePrefixTerms(query: Query): QueryTerm[] {
+  const range = { start: query.tokens.length - 2, end: query.tokens.length };
+  const isLatinPair = range.start >= 0 && !query.tokens.slice(-2).some(token => isHan(token.text));
+  return isLatinPair && query.tokens[range.start].role !== 'stop'
+    ? [createTerm(query, { ...getPattern(query, range), mode: 'prefix' }, range, 'phrasePrefix')]
+    : [];
+}
+
+function getPrefixKind(word: QueryTerm): TermKind {
+  if (word.text.length <= MAX_SHORT_PREFIX_LENGTH) {
+    return 'shortPrefix';
+  }
+  // A past tense can differ in meaning from its stem ("fired", "fire"), so it counts in full.
+  return hasPostings(word) && !word.text.endsWith('ed') ? 'extension' : 'literal';
 }
 
 function createSynonymTerms(query: Query): QueryTerm[] {

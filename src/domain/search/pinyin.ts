@@ -7,69 +7,56 @@ const MAX_SYLLABLE_LENGTH = 6;
 const SYLLABLE_COSTS = { regular: 1, initialVowel: 1.5, incomplete: 3 };
 
 interface Segmentation {
-  /** The candidate characters of each syllable. */
-  characterSets: string[];
+  syllables: string[];
   cost: number;
 }
 
 /** Replaces each run of pinyin in `query` with its likeliest characters. Other text is unchanged. */
 export function convertPinyin(index: SearchIndex, query: string): string {
-  // In English, a lone or incomplete syllable is more likely the start of an English word.
   const isEnglish = index.library.language === 'en';
   return query.replace(LATIN_RUN_PATTERN, run => {
     const words = run
       .split(/[ ']+/)
-      .map((letters, wordIndex, { length }) =>
-        splitSyllables(index.tables, letters, !isEnglish && wordIndex === length - 1),
-      );
-    const characterSets = words.flat();
-    const isPinyin =
-      words.every(word => word.length > 0) && (!isEnglish || characterSets.length > 1);
-    return isPinyin ? selectCharacters(index, characterSets) : run;
+      .map((letters, wordIndex, { length }) => splitSyllables(index.tables, letters, !isEnglish && wordIndex === length - 1));
+    if (words.some(syllables => syllables.length === 0)) {
+      return run;
+    }
+    const text = selectCharacters(index, getCharacterSets(index, words.flat(), !isEnglish));
+    // Many English words are valid pinyin, so in English the whole run must spell a known word.
+    return !isEnglish || (text.length > 1 && index.phrases.text.includes(text)) ? text : run;
   });
 }
 
-/** Returns the candidate characters of each syllable in `letters`, or none if it is not pinyin. */
+/** Returns the syllables of `letters`, or none if it is not pinyin. */
 function splitSyllables(tables: SearchTables, letters: string, canBeIncomplete: boolean): string[] {
-  const bestByEnd = new Map<number, Segmentation>([[0, { characterSets: [], cost: 0 }]]);
+  function getCost(start: number, end: number): number {
+    const syllable = letters.slice(start, end);
+    if (tables.charactersBySyllable.has(syllable)) {
+      return SYLLABLE_COSTS[/^[aeo]/.test(syllable) ? 'initialVowel' : 'regular'];
+    }
+    const isIncomplete = canBeIncomplete && end === letters.length && completeSyllable(tables, syllable) !== '';
+    return isIncomplete ? SYLLABLE_COSTS.incomplete : Infinity;
+  }
 
-  function addSyllable(
-    start: number,
-    end: number,
-    characters: string | undefined,
-    syllableCost: number,
-  ): void {
-    const previous = bestByEnd.get(start);
-    if (previous && characters) {
-      const cost = previous.cost + syllableCost;
-      if (cost < (bestByEnd.get(end)?.cost ?? Infinity)) {
-        bestByEnd.set(end, { characterSets: [...previous.characterSets, characters], cost });
+  const bestByEnd: Segmentation[] = [{ syllables: [], cost: 0 }];
+  for (let end = 1; end <= letters.length; end++) {
+    bestByEnd.push({ syllables: [], cost: Infinity });
+    for (let start = Math.max(0, end - MAX_SYLLABLE_LENGTH); start < end; start++) {
+      const cost = bestByEnd[start].cost + getCost(start, end);
+      if (cost < bestByEnd[end].cost) {
+        bestByEnd[end] = { syllables: [...bestByEnd[start].syllables, letters.slice(start, end)], cost };
       }
     }
   }
+  return bestByEnd[letters.length].syllables;
+}
 
-  for (let start = 0; start < letters.length; start++) {
-    const lastEnd = Math.min(start + MAX_SYLLABLE_LENGTH, letters.length);
-    const hasInitialVowel = 'aeo'.includes(letters[start]);
-    for (let end = start + 1; end <= lastEnd; end++) {
-      const characters = tables.charactersBySyllable.get(letters.slice(start, end));
-      addSyllable(
-        start,
-        end,
-        characters,
-        SYLLABLE_COSTS[hasInitialVowel ? 'initialVowel' : 'regular'],
-      );
-    }
-    if (canBeIncomplete && lastEnd === letters.length && bestByEnd.has(start)) {
-      addSyllable(
-        start,
-        lastEnd,
-        completeSyllable(tables, letters.slice(start)),
-        SYLLABLE_COSTS.incomplete,
-      );
-    }
-  }
-  return bestByEnd.get(letters.length)?.characterSets ?? [];
+/** Returns the candidate characters of each syllable. The last is completed if it ends no word. */
+function getCharacterSets(index: SearchIndex, syllables: string[], canBeIncomplete: boolean): string[] {
+  const characterSets = syllables.map(syllable => index.tables.charactersBySyllable.get(syllable) ?? '');
+  return canBeIncomplete && !findWord(index, characterSets.slice(-2))
+    ? [...characterSets.slice(0, -1), completeSyllable(index.tables, syllables[syllables.length - 1])]
+    : characterSets;
 }
 
 /** Returns the characters of every syllable that starts with `letters`. */
@@ -82,12 +69,11 @@ function completeSyllable({ charactersBySyllable }: SearchTables, letters: strin
 
 /** Takes the longest title or keyword text at each syllable, or else its most frequent character. */
 function selectCharacters(index: SearchIndex, characterSets: string[]): string {
-  const characterClasses = characterSets.map(characters => `[${characters}]`);
   let text = '';
   while (text.length < characterSets.length) {
     let word = characterSets[text.length][0];
     for (let end = text.length + 2; end <= characterSets.length; end++) {
-      const [longerWord] = findVocabulary(index, characterClasses.slice(text.length, end).join(''));
+      const longerWord = findWord(index, characterSets.slice(text.length, end));
       if (!longerWord) {
         break;
       }
@@ -96,4 +82,9 @@ function selectCharacters(index: SearchIndex, characterSets: string[]): string {
     text += word;
   }
   return text;
+}
+
+/** Returns the most frequent title or keyword text with one character from each of `characterSets`. */
+function findWord(index: SearchIndex, characterSets: string[]): string | undefined {
+  return findVocabulary(index, characterSets.map(characters => `[${characters}]`).join('')).at(0);
 }

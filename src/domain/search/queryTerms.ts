@@ -1,18 +1,24 @@
 import { createPattern } from './findMatches';
-import { getPostings, type SearchIndex } from './searchIndex';
+import { getPostings, type Scope, type SearchIndex } from './searchIndex';
 import { isHan } from './text';
 import type { Pattern, QueryTerm, Range, WeightedToken } from './types';
 
 /** `factor` scales a term's IDF. */
 const TERM_KINDS = {
-  literal: { factor: 1, isWeak: false },
-  synonym: { factor: 0.85, isWeak: false },
+  literal: { factor: 1, isWeak: false, scope: 'all' },
+  synonym: { factor: 0.85, isWeak: false, scope: 'all' },
   /** A longer word that starts with a complete one: "rental" for "rent". */
-  extension: { factor: 0.4, isWeak: false },
-  character: { factor: 0.8, isWeak: true },
-  correction: { factor: 0.8, isWeak: false },
-  uncertainCorrection: { factor: 0.8, isWeak: true },
-};
+  extension: { factor: 0.4, isWeak: false, scope: 'all' },
+  /** One or two letters, which start a word in almost every body. */
+  shortPrefix: { factor: 0.4, isWeak: false, scope: 'phrases' },
+  phrasePrefix: { factor: 0.9, isWeak: false, scope: 'phrases' },
+  /** One letter, or one Han character of a longer query. */
+  character: { factor: 0.7, isWeak: true, scope: 'phrases' },
+  correction: { factor: 0.8, isWeak: false, scope: 'all' },
+  uncertainCorrection: { factor: 0.8, isWeak: true, scope: 'all' },
+} satisfies Record<string, { factor: number; isWeak: boolean; scope: Scope }>;
+
+export type TermKind = keyof typeof TERM_KINDS;
 
 export interface Query {
   index: SearchIndex;
@@ -24,10 +30,10 @@ export function createTerm(
   { index }: Query,
   pattern: Pattern,
   { start, end }: Range,
-  kind: keyof typeof TERM_KINDS,
+  kind: TermKind,
 ): QueryTerm {
-  const { factor, isWeak } = TERM_KINDS[kind];
-  const postings = getPostings(index, pattern);
+  const { factor, isWeak, scope } = TERM_KINDS[kind];
+  const postings = getPostings(index, pattern, scope);
   return { ...pattern, start, end, postings, weight: factor * postings.idf, isWeak };
 }
 

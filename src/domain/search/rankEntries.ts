@@ -1,7 +1,8 @@
-import { isEmergency } from '../content/library';
 import type { ContentType } from '../content/types';
+import { getPhraseCoverage } from './coverage';
 import type { SearchIndex } from './searchIndex';
-import type { Hit, ParsedQuery } from './types';
+import type { Hit, ParsedQuery, QueryTerm } from './types';
+import { isUrgentHelp } from './urgentHelp';
 import { containsIndex } from './words';
 
 /** Advice that a reader can act on comes before background reading. */
@@ -11,11 +12,13 @@ const TYPE_FACTORS: Record<ContentType, number> = {
   article: 0.85,
   term: 0.85,
 };
-/** Scales an emergency that shares only a person word, such as "baby", with the query. */
-const PERSON_ONLY_FACTOR = 0.5;
+/** Scales an entry that shares only a person word, such as "baby", with the query. */
+const PERSON_ONLY_FACTORS = { urgentHelp: 0.35, other: 0.7 };
+/** The relative gain of an entry when the query has one of its keywords in full. */
+const PHRASE_BONUS = 0.4;
 /** The share of a leading scenario's score that each of its matching items gains. */
 const SCENARIO_SHARE = 0.15;
-const LEADING_HIT_COUNT = 24;
+const LEADING_HIT_COUNT = 12;
 
 /** Returns every entry that contains one of the query's terms, best first. */
 export function rankEntries(index: SearchIndex, query: ParsedQuery): Hit[] {
@@ -29,17 +32,23 @@ export function rankEntries(index: SearchIndex, query: ParsedQuery): Hit[] {
       } else {
         const entry = index.entries[entryIndex];
         const score = scores[entryIndex] * TYPE_FACTORS[entry.type];
-        hitsByEntry.set(entryIndex, { entry, entryIndex, score, terms: [term] });
+        hitsByEntry.set(entryIndex, { entry, entryIndex, score, phraseCoverage: 0, terms: [term] });
       }
     }
   }
+  const contentTerms = new Set(query.terms.filter(term => isContentTerm(query, term)));
   const hits = [...hitsByEntry.values()];
   for (const hit of hits) {
-    if (isEmergency(hit.entry) && !hasContentTerm(query, hit)) {
-      hit.score *= PERSON_ONLY_FACTOR;
+    if (!hit.terms.some(term => contentTerms.has(term))) {
+      hit.score *= PERSON_ONLY_FACTORS[isUrgentHelp(hit.entry) ? 'urgentHelp' : 'other'];
     }
   }
-  addScenarioShares(sortByScore(hits));
+  const leadingHits = sortByScore(hits).slice(0, LEADING_HIT_COUNT);
+  for (const hit of leadingHits) {
+    hit.phraseCoverage = getPhraseCoverage(index, hit);
+    hit.score *= 1 + PHRASE_BONUS * hit.phraseCoverage ** 2;
+  }
+  addScenarioShares(sortByScore(leadingHits));
   return sortByScore(hits);
 }
 
@@ -77,22 +86,17 @@ function computeScores({ entries }: SearchIndex, { tokens, terms }: ParsedQuery)
   );
 }
 
-function hasContentTerm({ tokens }: ParsedQuery, { terms }: Hit): boolean {
-  return terms.some(({ start, end }) =>
-    tokens.slice(start, end).some(token => token.role === 'content'),
-  );
+function isContentTerm({ tokens }: ParsedQuery, { start, end }: QueryTerm): boolean {
+  return tokens.slice(start, end).some(token => token.role === 'content');
 }
 
-/** Raises the items of the scenarios that lead `sortedHits`. An item gains from its best scenario. */
+/** Raises each item in `sortedHits` by a share of the best scenario there that links it. */
 function addScenarioShares(sortedHits: Hit[]): void {
-  const sharesByItemId = new Map<string, number>();
-  for (const { entry, score } of sortedHits.slice(0, LEADING_HIT_COUNT).reverse()) {
-    if (entry.type === 'scenario') {
-      entry.itemIds.forEach(itemId => sharesByItemId.set(itemId, score * SCENARIO_SHARE));
-    }
-  }
-  for (const hit of sortedHits.slice(0, LEADING_HIT_COUNT)) {
-    hit.score += sharesByItemId.get(hit.entry.id) ?? 0;
+  for (const hit of sortedHits) {
+    const scenario = sortedHits.find(
+      ({ entry }) => entry.type === 'scenario' && entry.itemIds.includes(hit.entry.id),
+    );
+    hit.score += (scenario?.score ?? 0) * SCENARIO_SHARE;
   }
 }
 

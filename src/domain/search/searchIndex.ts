@@ -2,17 +2,16 @@ import type { Library } from '../content/library';
 import type { ContentEntry } from '../content/types';
 import { getBodyText, getKeywords, getTitles } from './entryText';
 import { findMatches } from './findMatches';
+import { getCached } from './getCached';
 import { foldText } from './text';
-import type { Pattern, Postings, SearchTables } from './types';
+import type { Pattern, Postings, SearchTables, WeightedToken } from './types';
+import { createWeightedTokens } from './words';
 
 /** A title is also a phrase, so it gets the sum of both weights. */
 const FIELD_WEIGHTS = { titles: 0.5, phrases: 1, bodies: 0.25 };
 /** BM25's b parameter. */
 const LENGTH_NORMALIZATION = 0.5;
 const IDF_SMOOTHING = 5;
-/** Scales the IDF of a pattern that is in no title or keyword: it is rare, but not a subject. */
-const INCIDENTAL_IDF_FACTOR = 0.7;
-const MAX_CACHE_SIZE = 1000;
 
 /** One field of all entries as a single folded string, so that one scan finds a pattern. */
 interface Field {
@@ -21,6 +20,9 @@ interface Field {
   offsets: number[];
   weight: number;
 }
+
+/** The fields to search: every field, or only titles and keywords. */
+export type Scope = 'all' | 'phrases';
 
 export interface SearchIndex {
   library: Library;
@@ -32,6 +34,7 @@ export interface SearchIndex {
   bodies: Field;
   postingsCache: Map<string, Postings>;
   vocabularyCache: Map<string, string[]>;
+  phraseTokensCache: Map<string, WeightedToken[]>;
 }
 
 /** Only folds the library's text. The postings of a pattern are computed on first use. */
@@ -61,22 +64,22 @@ export function createSearchIndex(library: Library, tables: SearchTables): Searc
     bodies: createField(FIELD_WEIGHTS.bodies, getBodyText),
     postingsCache: new Map(),
     vocabularyCache: new Map(),
+    phraseTokensCache: new Map(),
   };
 }
 
-export function getPostings(index: SearchIndex, pattern: Pattern): Postings {
-  return getCached(index.postingsCache, `${pattern.mode}:${pattern.text}`, () => {
+export function getPostings(index: SearchIndex, pattern: Pattern, scope: Scope): Postings {
+  return getCached(index.postingsCache, `${scope}:${pattern.mode}:${pattern.text}`, () => {
     const frequenciesByEntry = new Map<number, number>();
     addFrequencies(frequenciesByEntry, index.titles, pattern);
     addFrequencies(frequenciesByEntry, index.phrases, pattern);
-    const isInPhrases = frequenciesByEntry.size > 0;
-    addFrequencies(frequenciesByEntry, index.bodies, pattern);
-    const isIncidental = !isInPhrases && frequenciesByEntry.size > 0;
-    const idf = Math.log(1 + index.entries.length / (frequenciesByEntry.size + IDF_SMOOTHING));
+    if (scope === 'all') {
+      addFrequencies(frequenciesByEntry, index.bodies, pattern);
+    }
     return {
       entryIndexes: [...frequenciesByEntry.keys()],
       frequencies: [...frequenciesByEntry.values()].map(frequency => frequency / (frequency + 1)),
-      idf: isIncidental ? idf * INCIDENTAL_IDF_FACTOR : idf,
+      idf: Math.log(1 + index.entries.length / (frequenciesByEntry.size + IDF_SMOOTHING)),
     };
   });
 }
@@ -86,6 +89,12 @@ export function getPhrases({ phrases }: SearchIndex, entryIndex: number): string
   return phrases.text
     .slice(phrases.offsets[entryIndex], phrases.offsets[entryIndex + 1] - 1)
     .split('\n');
+}
+
+export function getPhraseTokens(index: SearchIndex, phrase: string): WeightedToken[] {
+  return getCached(index.phraseTokensCache, phrase, () =>
+    createWeightedTokens(phrase, index.tables),
+  );
 }
 
 /** Returns the distinct matches of `regExpSource` in titles and keywords, most frequent first. */
@@ -114,17 +123,4 @@ function addFrequencies(
     const frequency = weight / (1 + LENGTH_NORMALIZATION * (lengthRatio - 1));
     frequenciesByEntry.set(entryIndex, (frequenciesByEntry.get(entryIndex) ?? 0) + frequency);
   }
-}
-
-function getCached<Value>(
-  cache: Map<string, Value>,
-  key: string,
-  computeValue: () => Value,
-): Value {
-  const value = cache.get(key) ?? computeValue();
-  if (cache.size >= MAX_CACHE_SIZE) {
-    cache.clear();
-  }
-  cache.set(key, value);
-  return value;
 }

@@ -7,7 +7,7 @@ import { selectRelevantHits } from './relevance';
 import type { SearchIndex } from './searchIndex';
 import { normalizeQuery } from './text';
 import type { Hit, ParsedQuery, SearchResult } from './types';
-import { findMatchingHelp, raisePossibleHelp } from './urgentHelp';
+import { findLeadingHelp, findMatchingHelp, raisePossibleHelp } from './urgentHelp';
 
 interface Ranking {
   query: ParsedQuery;
@@ -33,18 +33,21 @@ export function searchLibrary(
   }
   const { query, hits } = rankBestInterpretation(index, text);
   const help = findMatchingHelp(index, query, hits);
-  const otherHits = selectRelevantHits(index, query, hits).filter(
-    hit => !help.includes(hit) && isIncluded(hit),
-  );
-  return raisePossibleHelp([...help, ...otherHits]);
+  const orderedHits = raisePossibleHelp(query, [...new Set([...help, ...selectRelevantHits(query, hits)])]);
+  const protectedHits = [...help, ...findLeadingHelp(query, orderedHits)];
+  return orderedHits.filter(hit => protectedHits.includes(hit) || isIncluded(hit));
 }
 
-/** Ranks `text` as typed. If it has an unknown word, its pinyin reading can replace that ranking. */
+/** Ranks `text` as typed. Unless its best hit has each word as typed, pinyin can replace it. */
 function rankBestInterpretation(index: SearchIndex, text: string): Ranking {
   const literal = rankText(index, text);
-  const hanText = hasUnknownWord(literal.query) ? convertPinyin(index, text) : text;
-  const pinyin = hanText === text ? literal : rankText(index, hanText);
-  return getBestScore(pinyin) > getBestScore(literal) ? pinyin : literal;
+  const hanText = matchesAsTyped(literal) ? text : convertPinyin(index, text);
+  if (hanText === text) {
+    return literal;
+  }
+  const pinyin = rankText(index, hanText);
+  const isComplete = pinyin.hits.some(hit => coversEveryWord(hit.terms, pinyin.query.tokens));
+  return isComplete || getBestScore(pinyin) > getBestScore(literal) ? pinyin : literal;
 }
 
 function rankText(index: SearchIndex, text: string): Ranking {
@@ -52,8 +55,11 @@ function rankText(index: SearchIndex, text: string): Ranking {
   return { query, hits: rankEntries(index, query) };
 }
 
-function hasUnknownWord({ tokens, terms }: ParsedQuery): boolean {
-  return !coversEveryWord(terms, tokens) || terms.length === 0;
+function matchesAsTyped({ query, hits }: Ranking): boolean {
+  return (
+    hits.length > 0 &&
+    query.tokens.every(token => token.role === 'stop' || hits[0].terms.some(term => term.text === token.text))
+  );
 }
 
 function getBestScore({ hits }: Ranking): number {

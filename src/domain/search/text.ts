@@ -1,4 +1,5 @@
 import { stemmer } from 'stemmer';
+import { getCached } from './getCached';
 import type { Token } from './types';
 
 const MAX_QUERY_LENGTH = 200;
@@ -43,12 +44,7 @@ export function splitTokens(foldedText: string): Token[] {
 const stemsByWord = new Map<string, string>();
 
 export function getStem(word: string): string {
-  let stem = stemsByWord.get(word);
-  if (stem === undefined) {
-    stem = stemmer(word);
-    stemsByWord.set(word, stem);
-  }
-  return stem;
+  return getCached(stemsByWord, word, stemmer);
 }
 
 /** Returns the key of a word or phrase in SearchTables, which is the same for all its inflections. */

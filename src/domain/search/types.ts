@@ -65,6 +65,8 @@ export interface QueryTerm extends Pattern, Range {
 export interface ParsedQuery {
   text: string;
   tokens: WeightedToken[];
+  /** True if the query tells what happened to someone, as opposed to naming a subject. */
+  isNarrative: boolean;
   terms: QueryTerm[];
 }
 
@@ -77,4 +79,6 @@ export interface SearchResult {
 export interface Hit extends SearchResult {
   entryIndex: number;
   score: number;
+  /** The result of `getPhraseCoverage` for a leading hit, and 0 for any other. */
+  phraseCoverage: number;
 }

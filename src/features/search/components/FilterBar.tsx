@@ -6,6 +6,7 @@ import { EvidenceBars } from '@/components/content/EvidenceBars';
 import { COSTS, EVIDENCE_LEVELS, TOPICS } from '@/domain/content/types';
 import { hasFilters, NO_FILTERS, type SearchFilters } from '@/domain/search/filters';
 import { useTranslator } from '@/hooks/useLanguage';
+import { TOPIC_COLORS } from '@/theme/colors';
 import { TOPIC_ICONS } from '@/theme/icons';
 import { FilterChip } from './FilterChip';
 
@@ -24,7 +25,7 @@ export function FilterBar({ filters, resultCount, onChange }: FilterBarProps): R
         options={TOPICS.map(topic => ({
           value: topic,
           title: t(`topics.${topic}`),
-          leading: <TintedIcon name={TOPIC_ICONS[topic]} color={topic} size={32} />,
+          leading: <TintedIcon name={TOPIC_ICONS[topic]} color={TOPIC_COLORS[topic]} size={32} />,
         }))}
         selectedValues={filters.topics}
         resultCount={resultCount}

@@ -9,10 +9,15 @@ import { useTranslator } from '@/hooks/useLanguage';
 interface NoMatchesViewProps {
   isFiltered: boolean;
   onClearFilters: () => void;
+  onClearQuery: () => void;
 }
 
 /** Stays at the top of the screen, where the keyboard does not cover it. */
-export function NoMatchesView({ isFiltered, onClearFilters }: NoMatchesViewProps): ReactNode {
+export function NoMatchesView({
+  isFiltered,
+  onClearFilters,
+  onClearQuery,
+}: NoMatchesViewProps): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   return (
@@ -22,7 +27,9 @@ export function NoMatchesView({ isFiltered, onClearFilters }: NoMatchesViewProps
         title={t('search.noMatches')}
         message={t(isFiltered ? 'search.noFilteredMatchesDetail' : 'search.noMatchesDetail')}
         action={
-          isFiltered ? { label: t('search.clearFilters'), onPress: onClearFilters } : undefined
+          isFiltered
+            ? { label: t('search.clearFilters'), onPress: onClearFilters }
+            : { label: t('search.startOver'), onPress: onClearQuery }
         }
       />
       <View className="-mt-6 items-center">

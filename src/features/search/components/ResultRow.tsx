@@ -4,11 +4,13 @@ import { Keyboard, Pressable, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { ItemBadges } from '@/components/content/ItemBadges';
-import { getEntryTopic, isEmergency } from '@/domain/content/library';
+import { getEntryTopic } from '@/domain/content/library';
 import type { ContentEntry } from '@/domain/content/types';
 import { createExcerpt } from '@/domain/search/excerpt';
 import type { SearchResult } from '@/domain/search/types';
+import { isUrgentHelp } from '@/domain/search/urgentHelp';
 import { useLibrary, useTranslator } from '@/hooks/useLanguage';
+import { useIsCompact } from '@/hooks/useLayout';
 import { useIsSelected, useOpenContent } from '@/hooks/useOpenContent';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { HighlightedText } from './HighlightedText';
@@ -17,6 +19,7 @@ export const ResultRow = memo(({ result }: { result: SearchResult }): ReactNode 
   const { entry } = result;
   const t = useTranslator();
   const openContent = useOpenContent();
+  const isCompact = useIsCompact();
   const isSelected = useIsSelected(entry.id);
   const { title, snippet, keywords } = createExcerpt(useSearchIndex(), result);
 
@@ -32,11 +35,10 @@ export const ResultRow = memo(({ result }: { result: SearchResult }): ReactNode 
       onPress={openResult}
       className={clsx(
         'flex-row gap-3 px-3.5 py-3 active:opacity-60',
-        isSelected && 'bg-tint',
-        isEmergency(entry) && 'bg-danger-fill',
+        isUrgentHelp(entry) ? 'bg-danger-fill' : isSelected && 'bg-tint',
       )}
     >
-      {isEmergency(entry) && (
+      {isUrgentHelp(entry) && !isCompact && (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-emergency">
           <Icon name="medkit" color="on-emergency" />
         </View>
@@ -66,11 +68,11 @@ export const ResultRow = memo(({ result }: { result: SearchResult }): ReactNode 
 function TypeLabel({ entry }: { entry: ContentEntry }): ReactNode {
   const t = useTranslator();
   const library = useLibrary();
-  if (isEmergency(entry)) {
+  if (entry.type === 'scenario' && isUrgentHelp(entry)) {
     const [{ label, number }] = entry.phoneNumbers;
     return (
       <Text variant="caption" weight="semibold" color="danger">
-        {`${t('content.emergency')} · ${label} ${number}`}
+        {`${t(entry.isEmergency ? 'content.emergency' : 'content.scenario')} · ${label} ${number}`}
       </Text>
     );
   }

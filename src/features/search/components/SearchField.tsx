@@ -46,7 +46,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
           autoFocus
           autoCapitalize="none"
           enterKeyHint="search"
-          className="min-h-12 min-w-0 flex-1 px-2 py-2 outline-none"
+          className="min-h-12 min-w-0 flex-1 px-2 py-2"
         />
         {query !== '' && (
           <IconButton

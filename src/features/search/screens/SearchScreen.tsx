@@ -30,6 +30,7 @@ export function SearchScreen(): ReactNode {
         <NoMatchesView
           isFiltered={hasFilters(filters)}
           onClearFilters={() => setFilters(NO_FILTERS)}
+          onClearQuery={() => setQuery('')}
         />
       );
     }
