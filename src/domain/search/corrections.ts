@@ -74,7 +74,8 @@ function findSpellings({ index }: Query, word: string): string[] {
 function isMisspelling(word: string, candidate: string): boolean {
   const editCount = distance(word, candidate);
   const errorCount = editCount + (word[0] === candidate[0] ? 0 : 1);
-  const isTransposition = editCount === 2 && word.length === candidate.length && hasSameLetters(word, candidate);
+  const isTransposition =
+    editCount === 2 && word.length === candidate.length && hasSameLetters(word, candidate);
   return isTransposition || errorCount <= (word.length >= MIN_LONG_WORD_LENGTH ? 2 : 1);
 }
 

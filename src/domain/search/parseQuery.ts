@@ -9,7 +9,8 @@ import { createWeightedTokens, findWords } from './words';
 /** A shorter known word is a prefix only while it is being typed, at the end of the query. */
 const MIN_PREFIX_LENGTH = 4;
 const MAX_SHORT_PREFIX_LENGTH = 2;
-const NARRATIVE_PATTERN = /[我他她了被]|突然|不小心|总是|老是|一直|\b(?:i|my|he|his|she|her|got|just|suddenly|accidentally)\b/;
+const NARRATIVE_PATTERN =
+  /[我他她了被]|突然|不小心|总是|老是|一直|\b(?:i|my|he|his|she|her|got|just|suddenly|accidentally)\b/;
 
 /** Expands the normalized query `text` into the terms that occur in the library. */
 export function parseQuery(index: SearchIndex, text: string): ParsedQuery {

@@ -17,7 +17,9 @@ export function convertPinyin(index: SearchIndex, query: string): string {
   return query.replace(LATIN_RUN_PATTERN, run => {
     const words = run
       .split(/[ ']+/)
-      .map((letters, wordIndex, { length }) => splitSyllables(index.tables, letters, !isEnglish && wordIndex === length - 1));
+      .map((letters, wordIndex, { length }) =>
+        splitSyllables(index.tables, letters, !isEnglish && wordIndex === length - 1),
+      );
     if (words.some(syllables => syllables.length === 0)) {
       return run;
     }
@@ -34,7 +36,8 @@ function splitSyllables(tables: SearchTables, letters: string, canBeIncomplete: 
     if (tables.charactersBySyllable.has(syllable)) {
       return SYLLABLE_COSTS[/^[aeo]/.test(syllable) ? 'initialVowel' : 'regular'];
     }
-    const isIncomplete = canBeIncomplete && end === letters.length && completeSyllable(tables, syllable) !== '';
+    const isIncomplete =
+      canBeIncomplete && end === letters.length && completeSyllable(tables, syllable) !== '';
     return isIncomplete ? SYLLABLE_COSTS.incomplete : Infinity;
   }
 
@@ -44,7 +47,10 @@ function splitSyllables(tables: SearchTables, letters: string, canBeIncomplete: 
     for (let start = Math.max(0, end - MAX_SYLLABLE_LENGTH); start < end; start++) {
       const cost = bestByEnd[start].cost + getCost(start, end);
       if (cost < bestByEnd[end].cost) {
-        bestByEnd[end] = { syllables: [...bestByEnd[start].syllables, letters.slice(start, end)], cost };
+        bestByEnd[end] = {
+          syllables: [...bestByEnd[start].syllables, letters.slice(start, end)],
+          cost,
+        };
       }
     }
   }
@@ -52,10 +58,19 @@ function splitSyllables(tables: SearchTables, letters: string, canBeIncomplete: 
 }
 
 /** Returns the candidate characters of each syllable. The last is completed if it ends no word. */
-function getCharacterSets(index: SearchIndex, syllables: string[], canBeIncomplete: boolean): string[] {
-  const characterSets = syllables.map(syllable => index.tables.charactersBySyllable.get(syllable) ?? '');
+function getCharacterSets(
+  index: SearchIndex,
+  syllables: string[],
+  canBeIncomplete: boolean,
+): string[] {
+  const characterSets = syllables.map(
+    syllable => index.tables.charactersBySyllable.get(syllable) ?? '',
+  );
   return canBeIncomplete && !findWord(index, characterSets.slice(-2))
-    ? [...characterSets.slice(0, -1), completeSyllable(index.tables, syllables[syllables.length - 1])]
+    ? [
+        ...characterSets.slice(0, -1),
+        completeSyllable(index.tables, syllables[syllables.length - 1]),
+      ]
     : characterSets;
 }
 

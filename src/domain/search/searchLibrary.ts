@@ -33,7 +33,9 @@ export function searchLibrary(
   }
   const { query, hits } = rankBestInterpretation(index, text);
   const help = findMatchingHelp(index, query, hits);
-  const orderedHits = raisePossibleHelp(query, [...new Set([...help, ...selectRelevantHits(query, hits)])]);
+  const orderedHits = raisePossibleHelp(query, [
+    ...new Set([...help, ...selectRelevantHits(query, hits)]),
+  ]);
   const protectedHits = [...help, ...findLeadingHelp(query, orderedHits)];
   return orderedHits.filter(hit => protectedHits.includes(hit) || isIncluded(hit));
 }
@@ -58,7 +60,9 @@ function rankText(index: SearchIndex, text: string): Ranking {
 function matchesAsTyped({ query, hits }: Ranking): boolean {
   return (
     hits.length > 0 &&
-    query.tokens.every(token => token.role === 'stop' || hits[0].terms.some(term => term.text === token.text))
+    query.tokens.every(
+      token => token.role === 'stop' || hits[0].terms.some(term => term.text === token.text),
+    )
   );
 }
 

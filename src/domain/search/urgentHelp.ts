@@ -36,7 +36,10 @@ export function raisePossibleHelp({ isNarrative }: ParsedQuery, hits: Hit[]): Hi
 export function findLeadingHelp({ tokens }: ParsedQuery, hits: Hit[]): Hit[] {
   return hits
     .slice(0, POSSIBLE_HELP_INDEX + 1)
-    .filter(hit => isUrgentHelp(hit.entry) && hit.phraseCoverage > 0 && coversEveryWord(hit.terms, tokens));
+    .filter(
+      hit =>
+        isUrgentHelp(hit.entry) && hit.phraseCoverage > 0 && coversEveryWord(hit.terms, tokens),
+    );
 }
 
 /** True for emergencies, and for the sensitive scenarios whose first call is to the police. */
