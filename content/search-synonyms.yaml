@@ -36,6 +36,9 @@ synonyms:
   - 老公, 丈夫, 先生, 老婆, 妻子, 太太, 媳妇, 爱人, 另一半 => 老公, 老婆, 配偶, 伴侣
   - 男友, 女友, 男朋友, 女朋友, 对象 => 男朋友, 女朋友, 对象, 伴侣
   - 前夫, 前妻, 前男友, 前女友 => 前任
+  - 毛毛, 奶娃, 婴孩, 小月龄, 个月大, 苏虾 => 宝宝, 婴儿, 新生儿
+  - 刚出生, 出生几天, 初生, 满月, 月子里 => 新生儿
+  - 大爷, 大妈, 老爷子, 阿婆, 阿伯, 老人家, 嫲嫲, 太婆 => 老人
   - 两口子, 两公婆 => 夫妻
   - 闺蜜, 哥们, 室友, 舍友, 同学 => 朋友
   - 公司, 单位, 老板, 雇主, 厂里
@@ -48,6 +51,8 @@ synonyms:
   - month old, week old, day old => baby, newborn
   - mom, mum, mother, dad, father, stepdad, stepfather => mom, mum, dad, parent
   - grandma, grandpa, grandmother, grandfather, granny, grandad, gran, nan => grandma, elderly, older
+  - nana, grandad, granddad, pensioner, old man, old woman, old lady => elderly, grandma
+  - hubby, fiance, fiancee, missus, other half => husband, partner
   - husband, wife, spouse, partner, boyfriend, girlfriend
   - roommate, flatmate, buddy, classmate => friend
   - boss, employer, manager, company, supervisor
@@ -57,6 +62,7 @@ synonyms:
   # Negation and irregular forms
   - can't, cannot, cant, won't, wont, don't, dont, isn't, isnt, doesn't, doesnt, hasn't, haven't, didn't, couldn't, not, never, unable, barely => can't, won't, don't, not
   - 没有, 没 => 没, 没有
+  - 想像, 想象
   - wanna => want
   - die, dying, died, dead, death
   - fall, fell, fallen
@@ -131,6 +137,109 @@ synonyms:
   - 锁在家, 关在家, 不让出门, 不让我出门 => 家暴
   - 强暴, 强奸, 侵犯, 强迫发生, 性骚扰, 乱摸, 摸我, 被摸, 咸猪手 => 性侵, 猥亵
   - 救命, 救人, 抢救 => 急救, 心肺复苏, 叫不醒
+  - 唔 => 不
+  - 冇 => 没, 没有
+  - 俾, 畀 => 被
+  - 晕低, 晕咗, 瘫倒, 瘫在地上, 厥过去, 背过气, 昏死, 不醒人事, 人事不省 => 晕倒, 昏迷
+  - 叫唔醒, 摇不醒, 拍不醒, 弄不醒, 唤不醒, 叫不起来, 喊不应, 冇反应, 冇知觉, 不动弹 => 叫不醒, 没反应
+  - 冇呼吸, 冇气, 没气, 不喘气, 没鼻息, 不起伏, 没有起伏, 没起伏, 呼吸没了, 呼吸停了 => 没呼吸, 没有呼吸
+  - 冇心跳, 冇脉搏, 心不跳, 心跳没了, 生命体征, 生命征象 => 没心跳, 没脉搏
+  - 透唔到气, 唞唔到气, 抖唔到气, 吸不到气, 吸不进气, 出不来气, 喘不了气, 喘不动, 倒不上气 => 呼吸困难, 喘不上气
+  - 呼吸很快, 呼吸快, 胸口凹, 鼻翼扇 => 喘气费力
+  - 不肯吃奶, 唔肯食奶, 唔食奶, 唔饮奶, 不肯喝奶, 拒奶, 吸不动奶 => 不吃奶
+  - 身上冰, 全身冰, 浑身冰, 身子凉 => 发凉, 身上凉
+  - 哽到, 鲠亲, 鲠住, 卡到, 啃亲, 浊亲 => 噎住, 卡住, 呛到
+  - 面肿, 脸肿, 嘴肿, 眼皮肿, 肿成一条缝, 肿成猪头 => 脸突然肿了, 嘴唇肿了
+  - 黄蜂, 胡蜂, 蜂群, 火蚁, 蜂窝 => 马蜂蜇
+  - 手震, 哆嗦, 打颤, 发颤, 发抖 => 手抖, 发抖
+  - 糖友, 糖尿 => 糖尿病
+  - 鎅, 鎅亲, 割亲, 切亲, 剁到, 剁掉, 削掉, 划开, 割开, 刺伤, 中刀 => 割伤, 刀伤, 伤口
+  - 暖水瓶, 热水瓶, 暖瓶, 热水壶, 烧水壶, 快煮壶, 热茶, 热粥, 热咖啡, 火锅汤, 滚油, 滚汤 => 开水, 热汤, 烫到
+  - 辣亲, 渌到, 烫亲, 烫伤, 烫红, 烫破, 烫坏 => 烫到了, 烫伤
+  - 泼, 浇, 淋到, 洒, 打翻 => 泼到, 浇到, 溅到
+  - 烧炕, 火炕, 蜂窝煤, 煤球, 木炭, 炭炉, 烧炭, 烧煤, 烤火, 柴火, 发电机 => 煤炉, 炭火, 烧炭
+  - 头昏, 发晕, 晕乎, 昏沉, 犯迷糊 => 头晕
+  - 吐了, 直吐, 作呕, 想呕 => 呕吐
+  - 点着了, 引燃, 燃起来, 窜火, 火苗, 火光, 明火, 自燃, 走水了 => 着火, 起火
+  - 硫酸, 盐酸, 硝酸, 氨水, 双氧水, 氢氧化钠, 除锈剂, 脱漆剂, 油污净, 天那水, 药剂 => 化学品, 腐蚀性液体
+  - 清洁剂, 洗洁精, 洗厕剂, 洁厕剂, 漂白剂, 消毒水, 杀虫剂, 除草剂, 防冻液, 蚊香液, 洗甲水, 煤油 => 消毒液, 农药
+  - 耗子药, 鼠药, 蟑螂药, 蚂蚁药 => 老鼠药
+  - 野菌, 野菇, 野生菌, 见手青 => 野蘑菇, 菌子
+  - 食咗 => 吃了
+  - 饮咗 => 喝了
+  - 吞咗, 吞落肚, 咽了, 吞进, 吞掉 => 吞了, 误吞
+  - 铜板, 钢镚, 银仔, 玻璃珠, 图钉, 钉子, 积木, 乐高, 戒指, 水宝宝 => 硬币, 异物
+  - 土公蛇, 土布袋, 过山峰, 百步蛇, 金环蛇, 赤尾青竹丝, 锁链蛇, 野鸡脖子, 蝰蛇 => 毒蛇
+  - 鱼塘, 水塘, 水渠, 水沟, 水缸, 水池, 溪里, 运河 => 水里, 落水
+  - 溃堤, 溃坝, 垮坝, 泄洪, 倒灌, 水淹 => 洪水, 淹水
+  - 林子, 树林, 森林, 深山, 荒山, 野山, 山沟, 峡谷, 山区, 郊野, 荒野 => 山里, 野外
+  - 驴友, 登山, 行山, 山友 => 爬山, 徒步
+  - 荡失路, 迷途, 迷失方向, 转向了, 走错路 => 迷路
+  - 辗, 碾, 轧 => 被车碾
+  - 唔想做人, 唔想活, 唔想生存, 不想存在, 一死了之, 死了就好, 一睡不醒, 永别, 诀别, 绝笔, 跳下去, 卧轨, 跳桥, 自我了断 => 不想活了, 自杀
+  - 强行亲, 强行抱, 强上, 硬上, 逼我上床, 逼我发生, 脱我衣服, 扒我衣服, 动手动脚, 毛手毛脚, 袭胸, 揩油, 痴汉, 捡尸, 轮奸, 诱奸 => 性侵, 猥亵
+  - 揍了, 打伤, 群殴, 围殴, 袭击, 打了一顿, 俾人打, 畀人打 => 被人打了
+  - 烧起来, 点燃了, 火蹿, 蹿火, 火窜, 好大火, 着大火, 火很大, 火好大, 火势, 烧着了 => 起火, 火灾
+  - 好大烟, 很大烟, 都是烟, 全是烟, 好多烟, 烟很大, 烟好大, 满屋烟, 进烟, 烧焦味, 焦糊味 => 浓烟
+  - 被烫, 烫了, 烫到, 烫着, 烫得, 烫出, 油崩, 油溅, 油喷, 脸烧了, 手烧了, 头发烧了 => 烫伤
+  - 面汤, 汤倒, 汤洒, 汤泼, 热汤, 粥洒 => 热汤, 烫到, 泼到
+  - 按在电暖器, 碰到电暖器, 碰到暖炉, 碰到炉子, 卷发棒, 烫斗, 电烙铁 => 熨斗
+  - 都在抖, 都在晃, 都在摇, 晃得厉害, 摇得厉害, 摇好大, 摇很大, 晃好大, 晃很大, 地在动, 地动, 震紧, 震了 => 地震
+  - 柜子, 桌子, 衣柜, 书架 => 家具
+  - 喊都没用, 叫都没用, 怎么喊都, 怎么叫都, 怎么推都, 怎么摇都, 没回应, 没应答 => 叫不醒
+  - 探不到气, 探不到呼吸, 感觉不到呼吸, 好像死了, 快不行了, 人不行了 => 没有呼吸
+  - 直挺挺, 突然倒了, 人倒了, 一头栽 => 突然倒地
+  - 二锅头, 白酒, 啤酒, 红酒, 洋酒, 烈酒, 高粱酒, 威士忌, 伏特加, 喝完酒, 喝了酒, 应酬, 酒局, 灌酒, 劈酒 => 喝酒, 酒后
+  - 螃蟹, 虾, 蟹, 生蚝, 贝类 => 海鲜
+  - 阿莫西林, 头孢, 盘尼西林, 磺胺, 造影剂 => 青霉素, 吃药
+  - 嘴巴肿, 嘴唇肿, 喉咙肿起, 舌头肿, 香肠嘴 => 嘴唇肿了
+  - 像被掐住, 喉咙紧, 嗓子紧, 嗓子发紧, 喉咙缩 => 喉咙发紧
+  - 风癞, 风疹块, 风疙瘩, 起包 => 风团, 起疹
+  - 气促, 气急, 出不了气, 喘得厉害 => 呼吸困难, 喘不上气
+  - 油漆, 稀料, 除垢剂, 除胶剂, 胶水, 染发剂, 洗甲水, 清洁剂, 杀虫剂, 松香水, 香蕉水, 天拿水, 汽油, 柴油, 甲醇 => 化学品
+  - 入眼, 眼里, 到眼, 进眼 => 进眼, 眼睛
+  - 胸前, 胸骨, 胸膛, 胸腔 => 胸口
+  - 被冲走, 被卷走, 翻船, 船翻, 沉船, 游着游着, 没浮上来, 堕海, 坠河, 坠海 => 溺水, 落水
+  - 全泡了, 淹到, 淹进, 淹上来, 水入屋, 水进屋, 被水围, 海水倒灌 => 淹水, 洪水
+  - 三伏天, 大热天 => 高温
+  - 暴晒, 晒太久, 烈日, 大太阳, 酷暑, 闷热, 焗到, 桑拿天 => 高温, 中暑
+  - 北鼻, 贝比 => 宝宝, 婴儿
+  - 闷住, 捂住, 蒙住, 闷到, 捂到
+  - 没吃早饭, 没吃早餐, 没吃午饭, 没吃晚饭, 没吃东西, 冇食嘢 => 没吃饭
+  - 孕晚期, 孕早期, 孕中期, 陀b, 大肚婆, 大着肚子, 足月, 预产期 => 怀孕, 孕妇
+  - 宝宝踢, 宝宝不踢, 感觉到宝宝, 感觉不到宝宝 => 胎动, 没有胎动
+  - 侧翻, 翻车, 车翻, 撞树, 撞墙上, 擦撞, 对撞, 自撞, 炒车, 犁田, 摔车 => 出车祸
+  - 抽完了, 抽起来, 不停抽, 一直抽, 又抽了, 一抽一抽, 眼睛上吊, 反白眼 => 抽搐
+  - 条蛇, 被蛇, 蛇叮, 有蛇, 到蛇, 俾蛇 => 蛇咬
+  - 受困, 困住, 困在 => 被困
+  - 百岳, 野长城, 雪山, 山顶, 山上 => 山里, 山上
+  - 面痹, 脸麻, 脸木 => 脸麻
+  - 告别的话, 告别信, 告别消息, 告别短信, 和世界告别, 告别这个世界, 告别世界, 攒药, 囤安眠药, 就解脱了, 不该活, 不配活, 不该出生, 下辈子见, 来生再见 => 自杀, 不想活了
+  - 吞肚, 吞到肚, 咽肚, 吃进肚, 进肚子 => 误吞异物, 误食
+  - 十片, 十颗, 十粒, 十几片, 十几颗, 半瓶药, 整瓶, 整盒, 整排药, 一瓶药, 一瓶退烧, 一盒药 => 药物过量
+  - 饮错, 喝错, 食错, 错喝, 错吃, 误饮, 误吃 => 误喝, 误食
+  - 抽我, 踹我, 揍我, 掐我, 扇我, 把我推倒, 推倒我, 拽我头发, 揪我头发, 拿皮带, 又打我, 成日打我, 天天打我, 经常打我, 不准我出门 => 家暴, 打我
+  - 屋企人 => 家人
+  - 被人抢, 抢包, 包被抢, 钱被抢, 手机被抢, 我被抢, 路被抢, 路上被抢, 抢嘢, 飞车党 => 抢劫
+  - 蹭我, 被人睡了, 被他睡了, 摸屁股, 摸大腿, 掀我裙子, 露阴, 暴露狂 => 性侵, 猥亵
+  - 推也不动, 怎么推也, 怎么叫也, 怎么喊也, 怎么摇也 => 叫不醒
+  - 噎得, 噎在, 噎了, 被噎 => 噎住
+  - 水涨到, 水在涨, 水越涨, 水涨上来, 水位涨, 河水涨, 涨水, 涨大水 => 洪水, 淹水
+  - 还在摇, 还在晃, 一直摇, 一直晃, 屋摇, 楼摇, 楼晃, 高层晃 => 地震
+  - 呛了水, 呛了很多水, 呛了好多水, 呛了几口水 => 呛水
+  - 格列, 二甲双胍, 优降糖, 消渴丸 => 降糖药
+  - 宫缩, 阵痛 => 宫缩
+  - 被摸了, 被人摸 => 猥亵, 非礼
+  - 唔想再生存, 唔想再活, 不想生存, 药攒够 => 不想活了
+  - 不想做人了 => 不想活了
+  - 天天打孩子, 经常打孩子, 打妈妈, 打我妈, 打老婆 => 家暴
+  - 冲凉, 淋浴, 泡澡 => 洗澡
+  - 闩窗, 关着窗, 没开窗, 不通风 => 门窗紧闭, 关窗
+  - 心前区 => 胸口, 心口
+  - 跌咗, 跌低, 跣低, 跣亲, 仆亲 => 跌倒, 摔倒
+  - 就嚟生, 就快生, 马上要生 => 快生了
+  - 滴露, 来苏水, 威露士 => 消毒液
+  - 被醉汉打, 被陌生人打, 被陌生人揍, 被混混打, 被邻居打, 被同事打, 被顾客打 => 被人打了
   - unconscious, unresponsive, fainted, passed out, keeled over, knocked out, not moving => unconscious, unresponsive, collapsed
   - gasping, breathless, wheezing => can't breathe, wheezing
   - limp, floppy
@@ -166,6 +275,68 @@ synonyms:
   - kill me, safe at home => threatens me, afraid to go home
   - scared, afraid, frightened, terrified, fear
   - forced me to have sex, forced sex, touched me, sexually assaulted => raped, sexual assault
+  - vodka, whisky, whiskey, tequila, gin, rum, baijiu, spirits, many shots, pints, chugged, plastered, sloshed, legless => drunk, alcohol
+  - puffed up, blown up, ballooned => swollen, swelling
+  - welts, hives, blotches => hives, rash
+  - hot coffee, hot tea, hot soup, hot milk, hot fat, boiling => hot drink
+  - straightener, curling iron, radiator, hotplate => hot iron
+  - furnace, boiler, fireplace, wood burner, log burner, generator, charcoal => heater, charcoal
+  - drowsy, sleepy, groggy, lethargic
+  - confused, delirious, disoriented, incoherent
+  - ammonia, chlorine, solvent, paint thinner, paint stripper, white spirit, peroxide, antifreeze, petrol, gasoline, kerosene, nail polish remover => chemical, bleach
+  - gulped, ingested, swallowed => swallowed
+  - penny, dime, nickel, marble, lego, screw, safety pin => coin, object
+  - copperhead, cottonmouth, moccasin, mamba, rattler, taipan => venomous snake, snakebite
+  - moor, forest, wilderness, hills, canyon, backcountry, outback, ridge => woods, mountains
+  - can't find the trail, can't find the path, off the trail, lost my way, lost our way => lost hiking
+  - type 1, type one, t1d, diabetes => diabetic, diabetes
+  - fontanelle, fontanel => soft spot
+  - positive test, weeks along, expecting a baby, trimester => pregnant
+  - blurry, blurred
+  - cable, wire
+  - let me leave the house, let me go out, let me see anyone => won't let me out
+  - forced himself, forced me to have, made me have sex, fondled, touched my daughter, touched my son, touched my child, private parts, roofied => raped, molested
+  - on fire, alight, ablaze, in flames, ignited, burning down, smouldering, smoldering => flames, blaze
+  - out cold, can't be roused, can't rouse, can't wake, not waking, no response, won't respond, won't come round => unconscious, unresponsive
+  - he's dead, she's dead, looks dead => not breathing, lifeless
+  - campfire, bonfire, fire pit, embers, sparkler, hot coals, hot wax => burnt skin, firework
+  - inhaled a, breathed in a, aspirated => inhaled food
+  - breastbone, sternum, ribcage => chest
+  - clammy, sweaty, sweating
+  - grey, gray, ashen
+  - riptide, rip tide, undertow, hasn't surfaced, didn't surface, swept away, washed away => drowned, rip current
+  - rocking, swaying, rattling, wobbling => shaking
+  - jolt => got shocked, shaking
+  - creek, stream, brook => river
+  - dam, levee, storm surge, floodwater => flood
+  - cgm, glucometer => glucose meter, low glucose
+  - felt the baby, feel the baby, feel my baby => fetal movement, baby not kicking
+  - needs to push, urge to push, see the head => giving birth now
+  - t-boned, sideswiped, head-on, car rolled, totaled, totalled, fender bender, hit and run => collision
+  - been shot, got shot, was shot, bullet wound => gunshot
+  - snowdrift, snowed in, whiteout, avalanche => blizzard, snow
+  - miles from anywhere, middle of nowhere => stranded outdoors
+  - if i was gone, if i were gone, if i was dead, life is pointless, life is meaningless, no point anymore, never been born, goodbye message, goodbye note, goodbye letter, final goodbye, off myself, top myself, sleep forever, stop existing, want to exist => suicidal
+  - whole jar, whole box, whole tub, whole strip, handful of pills, all my pills => overdose
+  - threw me, shoved me, dragged me, grabbed my throat, pulled my hair, takes my phone, controls my money, hiding from my, spat at me => abusive partner, hits me
+  - had sex with me, up my skirt, flashed me, grabbed my breast, grabbed my bum, grabbed my butt => raped, groped
+  - got attacked, been attacked, was attacked, attacked by a man, attacked by a stranger => assaulted
+  - locked me in, locks me up => won't let me out
+  - slumped over, dropped to the floor, dropped to the ground, dropped in the street => collapsed
+  - a coronary, cardiac pain => heart attack
+  - baby hasn't moved, baby has not moved, baby moving less => baby not kicking
+  - crashed into, smashed into, ploughed into, plowed into, veered off => collision
+  - point of being alive, point in being alive, want to be alive, hate being alive => suicidal
+  - nothing to live for, nothing left to live for => suicidal
+  - got into the medicine, got into my medicine, got into the pills, got into my pills, got into the cleaning => overdose, poisoned
+  - lots of blood, so much blood, a lot of blood, pouring blood => heavy bleeding
+  - can't get air, can't get any air, fighting for breath, struggling to breathe => can't breathe
+  - swallowed wrong, down the wrong pipe, down the wrong hole => choking
+  - waters have gone, waters went, waters have broken => waters broke
+  - wish i wouldn't wake, wish i didn't wake, hope i don't wake, hope i never wake => suicidal
+  - grabbed me, pinned me down => assaulted
+  - an aed, the aed => defibrillator
+  - fat from the fryer, oil from the fryer, fat from the pan, oil from the pan, fryer oil => hot oil splash
 
   # Health
   - 肚子, 腹部, 肚

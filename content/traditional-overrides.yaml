@@ -36,6 +36,7 @@
 - { from: 衝下樓, to: 衝下樓 }
 - { from: 硬往下衝, to: 硬往下衝 }
 - { from: 猛地一衝, to: 猛地一衝 }
+- { from: 車衝進, to: 車衝進 }
 - { from: 爆衝, to: 爆衝 }
 - { from: 緩衝, to: 緩衝 }
 
@@ -85,6 +86,7 @@
 
 # 干: 幹 to work; 乾 for dry.
 - { from: 比如干, to: 比如幹 }
+- { from: 白乾, to: 白幹 }
 - { from: 乾的活, to: 幹的活 }
 - { from: 正在乾的, to: 正在幹的 }
 - { from: 幹著放, to: 乾著放 }

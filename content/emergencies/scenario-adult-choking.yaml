@@ -29,7 +29,7 @@ zh-Hans:
     - 不要灌水或塞饭往下顺。
     - 不要给还能用力咳的人拍背。
     - 不要压婴儿的肚子，不满 1 岁只拍背、压胸。
-  keywords: [海姆立克, 哈姆立克, 海氏急救法, 噎到, 噎着了, 吃东西噎住, 卡喉咙, 卡嗓子, 卡住喉咙, 异物卡喉, 气管异物, 气道梗阻, 呛到气管, 呛住, 窒息, 咳不出来, 脸憋紫了, 捂着脖子, 果冻卡住, 汤圆噎住, 花生呛到, 哽塞, 鲠喉, 哽亲]
+  keywords: [海姆立克, 哈姆立克, 海氏急救法, 噎到, 噎着了, 吃东西噎住, 卡喉咙, 卡嗓子, 卡住喉咙, 异物卡喉, 气管异物, 气道梗阻, 呛到气管, 呛住, 窒息, 咳不出来, 脸憋紫了, 捂着脖子, 果冻卡住, 汤圆噎住, 花生呛到, 哽塞, 鲠喉, 哽亲, 噎住, 吃饭不能出声, 药片卡住]
 en:
   title: An adult or a child aged 1 or over is choking
   shortTitle: Choking, can't speak
@@ -54,4 +54,4 @@ en:
     - Do not try to wash it down with water or food.
     - Do not slap the back of someone who is coughing strongly.
     - Do not press the belly of a baby under 1. Use back blows and chest thrusts.
-  keywords: [Heimlich, Heimlich manoeuvre, Heimlich maneuver, choke, choked, choking on food, toddler choking, food stuck in throat, something stuck in throat, blocked airway, airway obstruction, windpipe, went down the wrong way, clutching throat, can't cough, can't breathe, turning blue, suffocating, gagging, back slaps]
+  keywords: [Heimlich, Heimlich manoeuvre, Heimlich maneuver, choke, choked, choking on food, toddler choking, food stuck in throat, something stuck in throat, blocked airway, airway obstruction, windpipe, went down the wrong way, clutching throat, can't cough, can't breathe, turning blue, suffocating, gagging, back slaps, choking, inhaled food, no sound while eating, stuck and can't speak]

@@ -27,7 +27,7 @@ zh-Hans:
     - 不要抠喉咙催吐。
     - 不要让他再喝酒，也别给咖啡、浓茶或吃的。
     - 不要用冷水浇他或让他洗澡。
-  keywords: [酒精中毒, 喝多了, 喝醉了, 喝大了, 喝高了, 醉倒, 烂醉, 醉得不省人事, 醉酒昏迷, 醉酒呕吐, 喝吐了, 喝断片, 喝酒叫不醒, 酒后抽搐, 酒后呼吸慢, 酒后身上发凉, 被灌醉, 怎么醒酒, 饮醉酒, 喝挂了]
+  keywords: [酒精中毒, 喝多了, 喝醉了, 喝大了, 喝高了, 醉倒, 烂醉, 醉得不省人事, 醉酒昏迷, 醉酒呕吐, 喝吐了, 喝断片, 喝酒叫不醒, 酒后抽搐, 酒后呼吸慢, 酒后身上发凉, 被灌醉, 怎么醒酒, 饮醉酒, 喝挂了, 酒后没反应, 喝酒昏迷, 喝酒昏睡, 喝酒不动]
 en:
   title: Someone is drunk and won't wake up
   shortTitle: Drunk and won't wake up
@@ -50,4 +50,4 @@ en:
     - Do not make them vomit.
     - Do not give more alcohol, coffee, strong tea or food.
     - Do not put them in a cold shower or a bath.
-  keywords: [alcohol poisoning, alcohol overdose, drank too much, too drunk, very drunk, passed out drunk, blackout drunk, drunk unconscious, drunk friend, drunk vomiting, throwing up drunk, choking on vomit, drunk breathing slowly, intoxicated, paralytic, sober up, sleep it off]
+  keywords: [alcohol poisoning, alcohol overdose, drank too much, too drunk, very drunk, passed out drunk, blackout drunk, drunk unconscious, drunk friend, drunk vomiting, throwing up drunk, choking on vomit, drunk breathing slowly, intoxicated, paralytic, sober up, sleep it off, drunk not breathing, drink unconscious, unconscious after night out]

@@ -26,7 +26,7 @@ zh-Hans:
     - 不要让他站起来或走动，好转了也不行。
     - 不要吃片抗过敏药就等着，它代替不了肾上腺素。
     - 不要因为打完针好些了就取消救护车。
-  keywords: [过敏性休克, 严重过敏, 急性过敏, 过敏喘不上气, 呼吸困难, 喘不过气, 喉头水肿, 喉咙发紧, 嘴唇肿了, 舌头肿了, 脸突然肿了, 全身起疹, 全身风团, 花生过敏发作, 海鲜过敏, 青霉素过敏, 打针后过敏, 被蜂蜇了, 马蜂蜇, 蜜蜂蛰, 虎头蜂, 肾上腺素笔, 敏感休克]
+  keywords: [过敏性休克, 严重过敏, 急性过敏, 过敏喘不上气, 呼吸困难, 喘不过气, 喉头水肿, 喉咙发紧, 嘴唇肿了, 舌头肿了, 脸突然肿了, 全身起疹, 全身风团, 花生过敏发作, 海鲜过敏, 青霉素过敏, 打针后过敏, 被蜂蜇了, 马蜂蜇, 蜜蜂蛰, 虎头蜂, 肾上腺素笔, 敏感休克, 吃完脸肿, 又肿又喘, 眼睛肿喘不上气, 起疹头晕, 起疹声音哑, 吃药喉咙紧, 打针全身发红, 海鲜嘴麻, 浑身痒胸闷, 输液过敏]
 en:
   title: Struggling to breathe after food, medicine or a sting
   shortTitle: Swollen lips, can't breathe
@@ -48,4 +48,4 @@ en:
     - Do not let them stand or walk, even if they feel better.
     - Do not rely on an antihistamine. It cannot replace adrenaline.
     - Do not cancel the ambulance because the pen has worked.
-  keywords: [anaphylaxis, anaphylactic shock, allergic reaction, severe allergy, EpiPen, epinephrine, auto-injector, throat closing, throat swelling, swollen tongue, face swelling up, can't breathe, difficulty breathing, sudden wheezing, hives all over, reaction to peanuts, reaction to nuts, reaction to shellfish, reaction to penicillin, bee sting, wasp sting, hornet sting, stung]
+  keywords: [anaphylaxis, anaphylactic shock, allergic reaction, severe allergy, EpiPen, epinephrine, auto-injector, throat closing, throat swelling, swollen tongue, face swelling up, can't breathe, difficulty breathing, sudden wheezing, hives all over, reaction to peanuts, reaction to nuts, reaction to shellfish, reaction to penicillin, bee sting, wasp sting, hornet sting, stung, swollen lips, swollen face, rash and dizzy, mouth swelling]

@@ -28,7 +28,7 @@ zh-Hans:
     - 不要往楼上跑，除非确定天台门开着。
     - 不要返回去拿东西或找人，告诉消防员。
     - 不要往着火的油锅或带电的电器上泼水。
-  keywords: [火灾, 失火, 起火了, 火警, 火烛, 烧起来了, 房子着火, 厨房着火, 油锅着火, 电器着火, 插座冒烟, 电动车着火, 楼下着火, 隔壁着火, 酒店着火, 高层着火, 楼道有烟, 浓烟, 被火困住, 火场逃生, 衣服着火, 烟雾报警器响了, 救火, '119']
+  keywords: [火灾, 失火, 火警, 火烛, 烧起来了, 房子着火, 厨房着火, 油锅着火, 电器着火, 插座冒烟, 电动车着火, 楼下着火, 隔壁着火, 酒店着火, 高层着火, 楼道有烟, 浓烟, 被火困住, 火场逃生, 衣服着火, 烟雾报警器响了, 救火, '119', 起火, 外面有烟, 门把手烫, 冒黑烟]
 en:
   title: My home or building is on fire
   shortTitle: Fire or thick smoke
@@ -52,4 +52,4 @@ en:
     - Do not go up unless you know the roof door is open.
     - Do not go back for things or people. Tell the firefighters.
     - Do not throw water on burning oil or live electrical equipment.
-  keywords: [house fire, flat on fire, apartment fire, kitchen fire, grease fire, pan fire, electrical fire, e-bike fire, hotel fire, high-rise fire, fire next door, caught fire, burning building, flames, blaze, smoke in hallway, smoke in stairwell, trapped by fire, fire alarm going off, clothes on fire, fire brigade, fire department, '119']
+  keywords: [house fire, flat on fire, apartment fire, kitchen fire, grease fire, pan fire, electrical fire, e-bike fire, hotel fire, high-rise fire, fire next door, caught fire, burning building, flames, blaze, smoke in hallway, smoke in stairwell, trapped by fire, fire alarm going off, clothes on fire, fire brigade, fire department, '119', full of smoke, thick smoke, smell burning, smoke coming]

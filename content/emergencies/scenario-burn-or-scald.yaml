@@ -25,7 +25,7 @@ zh-Hans:
     - 不要抹牙膏、酱油、油或药膏。
     - 不要硬扯粘住的衣服，或弄破水疱。
     - 不要在断电前碰被电伤的人。
-  keywords: [烫到了, 烫着了, 被烫了, 开水烫, 热水烫到, 热汤烫到, 热油溅到, 被油烫, 蒸汽烫, 排气管烫, 热水袋烫伤, 孩子烫伤, 宝宝烫到, 烫起泡, 烫掉皮, 被火烧到, 烧到手, 灼伤, 烧烫伤, 渌亲, 冲脱泡盖送, 烫伤膏]
+  keywords: [烫到了, 烫着了, 被烫了, 开水烫, 热水烫到, 热汤烫到, 热油溅到, 被油烫, 蒸汽烫, 排气管烫, 热水袋烫伤, 孩子烫伤, 宝宝烫到, 烫起泡, 烫掉皮, 被火烧到, 烧到手, 灼伤, 烧烫伤, 渌亲, 冲脱泡盖送, 烫伤膏, 熨斗, 碰到热锅, 热汤泼到, 开水浇到, 火燎, 皮焦了, 鞭炮炸伤, 烫伤, 烧伤, 高压锅喷]
 en:
   title: Someone has a burn or scald
   shortTitle: Burn or scald
@@ -46,4 +46,4 @@ en:
     - Do not put on toothpaste, butter, oil or ointment.
     - Do not pull off stuck clothing or burst blisters.
     - Do not touch someone with an electrical burn until the power is off.
-  keywords: [scalded, burnt hand, burned hand, burnt myself, burned myself, boiling water burn, spilled boiling water, hot oil splash, grease burn, steam burn, kettle burn, stove burn, oven burn, exhaust burn, hot drink spilled on child, burn blister, skin peeling off, second-degree burn, third-degree burn, burn cream]
+  keywords: [scalded, burnt hand, burned hand, burnt myself, burned myself, boiling water burn, spilled boiling water, hot oil splash, grease burn, steam burn, kettle burn, stove burn, oven burn, exhaust burn, hot drink spilled on child, burn blister, skin peeling off, second-degree burn, third-degree burn, burn cream, touched hot iron, firework burn, burnt finger, burnt skin, hand on grill]

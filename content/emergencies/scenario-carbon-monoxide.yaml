@@ -24,7 +24,7 @@ zh-Hans:
     - 不要留在屋里找原因。
     - 不要折回去关炉子或救人，等消防员。
     - 不要当成感冒，躺下接着睡。
-  keywords: [一氧化碳中毒, 一氧化碳, 煤气中毒, 瓦斯中毒, 煤烟中毒, 中煤毒, 被煤烟熏了, CO 中毒, 一氧化碳报警器响了, 烧炭中毒, 炭火头晕, 烤火头晕, 烧煤头疼, 煤炉头晕, 围炉煮茶头晕, 炭火锅头晕, 洗澡头晕恶心, 燃气热水器中毒, 车里开空调昏睡, 尾气中毒, 全家头晕, 全家头痛]
+  keywords: [一氧化碳中毒, 一氧化碳, 煤气中毒, 瓦斯中毒, 煤烟中毒, 中煤毒, 被煤烟熏了, CO 中毒, 一氧化碳报警器响了, 烧炭中毒, 炭火头晕, 烤火头晕, 烧煤头疼, 煤炉头晕, 围炉煮茶头晕, 炭火锅头晕, 洗澡头晕恶心, 燃气热水器中毒, 车里开空调昏睡, 尾气中毒, 全家头晕, 全家头痛, 煤炉叫不醒, 烧炭呕吐, 洗澡昏倒, 樱桃红, 门窗紧闭头晕, 关窗烤肉, 烧炉子起不来, 怠速睡觉, 车库发动车]
 en:
   title: Dizzy and sick indoors, maybe from carbon monoxide
   shortTitle: Everyone indoors dizzy and sick
@@ -44,4 +44,4 @@ en:
     - Do not stay inside to find the source.
     - Do not go back for the stove or a person. Wait for the firefighters.
     - Do not mistake it for flu and go back to bed.
-  keywords: [carbon monoxide poisoning, CO poisoning, CO alarm going off, CO detector beeping, gas poisoning, charcoal fumes, coal stove fumes, heater fumes, boiler fumes, generator fumes, exhaust fumes, headache with heater on, dizzy in the shower, indoor barbecue dizzy, drowsy in running car, whole family dizzy, everyone has a headache]
+  keywords: [carbon monoxide poisoning, CO poisoning, CO alarm going off, CO detector beeping, gas poisoning, charcoal fumes, coal stove fumes, heater fumes, boiler fumes, generator fumes, exhaust fumes, headache with heater on, dizzy in the shower, indoor barbecue dizzy, drowsy in running car, whole family dizzy, everyone has a headache, car running in garage, heater drowsy, cherry red, sick with heating on, engine running unconscious, barbecue in tent]

@@ -33,7 +33,7 @@ zh-Hans:
     - 不要因为怕压断肋骨而收着力。
     - 不要停下按压去找家属。
     - 不要碰还连着电的人，先断电。
-  keywords: [心肺复苏, CPR, AED, 心脏骤停, 心跳停了, 没心跳, 没脉搏, 没气了, 不喘气了, 没有呼吸, 呼吸停止, 倒气, 猝死, 突然倒地, 倒地不起, 晕倒, 昏倒, 晕过去了, 昏迷, 不省人事, 喊不醒, 叫不应, 没意识, 胸外按压, 人工呼吸, 除颤仪, 心脏按摩, 心外压]
+  keywords: [心肺复苏, CPR, AED, 心脏骤停, 心跳停了, 没心跳, 没脉搏, 没气了, 不喘气了, 没有呼吸, 呼吸停止, 倒气, 猝死, 突然倒地, 倒地不起, 晕倒, 昏倒, 晕过去了, 昏迷, 不省人事, 喊不醒, 叫不应, 没意识, 胸外按压, 人工呼吸, 除颤仪, 心脏按摩, 心外压, 躺着没动静, 没有生命迹象, 叫不醒, 没反应, 脸色发灰]
 en:
   title: Someone is unresponsive and not breathing normally
   shortTitle: Collapsed, not breathing
@@ -58,4 +58,4 @@ en:
     - Do not hold back for fear of breaking ribs.
     - Do not stop pushing to look for relatives.
     - Do not touch someone in contact with electricity. Cut the power first.
-  keywords: [CPR, AED, cardiac arrest, heart stopped, no pulse, no heartbeat, stopped breathing, not breathing, agonal breathing, collapsed, unconscious, passed out, fainted, blacked out, won't wake up, not responding, lifeless, dropped dead, chest compressions, resuscitation, defibrillator, defib, mouth to mouth, kiss of life]
+  keywords: [CPR, AED, cardiac arrest, heart stopped, no pulse, no heartbeat, stopped breathing, not breathing, agonal breathing, collapsed, unconscious, passed out, fainted, blacked out, won't wake up, not responding, lifeless, dropped dead, chest compressions, resuscitation, defibrillator, defib, mouth to mouth, kiss of life, unresponsive, no signs of life, blue lips]

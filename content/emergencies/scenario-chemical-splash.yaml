@@ -30,7 +30,7 @@ zh-Hans:
     - 不要用醋、小苏打去中和，反应会发热。
     - 不要用热水冲。
     - 不要自己涂药膏、滴眼药水。
-  keywords: [化学灼伤, 化学烧伤, 溅到眼睛, 溅进眼里, 消毒液进眼睛, 84 溅到眼睛, 洁厕灵溅到, 漂白水入眼, 管道疏通剂溅到, 通渠水, 农药进眼睛, 农药沾到皮肤, 石灰进眼睛, 水泥进眼睛, 被硫酸溅到, 被盐酸烧了, 强酸, 强碱, 烧碱, 火碱, 镪水, 腐蚀性液体, 冲洗眼睛]
+  keywords: [化学灼伤, 化学烧伤, 溅到眼睛, 溅进眼里, 消毒液进眼睛, 84 溅到眼睛, 洁厕灵溅到, 漂白水入眼, 管道疏通剂溅到, 通渠水, 农药进眼睛, 农药沾到皮肤, 石灰进眼睛, 水泥进眼睛, 被硫酸溅到, 被盐酸烧了, 强酸, 强碱, 烧碱, 火碱, 镪水, 腐蚀性液体, 冲洗眼睛, 试剂溅到, 化学品沾到皮肤, 化学品进眼, 化学品弄手上]
 en:
   title: A chemical has splashed into eyes or on to skin
   shortTitle: Chemical in eyes or on skin
@@ -53,4 +53,4 @@ en:
     - Do not neutralise it with vinegar or baking soda. The reaction gives off heat.
     - Do not use hot water.
     - Do not apply creams or eye drops.
-  keywords: [chemical burn, acid burn, acid attack, acid splash, alkali burn, bleach in eye, bleach on skin, cleaner in eye, detergent in eye, disinfectant in eye, drain cleaner on skin, oven cleaner burn, pesticide on skin, lime in eye, cement burn, caustic soda, lye, battery acid, corrosive, eyewash, flush eye]
+  keywords: [chemical burn, acid burn, acid attack, acid splash, alkali burn, bleach in eye, bleach on skin, cleaner in eye, detergent in eye, disinfectant in eye, drain cleaner on skin, oven cleaner burn, pesticide on skin, lime in eye, cement burn, caustic soda, lye, battery acid, corrosive, eyewash, flush eye, chemical in eye, chemical on skin, laundry pod in eye]

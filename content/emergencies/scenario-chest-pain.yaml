@@ -26,7 +26,7 @@ zh-Hans:
     - 不要自己开车或走去医院。
     - 不要当成胃病忍着，或想睡一觉再说。
     - 不要吃别人的心脏药。
-  keywords: [心梗, 心肌梗死, 心肌梗塞, 心脏病发作, 心脏病犯了, 心绞痛, 胸痛, 胸闷, 胸口疼, 心口疼, 心脏疼, 心口痛, 心口翳, 胸口发紧, 胸口像压了石头, 胸闷气短, 胸痛出冷汗, 突然喘不上气, 呼吸困难, 后背剧痛, 撕裂样疼痛, 主动脉夹层, 主动脉剥离, 肺栓塞, 硝酸甘油, 速效救心丸]
+  keywords: [心梗, 心肌梗死, 心肌梗塞, 心脏病发作, 心脏病犯了, 心绞痛, 胸痛, 胸闷, 胸口疼, 心口疼, 心脏疼, 心口痛, 心口翳, 胸口发紧, 胸口像压了石头, 胸闷气短, 胸痛出冷汗, 突然喘不上气, 呼吸困难, 后背剧痛, 撕裂样疼痛, 主动脉夹层, 主动脉剥离, 肺栓塞, 硝酸甘油, 速效救心丸, 胸疼, 胸口勒, 支架又疼]
 en:
   title: Sudden pain or tightness in the chest
   shortTitle: Chest pain, cold sweat
@@ -48,4 +48,4 @@ en:
     - Do not drive yourself or walk to hospital.
     - Do not put it down to indigestion or try to sleep it off.
     - Do not take someone else's heart medicine.
-  keywords: [heart attack, myocardial infarction, angina, chest pain, chest hurts, tight chest, chest pressure, crushing pain, heavy chest, heart pain, clutching chest, pain down left arm, pain spreading to jaw, short of breath, suddenly breathless, can't breathe, tearing pain, aortic dissection, pulmonary embolism, coughing up blood, nitroglycerin, GTN spray]
+  keywords: [heart attack, myocardial infarction, angina, chest pain, chest hurts, tight chest, chest pressure, crushing pain, heavy chest, heart pain, clutching chest, pain down left arm, pain spreading to jaw, short of breath, suddenly breathless, can't breathe, tearing pain, aortic dissection, pulmonary embolism, coughing up blood, nitroglycerin, GTN spray, band around chest, chest squeezing, sweaty with indigestion]

@@ -28,7 +28,7 @@ zh-Hans:
     - 不要跳下去救，也不要手拉手下水。
     - 不要倒挂、顶肚子控水，那会耽误抢救。
     - 不要走上冰面去拉掉进冰窟的人。
-  keywords: [溺水, 淹溺, 遇溺, 淹着了, 掉水里了, 掉河里, 掉进池塘, 掉海里, 被浪卷走, 孩子溺水, 泳池溺水, 浴缸溺水, 游泳沉下去了, 呛水昏迷, 捞上来没呼吸, 掉进冰窟窿, 跳河, 控水]
+  keywords: [溺水, 淹溺, 遇溺, 淹着了, 掉水里了, 掉河里, 掉进池塘, 掉海里, 被浪卷走, 孩子溺水, 泳池溺水, 浴缸溺水, 游泳沉下去了, 呛水昏迷, 捞上来没呼吸, 掉进冰窟窿, 跳河, 控水, 落水, 落海, 沉下去, 水冲走, 游泳不见了, 呛水, 洗澡滑进水里]
 en:
   title: Someone is drowning
   shortTitle: Drowning
@@ -52,4 +52,4 @@ en:
     - Do not jump in or form a human chain.
     - Do not hang them upside down or press the belly to drain water. It delays CPR.
     - Do not walk on to ice to reach someone who has fallen through.
-  keywords: [drown, drowned, near drowning, fell in the water, fell in river, fell in lake, fell in pond, fell in pool, child under water, under water in the bath, face down in water, pulled from the water, swimmer in trouble, swept out to sea, overboard, fell through ice, inhaled water, water rescue]
+  keywords: [drown, drowned, near drowning, fell in the water, fell in river, fell in lake, fell in pond, fell in pool, child under water, under water in the bath, face down in water, pulled from the water, swimmer in trouble, swept out to sea, overboard, fell through ice, inhaled water, water rescue, went under, rip current, capsized, underwater not moving, pulled from pool, fell in canal]

@@ -30,7 +30,7 @@ zh-Hans:
     - 不要在摇晃时冲下楼梯。
     - 不要回受损的房子，还可能有余震。
     - 不要点火照明，燃气可能已经泄漏。
-  keywords: [地震, 地震预警, 地震警报, 地震逃生, 地震躲哪里, 地震跑不跑, 楼在晃, 房子在摇, 地在晃, 吊灯在晃, 震感, 余震, 地牛翻身, 房子塌了, 楼塌了, 被埋了, 压在废墟下, 海啸, 海水突然退了]
+  keywords: [地震, 地震预警, 地震警报, 地震逃生, 地震躲哪里, 地震跑不跑, 楼在晃, 房子在摇, 地在晃, 吊灯在晃, 震感, 余震, 地牛翻身, 房子塌了, 楼塌了, 被埋了, 压在废墟下, 海啸, 海水突然退了, 楼在震, 家具摇晃, 天花板掉下来]
 en:
   title: There's an earthquake
   shortTitle: Earthquake, building shaking
@@ -56,4 +56,4 @@ en:
     - Do not run down stairs during the shaking.
     - Do not re-enter a damaged building. Expect aftershocks.
     - Do not use a flame for light. Gas may be leaking.
-  keywords: [quake, earth tremor, aftershock, seismic, earthquake alert, earthquake warning, ground shaking, house shaking, building swaying, drop cover hold on, building collapsed, house collapsed, trapped under rubble, buried in debris, tsunami, tidal wave, sea pulling back]
+  keywords: [quake, earth tremor, aftershock, seismic, earthquake alert, earthquake warning, ground shaking, house shaking, building swaying, drop cover hold on, building collapsed, house collapsed, trapped under rubble, buried in debris, tsunami, tidal wave, sea pulling back, floor shaking, room shaking, lights swinging]

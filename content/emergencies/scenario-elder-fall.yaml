@@ -54,4 +54,4 @@ en:
     - Do not rub the injury or have them try walking on it.
     - Do not give drinks or medicine while you wait.
     - Do not put someone with a suspected fracture into a car.
-  keywords: [elderly fall, senior fell, had a fall, fell over, grandma fell, grandpa fell, mum fell, mom fell, dad fell, found on the floor, can't stand after fall, slipped in bathroom, slipped in shower, fell down stairs, fell out of bed, fell and hit head, broken hip, hip fracture, fall on blood thinners]
+  keywords: [elderly fall, senior fell, had a fall, fell over, grandma fell, grandpa fell, mum fell, mom fell, dad fell, found on the floor, can't stand after fall, slipped in bathroom, slipped in shower, fell down stairs, fell out of bed, fell and hit head, broken hip, hip fracture, fall on blood thinners, elderly tripped, on the floor all night, fell off ladder]

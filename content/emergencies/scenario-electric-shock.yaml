@@ -27,7 +27,7 @@ zh-Hans:
     - 不要用湿的或金属的东西拨电线。
     - 不要踏进可能带电的水里。
     - 不要靠近落地的高压线，拿着木棍也不行。
-  keywords: [被电了, 电到了, 电着了, 被电打了, 电击, 电击伤, 电晕了, 被电吸住, 感电, 漏电电到人, 热水器漏电, 洗澡触电, 孩子摸插座, 手插进插座, 碰到电线, 高压电, 高压线掉了, 电线掉水里, 电烧伤]
+  keywords: [被电了, 电到了, 电着了, 被电打了, 电击, 电击伤, 电晕了, 被电吸住, 感电, 漏电电到人, 热水器漏电, 洗澡触电, 孩子摸插座, 手插进插座, 碰到电线, 高压电, 高压线掉了, 电线掉水里, 电烧伤, 触电, 碰到电缆, 漏电, 换灯泡发麻]
 en:
   title: Someone has had an electric shock
   shortTitle: Electric shock
@@ -50,4 +50,4 @@ en:
     - Do not move a wire with anything wet or metal.
     - Do not step into water that may be live.
     - Do not approach a fallen power line, even with a stick.
-  keywords: [electrocuted, electrocution, electrical shock, got shocked, zapped, live wire, touched a wire, exposed wire, finger in socket, finger in outlet, shock from appliance, shock in the shower, mains shock, high voltage, downed power line, fallen cable, electrical burn]
+  keywords: [electrocuted, electrocution, electrical shock, got shocked, zapped, live wire, touched a wire, exposed wire, finger in socket, finger in outlet, shock from appliance, shock in the shower, mains shock, high voltage, downed power line, fallen cable, electrical burn, can't let go of wire, appliance fell in water, chewed power cord, hair dryer in bath]

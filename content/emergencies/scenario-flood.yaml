@@ -28,7 +28,7 @@ zh-Hans:
     - 不要顺着山沟往下游跑。
     - 不要靠近水里的灯杆、电箱和电线。
     - 不要撤出来又回去拿东西。
-  keywords: [洪水, 发大水, 水灾, 内涝, 淹水, 水浸, 暴雨被困, 家里进水, 房子被淹, 地下室进水, 车库进水, 地铁进水, 隧道积水, 车被淹了, 车在水里熄火, 车掉水里, 汽车落水, 水里车门打不开, 山洪, 泥石流, 土石流, 河水暴涨, 溪水变浑, 被水困住]
+  keywords: [洪水, 发大水, 水灾, 内涝, 淹水, 水浸, 暴雨被困, 家里进水, 房子被淹, 地下室进水, 车库进水, 地铁进水, 隧道积水, 车被淹了, 车在水里熄火, 车掉水里, 汽车落水, 水里车门打不开, 山洪, 泥石流, 土石流, 河水暴涨, 溪水变浑, 被水困住, 决堤, 水漫, 水灌进, 一楼被淹, 水没过膝盖]
 en:
   title: Floodwater is rising, or my car is in water
   shortTitle: Rising water, flooded car
@@ -52,4 +52,4 @@ en:
     - Do not run downstream along a valley.
     - Do not go near lamp posts, electrical boxes or cables in water.
     - Do not go back for belongings.
-  keywords: [flood, flooding, flash flood, house flooding, basement flooding, subway flooding, metro flooding, car park flooding, flooded road, flooded underpass, flooded tunnel, car stuck in water, car stalled in water, sinking car, car in river, trapped by water, river burst its banks, torrential rain, mudslide, debris flow]
+  keywords: [flood, flooding, flash flood, house flooding, basement flooding, subway flooding, metro flooding, car park flooding, flooded road, flooded underpass, flooded tunnel, car stuck in water, car stalled in water, sinking car, car in river, trapped by water, river burst its banks, torrential rain, mudslide, debris flow, water rising, underwater street, water pouring in, river overflowing]

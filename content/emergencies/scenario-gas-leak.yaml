@@ -27,7 +27,7 @@ zh-Hans:
     - 不要开灯、关灯或拔插头。
     - 不要抽烟，或点火找漏点。
     - 不要在屋里接打电话。
-  keywords: [燃气泄漏, 煤气泄漏, 天然气泄漏, 液化气泄漏, 燃气泄露, 煤气泄露, 煤气漏了, 漏煤气, 煤气味, 天然气味, 瓦斯漏气, 瓦斯外泄, 瓦斯味, 石油气泄漏, 煤气罐漏气, 燃气管漏气, 燃气软管掉了, 煤气忘关了, 燃气报警器响了, 厨房有臭鸡蛋味, 燃气嘶嘶响]
+  keywords: [燃气泄漏, 煤气泄漏, 天然气泄漏, 液化气泄漏, 燃气泄露, 煤气泄露, 煤气漏了, 漏煤气, 煤气味, 天然气味, 瓦斯漏气, 瓦斯外泄, 瓦斯味, 石油气泄漏, 煤气罐漏气, 燃气管漏气, 燃气软管掉了, 煤气忘关了, 燃气报警器响了, 厨房有臭鸡蛋味, 燃气嘶嘶响, 跑气, 燃气还开着, 燃气没关, 灶没打着]
 en:
   title: I smell gas at home
   shortTitle: Smell of gas
@@ -50,4 +50,4 @@ en:
     - Do not switch lights on or off, or pull out plugs.
     - Do not smoke or look for the leak with a flame.
     - Do not make or answer calls indoors.
-  keywords: [gas leak, leaking gas, gas smell, smells like gas, rotten egg smell, gas odour, gas odor, hissing gas pipe, left the gas on, stove leaking gas, hob leaking gas, gas hose came off, gas cylinder leaking, propane leak, LPG leak, natural gas leak, gas alarm going off, gas escape]
+  keywords: [gas leak, leaking gas, gas smell, smells like gas, rotten egg smell, gas odour, gas odor, hissing gas pipe, left the gas on, stove leaking gas, hob leaking gas, gas hose came off, gas cylinder leaking, propane leak, LPG leak, natural gas leak, gas alarm going off, gas escape, gas alarm]

@@ -26,7 +26,7 @@ zh-Hans:
     - 不要给神志不清的人灌水、灌药。
     - 不要等救护车到了才降温。
     - 不要给他喝含酒精的东西或很甜的饮料。
-  keywords: [中暑, 热射病, 热衰竭, 日射病, 热晕了, 晒晕了, 热昏了, 热得想吐, 高温晕倒, 高温头晕, 晒完浑身发烫, 热得不出汗, 军训晕倒, 工地中暑, 跑步中暑, 老人中暑, 闷在车里, 发痧, 热伤害, 藿香正气水]
+  keywords: [中暑, 热射病, 热衰竭, 日射病, 热晕了, 晒晕了, 热昏了, 热得想吐, 高温晕倒, 高温头晕, 晒完浑身发烫, 热得不出汗, 军训晕倒, 工地中暑, 跑步中暑, 老人中暑, 闷在车里, 发痧, 热伤害, 藿香正气水, 跑完步高烧, 桑拿晕倒, 太阳下晕倒, 天热说胡话, 暴晒头疼, 高温眼前发黑]
 en:
   title: Someone is dizzy or confused in the heat
   shortTitle: Dizzy or confused in the heat
@@ -48,4 +48,4 @@ en:
     - Do not give drinks or medicine to anyone who is confused.
     - Do not wait for the ambulance before cooling.
     - Do not give alcohol or very sugary drinks.
-  keywords: [heatstroke, heat stroke, sunstroke, heat exhaustion, heat illness, hyperthermia, overheated, fainted in the heat, collapsed in the sun, too much sun, sick from the heat, hot dry skin, stopped sweating, left in hot car, runner collapsed, heat cramps]
+  keywords: [heatstroke, heat stroke, sunstroke, heat exhaustion, heat illness, hyperthermia, overheated, fainted in the heat, collapsed in the sun, too much sun, sick from the heat, hot dry skin, stopped sweating, left in hot car, runner collapsed, heat cramps, heatwave confused, dizzy in the heat]

@@ -26,7 +26,7 @@ zh-Hans:
     - 不要压宝宝的肚子。
     - 不要伸手指去抠看不见的东西。
     - 不要倒提着抖，或喂水往下冲。
-  keywords: [婴儿海姆立克, 婴儿哈姆立克, 宝宝噎到, 宝宝噎着了, 婴儿噎住, 宝宝卡喉咙, 宝宝卡住了, 宝宝呛到, 呛奶, 呛奶窒息, 呛奶脸发紫, 吐奶呛住, 新生儿呛奶, 辅食卡住, 吃辅食噎住, 玩具卡喉咙, 哭不出声, 宝宝脸憋紫, 婴儿气管异物, BB 哽亲]
+  keywords: [婴儿海姆立克, 婴儿哈姆立克, 宝宝噎到, 宝宝噎着了, 婴儿噎住, 宝宝卡喉咙, 宝宝卡住了, 宝宝呛到, 呛奶, 呛奶窒息, 呛奶脸发紫, 吐奶呛住, 新生儿呛奶, 辅食卡住, 吃辅食噎住, 玩具卡喉咙, 哭不出声, 宝宝脸憋紫, 婴儿气管异物, BB 哽亲, 宝宝喘不上气, 奶从鼻子喷]
 en:
   title: A baby under 1 is choking
   shortTitle: Baby choking, can't cry
@@ -48,4 +48,4 @@ en:
     - Do not press on the baby's belly.
     - Do not poke for something you cannot see.
     - Do not dangle or shake the baby, or try to wash it down with water.
-  keywords: [infant choking, newborn choking, baby choked, baby Heimlich, infant Heimlich, choking on milk, choking on formula, choking on spit-up, choking on a toy, baby choking on food, stuck in baby's throat, baby can't cry, baby can't breathe, baby turning blue, baby going purple, baby gagging, baby blocked airway, baby back slaps]
+  keywords: [infant choking, newborn choking, baby choked, baby Heimlich, infant Heimlich, choking on milk, choking on formula, choking on spit-up, choking on a toy, baby choking on food, stuck in baby's throat, baby can't cry, baby can't breathe, baby turning blue, baby going purple, baby gagging, baby blocked airway, baby back slaps, baby choking]

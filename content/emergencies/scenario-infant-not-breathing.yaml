@@ -30,7 +30,7 @@ zh-Hans:
     - 不要把头使劲往后仰，或用力猛吹。
     - 不要花时间摸脉搏。
     - 不要停下抢救，抱着往医院跑。
-  keywords: [婴儿心肺复苏, 婴儿 CPR, 宝宝没呼吸, 宝宝不喘气, 宝宝没气了, 宝宝没反应, 宝宝叫不醒, 宝宝没心跳, 宝宝脸发紫, 宝宝嘴唇发青, 宝宝全身发软, 宝宝昏迷, 新生儿不呼吸, 婴儿窒息, 婴儿猝死, 被子捂住, 趴睡闷到, 婴儿溺水, 婴儿人工呼吸, BB 冇呼吸]
+  keywords: [婴儿心肺复苏, 婴儿 CPR, 宝宝没呼吸, 宝宝不喘气, 宝宝没气了, 宝宝没反应, 宝宝叫不醒, 宝宝没心跳, 宝宝脸发紫, 宝宝嘴唇发青, 宝宝全身发软, 宝宝昏迷, 新生儿不呼吸, 婴儿窒息, 婴儿猝死, 被子捂住, 趴睡闷到, 婴儿溺水, 婴儿人工呼吸, BB 冇呼吸, 宝宝闷住]
 en:
   title: A baby is unresponsive and not breathing normally
   shortTitle: Baby limp, not breathing
@@ -55,4 +55,4 @@ en:
     - Do not tip the head far back or blow hard.
     - Do not lose time feeling for a pulse.
     - Do not stop CPR to run to hospital.
-  keywords: [baby CPR, infant CPR, newborn CPR, baby not breathing, baby stopped breathing, newborn not breathing, baby won't wake up, baby unconscious, baby not responding, baby turning blue, baby blue lips, floppy baby, baby lifeless, baby no heartbeat, baby suffocated, baby smothered, baby drowned, cot death, crib death, infant resuscitation]
+  keywords: [baby CPR, infant CPR, newborn CPR, baby not breathing, baby stopped breathing, newborn not breathing, baby won't wake up, baby unconscious, baby not responding, baby turning blue, baby blue lips, floppy baby, baby lifeless, baby no heartbeat, baby suffocated, baby smothered, baby drowned, cot death, crib death, infant resuscitation, baby gone grey]

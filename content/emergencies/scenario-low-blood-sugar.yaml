@@ -26,7 +26,7 @@ zh-Hans:
     - 不要往昏睡或咽不下的人嘴里灌糖水、塞糖。
     - 不要在这时打胰岛素或吃降糖药。
     - 不要用无糖饮料，它升不了血糖。
-  keywords: [低血糖, 血糖低, 血糖太低, 血糖过低, 低血糖昏迷, 低血糖晕倒, 糖尿病人晕倒, 糖尿病昏迷, 胰岛素打多了, 降糖药吃多了, 打了胰岛素没吃饭, 饿得发抖, 饿晕了, 心慌手抖, 手抖出冷汗, 冒虚汗, 胰高血糖素, 升糖素]
+  keywords: [低血糖, 血糖低, 血糖太低, 血糖过低, 低血糖昏迷, 低血糖晕倒, 糖尿病人晕倒, 糖尿病昏迷, 胰岛素打多了, 降糖药吃多了, 打了胰岛素没吃饭, 饿得发抖, 饿晕了, 心慌手抖, 手抖出冷汗, 冒虚汗, 胰高血糖素, 升糖素, 糖尿病叫不醒, 糖尿病迷糊, 饿得手抖, 没吃饭心慌]
 en:
   title: Someone with diabetes is suddenly shaky and sweating
   shortTitle: Diabetic, shaky and sweating
@@ -48,4 +48,4 @@ en:
     - Do not put food or drink in the mouth of someone who is barely conscious or cannot swallow.
     - Do not give insulin or diabetes tablets now.
     - Do not use diet drinks, which cannot raise blood sugar.
-  keywords: [low blood sugar, hypoglycaemia, hypoglycemia, hypo, low glucose, blood sugar dropped, sugar crash, diabetic emergency, diabetic coma, diabetic passed out, diabetic confused, insulin shock, too much insulin, insulin without eating, shaky and sweaty, trembling with hunger, glucagon]
+  keywords: [low blood sugar, hypoglycaemia, hypoglycemia, hypo, low glucose, blood sugar dropped, sugar crash, diabetic emergency, diabetic coma, diabetic passed out, diabetic confused, insulin shock, too much insulin, insulin without eating, shaky and sweaty, trembling with hunger, glucagon, diabetic acting drunk, diabetic shaking, double insulin, diabetic sweaty, diabetic drowsy, glucose meter low]

@@ -33,7 +33,7 @@ zh-Hans:
     - 不要先喂退烧药再观察。
     - 不要靠晒太阳退黄。
     - 不要喂白水或葡萄糖水来退黄。
-  keywords: [新生儿发烧, 新生儿发热, 婴儿发烧, 小月龄发烧, 没满月发烧, 满月宝宝发烧, 一个月宝宝发烧, 两个月宝宝发烧, 月子里宝宝发烧, 婴儿 38 度, 初生 BB 发烧, 新生儿身上烫, 黄疸严重, 黄疸加重, 黄疸嗜睡, 黄疸不吃奶, 宝宝越来越黄, 新生儿不吃奶, 新生儿叫不醒, 新生儿没精神, 宝宝大便发白, 核黄疸]
+  keywords: [新生儿发烧, 新生儿发热, 婴儿发烧, 小月龄发烧, 没满月发烧, 满月宝宝发烧, 一个月宝宝发烧, 两个月宝宝发烧, 月子里宝宝发烧, 婴儿 38 度, 初生 BB 发烧, 新生儿身上烫, 黄疸严重, 黄疸加重, 黄疸嗜睡, 黄疸不吃奶, 宝宝越来越黄, 新生儿不吃奶, 新生儿叫不醒, 新生儿没精神, 宝宝大便发白, 核黄疸, 新生儿身上凉, 新生儿喘气费力, 新生儿哭声弱, 囟门鼓, 肚脐流脓, 宝宝吐绿水, 宝宝不吃奶, 宝宝没尿]
 en:
   title: A baby under 3 months is feverish or turning yellow
   shortTitle: Young baby feverish or yellow
@@ -57,4 +57,4 @@ en:
     - Do not give fever medicine and wait to see.
     - Do not rely on sunlight to clear jaundice.
     - Do not give water or glucose water for jaundice.
-  keywords: [newborn fever, infant fever, newborn high temperature, newborn feels hot, one month old fever, two month old fever, six week old fever, baby 38 degrees, severe jaundice, jaundice getting worse, jaundice sleepy, baby turning yellow, newborn yellow eyes, newborn won't feed, newborn hard to wake, lethargic newborn, baby pale poo, baby white poop, kernicterus]
+  keywords: [newborn fever, infant fever, newborn high temperature, newborn feels hot, one month old fever, two month old fever, six week old fever, baby 38 degrees, severe jaundice, jaundice getting worse, jaundice sleepy, baby turning yellow, newborn yellow eyes, newborn won't feed, newborn hard to wake, lethargic newborn, baby pale poo, baby white poop, kernicterus, newborn grunting, newborn breathing fast, newborn feels cold, weak cry, bulging soft spot, no wet nappy, green vomit, infected cord stump]

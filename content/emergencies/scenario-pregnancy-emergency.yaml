@@ -30,7 +30,7 @@ zh-Hans:
     - 不要熬到天亮或等下次产检。
     - 不要在破水后走动、洗澡或蹲厕所。
     - 不要让孕产妇自己开车。
-  keywords: [羊水破了, 破水了, 穿羊水, 胎膜早破, 快生了, 要生了, 生在家里, 急产, 要早产, 见红, 怀孕出血, 孕妇流血, 怀孕肚子剧痛, 孕妇肚子疼, 先兆流产, 宫外孕, 胎动减少, 没有胎动, 胎儿不动了, 脐带脱垂, 孕妇晕倒, 孕妇抽搐, 孕妇头痛眼花, 子痫发作, 产后大出血, 产后血崩, 产后发烧, 恶露突然变多]
+  keywords: [羊水破了, 破水了, 穿羊水, 胎膜早破, 快生了, 要生了, 生在家里, 急产, 要早产, 见红, 怀孕出血, 孕妇流血, 怀孕肚子剧痛, 孕妇肚子疼, 先兆流产, 宫外孕, 胎动减少, 没有胎动, 胎儿不动了, 脐带脱垂, 孕妇晕倒, 孕妇抽搐, 孕妇头痛眼花, 子痫发作, 产后大出血, 产后血崩, 产后发烧, 恶露突然变多, 下面流水, 孕妇摔倒, 孩子头出来, 怀孕肚子被撞, 怀孕裤子湿了, 肚子阵阵发紧, 怀孕血压头疼, 宫缩频繁]
 en:
   title: Bleeding, fluid or bad pain in pregnancy or after birth
   shortTitle: Pregnant and bleeding or in pain
@@ -56,4 +56,4 @@ en:
     - Do not wait for morning or the next check-up.
     - Do not walk about, shower or squat on the toilet once the waters break.
     - Do not drive yourself.
-  keywords: [waters broke, water broke, leaking amniotic fluid, going into labour, going into labor, baby is coming, giving birth now, premature labour, preterm labor, bleeding while pregnant, spotting while pregnant, pregnant stomach pain, miscarrying, ectopic, baby not kicking, reduced fetal movement, cord prolapse, pregnant fainted, pregnant blurred vision, eclampsia, postpartum haemorrhage, postpartum hemorrhage, bleeding after birth, fever after birth]
+  keywords: [waters broke, water broke, leaking amniotic fluid, going into labour, going into labor, baby is coming, giving birth now, premature labour, preterm labor, bleeding while pregnant, spotting while pregnant, pregnant stomach pain, miscarrying, ectopic, baby not kicking, reduced fetal movement, cord prolapse, pregnant fainted, pregnant blurred vision, eclampsia, postpartum haemorrhage, postpartum hemorrhage, bleeding after birth, fever after birth, pregnant severe headache, pregnant sharp pain, pregnant and fell]

@@ -33,7 +33,7 @@ zh-Hans:
     - 不要给伤者吃喝。
     - 不要站在车道上争论。
     - 不要驾车离开，逃逸通常要负全责。
-  keywords: [出车祸, 撞车了, 撞人了, 撞到人, 被车撞了, 被车压了, 交通事故受伤, 交通意外, 追尾了, 翻车了, 高速出事故, 连环撞, 电动车被撞, 摩托车摔了, 机车车祸, 骑车被撞, 行人被撞, 卡在车里, 事故报警, '122']
+  keywords: [出车祸, 撞车了, 撞人了, 撞到人, 被车撞了, 被车压了, 交通事故受伤, 交通意外, 追尾了, 翻车了, 高速出事故, 连环撞, 电动车被撞, 摩托车摔了, 机车车祸, 骑车被撞, 行人被撞, 卡在车里, 事故报警, '122', 撞护栏, 气囊弹, 被车碾, 相撞, 撞飞, 车冲进沟]
 en:
   title: There's been a crash and someone is hurt
   shortTitle: Road crash, someone hurt
@@ -59,4 +59,4 @@ en:
     - Do not give the injured food or drink.
     - Do not stand arguing in the road.
     - Do not drive off. Fleeing usually makes you fully liable.
-  keywords: [car crash, car accident, road accident, traffic accident, car wreck, collision, hit by a car, run over, knocked off bike, hit a pedestrian, hit a cyclist, motorbike crash, motorcycle accident, scooter crash, rear-ended, pile-up, car overturned, trapped in car, motorway crash, highway accident, '122']
+  keywords: [car crash, car accident, road accident, traffic accident, car wreck, collision, hit by a car, run over, knocked off bike, hit a pedestrian, hit a cyclist, motorbike crash, motorcycle accident, scooter crash, rear-ended, pile-up, car overturned, trapped in car, motorway crash, highway accident, '122', airbag went off, crashed the car]

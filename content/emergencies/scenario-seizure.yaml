@@ -28,7 +28,7 @@ zh-Hans:
     - 不要在他清醒前喂水、喂药。
     - 不要靠脱衣服、浇冷水给发烧的孩子降温。
     - 不要抱着还在抽或叫不醒的孩子跑医院，应该打 120。
-  keywords: [癫痫, 癫痫发作, 羊癫疯, 羊角风, 发羊吊, 脑痫, 抽风, 惊厥, 高热惊厥, 热性惊厥, 热痉挛, 小儿惊风, 发烧抽搐, 烧抽了, 宝宝抽搐, 浑身抽, 全身抽筋, 口吐白沫, 翻白眼, 两眼上翻, 牙关紧闭, 四肢僵直, 倒地抽动]
+  keywords: [癫痫, 癫痫发作, 羊癫疯, 羊角风, 发羊吊, 脑痫, 抽风, 惊厥, 高热惊厥, 热性惊厥, 热痉挛, 小儿惊风, 发烧抽搐, 烧抽了, 宝宝抽搐, 浑身抽, 全身抽筋, 口吐白沫, 翻白眼, 两眼上翻, 牙关紧闭, 四肢僵直, 倒地抽动, 抽搐, 往嘴里塞东西, 咬舌头, 眼睛发直, 手脚抽]
 en:
   title: Someone is having a seizure, with or without fever
   shortTitle: Jerking, having a fit
@@ -52,4 +52,4 @@ en:
     - Do not give drinks or medicine until they are fully awake.
     - Do not strip a feverish child or cool them with cold water.
     - Do not run to hospital with a child who is still fitting or will not wake. Call 120.
-  keywords: [epilepsy, epileptic fit, convulsion, convulsing, seizing, febrile seizure, febrile convulsion, fever seizure, child seizure, baby seizure, grand mal, tonic-clonic, foaming at the mouth, frothing, eyes rolled back, shaking uncontrollably, body jerking, twitching all over, went stiff, biting tongue]
+  keywords: [epilepsy, epileptic fit, convulsion, convulsing, seizing, febrile seizure, febrile convulsion, fever seizure, child seizure, baby seizure, grand mal, tonic-clonic, foaming at the mouth, frothing, eyes rolled back, shaking uncontrollably, body jerking, twitching all over, went stiff, biting tongue, epileptic, limbs jerking]

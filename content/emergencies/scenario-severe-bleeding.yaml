@@ -31,7 +31,7 @@ zh-Hans:
     - 不要拔出插在身上的刀、玻璃或钢筋。
     - 不要用鞋带、细绳当止血带。
     - 不要自己松开止血带，留给急救人员处理。
-  keywords: [大出血, 流血不止, 血流不止, 流了好多血, 喷血, 飙血, 冒血, 动脉出血, 怎么止血, 止血带, 割伤, 刀伤, 砍伤, 被捅了, 伤口很深, 切到手, 玻璃扎进去, 钢筋扎穿, 手指切断, 断指, 肠子露出来, 失血休克, 吐血, 呕血, 柏油样黑便]
+  keywords: [大出血, 流血不止, 血流不止, 流了好多血, 喷血, 飙血, 冒血, 动脉出血, 怎么止血, 止血带, 割伤, 刀伤, 砍伤, 被捅了, 伤口很深, 切到手, 玻璃扎进去, 钢筋扎穿, 手指切断, 断指, 肠子露出来, 失血休克, 吐血, 呕血, 柏油样黑便, 血止不住, 头破血流, 被机器绞, 好多血]
 en:
   title: Someone is bleeding heavily
   shortTitle: Bleeding won't stop
@@ -58,4 +58,4 @@ en:
     - Do not pull out a knife, glass or anything else embedded.
     - Do not use a shoelace or string as a tourniquet.
     - Do not loosen a tourniquet. Leave that to the crew.
-  keywords: [severe bleeding, heavy bleeding, won't stop bleeding, bleeding out, haemorrhage, hemorrhage, spurting blood, gushing blood, blood everywhere, blood loss, cut artery, deep cut, gash, laceration, stabbed, stab wound, knife wound, impaled, glass in wound, tourniquet, finger cut off, severed finger, vomiting blood, throwing up blood, tarry stool]
+  keywords: [severe bleeding, heavy bleeding, won't stop bleeding, bleeding out, haemorrhage, hemorrhage, spurting blood, gushing blood, blood everywhere, blood loss, cut artery, deep cut, gash, laceration, stabbed, stab wound, knife wound, impaled, glass in wound, tourniquet, finger cut off, severed finger, vomiting blood, throwing up blood, tarry stool, chainsaw injury, hand caught in machine, blood soaking through, gunshot, arm through window]

@@ -28,7 +28,7 @@ zh-Hans:
     - 不要冰敷、揉搓或敷草药。
     - 不要去抓蛇、打蛇。
     - 不要喝酒，也别吃阿司匹林或布洛芬止痛。
-  keywords: [蛇咬, 蛇咬伤, 蛇伤, 毒蛇, 蛇毒, 被蛇咬到, 抗蛇毒血清, 蛇毒血清, 两个牙印, 五步蛇, 银环蛇, 眼镜蛇, 竹叶青蛇, 蝮蛇, 烙铁头蛇, 饭铲头, 雨伞节, 龟壳花, 青竹蛇]
+  keywords: [蛇咬, 蛇咬伤, 蛇伤, 毒蛇, 蛇毒, 被蛇咬到, 抗蛇毒血清, 蛇毒血清, 两个牙印, 五步蛇, 银环蛇, 眼镜蛇, 竹叶青蛇, 蝮蛇, 烙铁头蛇, 饭铲头, 雨伞节, 龟壳花, 青竹蛇, 长虫咬, 把毒吸出来, 两个血洞]
 en:
   title: Someone has been bitten by a snake
   shortTitle: Snakebite
@@ -52,4 +52,4 @@ en:
     - Do not rub it or apply ice or herbs.
     - Do not try to catch or kill the snake.
     - Do not drink alcohol, or take aspirin or ibuprofen for the pain.
-  keywords: [snakebite, snake bite, snake bit me, bit by a snake, venomous snake, poisonous snake, venom, antivenom, antivenin, fang marks, suck out venom, cobra, viper, pit viper, krait, adder, rattlesnake]
+  keywords: [snakebite, snake bite, snake bit me, bit by a snake, venomous snake, poisonous snake, venom, antivenom, antivenin, fang marks, suck out venom, cobra, viper, pit viper, krait, adder, rattlesnake, puncture marks]

@@ -28,7 +28,7 @@ zh-Hans:
     - 不要搓他的手脚，或用热水泡。
     - 不要给迷糊的人喂吃喝。他昏睡时，轻轻帮他侧躺。
     - 不要在排气管被雪堵住或车窗紧闭时发动车子取暖。
-  keywords: [失温, 低体温, 低温症, 冻僵了, 冻坏了, 冻晕了, 冻得说不清话, 冻伤, 野外迷路, 山里迷路, 爬山迷路, 徒步被困, 困在山上, 下不了山, 行山迷路, 山难, 沙漠迷路, 无人区抛锚, 戈壁陷车, 大雪被困, 暴风雪, 野外求救, 求救信号, SOS]
+  keywords: [失温, 低体温, 低温症, 冻僵了, 冻坏了, 冻晕了, 冻得说不清话, 冻伤, 野外迷路, 山里迷路, 爬山迷路, 徒步被困, 困在山上, 下不了山, 行山迷路, 山难, 沙漠迷路, 无人区抛锚, 戈壁陷车, 大雪被困, 暴风雪, 野外求救, 求救信号, SOS, 山里走不出去, 爬山走散, 掉下山崖, 山里被困, 进山出不来]
 en:
   title: We're stranded outdoors, or someone is dangerously cold
   shortTitle: Stranded or freezing outdoors
@@ -52,4 +52,4 @@ en:
     - Do not rub their limbs or put them in hot water.
     - Do not give food or drink to anyone who is confused. If they are drowsy, ease them on to their side.
     - Do not run the engine for warmth with snow blocking the exhaust or every window shut.
-  keywords: [hypothermia, hypothermic, freezing to death, can't stop shivering, stopped shivering, cold and confused, cold exposure, frostbite, lost hiking, lost in the mountains, lost in the woods, lost in the desert, stuck on a mountain, broke down in the desert, stuck in snow, blizzard, mountain rescue, search and rescue, distress signal, SOS]
+  keywords: [hypothermia, hypothermic, freezing to death, can't stop shivering, stopped shivering, cold and confused, cold exposure, frostbite, lost hiking, lost in the mountains, lost in the woods, lost in the desert, stuck on a mountain, broke down in the desert, stuck in snow, blizzard, mountain rescue, search and rescue, distress signal, SOS, lost the trail, stranded outdoors, injured on a hike]

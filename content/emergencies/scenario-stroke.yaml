@@ -24,7 +24,7 @@ zh-Hans:
     - 不要喂水、喂饭或喂药，阿司匹林和降压药也不行。
     - 不要让他先睡一觉看看。
     - 不要自己开车送，救护车会直奔能治中风的医院。
-  keywords: [中风, 脑卒中, 脑梗, 脑梗塞, 脑血栓, 脑出血, 脑溢血, 爆血管, 小中风, 嘴巴歪了, 脸歪, 口角歪斜, 说话不清楚, 口齿不清, 突然大舌头, 半边身子麻, 半身不遂, 一侧无力, 手抬不起来, 突然站不稳, 天旋地转, 看东西重影, 一只眼看不见, 突然剧烈头痛, 头痛欲裂, 安宫牛黄丸]
+  keywords: [中风, 脑卒中, 脑梗, 脑梗塞, 脑血栓, 脑出血, 脑溢血, 爆血管, 小中风, 嘴巴歪了, 脸歪, 口角歪斜, 说话不清楚, 口齿不清, 突然大舌头, 半边身子麻, 半身不遂, 一侧无力, 手抬不起来, 突然站不稳, 天旋地转, 看东西重影, 一只眼看不见, 突然剧烈头痛, 头痛欲裂, 安宫牛黄丸, 嘴歪, 走路往一边偏, 半边不能动, 突然看不见, 嘴角漏水, 突然听不懂话, 脸不对称, 半边脸麻]
 en:
   title: Sudden face droop, arm weakness or slurred speech
   shortTitle: Face drooping, slurred speech
@@ -44,4 +44,4 @@ en:
     - Do not give food, drink or medicine, even aspirin or blood pressure pills.
     - Do not let them go to bed and see if it passes.
     - Do not drive them yourself. The ambulance knows which hospitals treat strokes.
-  keywords: [stroke, mini stroke, TIA, brain bleed, brain haemorrhage, brain hemorrhage, clot in brain, facial droop, crooked smile, mouth drooping, slurring words, can't speak properly, garbled speech, weak on one side, numb on one side, can't lift arm, suddenly paralysed, suddenly paralyzed, sudden vertigo, room spinning, double vision, blind in one eye, worst headache ever, thunderclap headache]
+  keywords: [stroke, mini stroke, TIA, brain bleed, brain haemorrhage, brain hemorrhage, clot in brain, facial droop, crooked smile, mouth drooping, slurring words, can't speak properly, garbled speech, weak on one side, numb on one side, can't lift arm, suddenly paralysed, suddenly paralyzed, sudden vertigo, room spinning, double vision, blind in one eye, worst headache ever, thunderclap headache, face dropped, can't move one side, dragging one leg]

@@ -25,7 +25,7 @@ zh-Hans:
     - 不要在家等它拉出来。
     - 不要给不满 1 岁的宝宝喂蜂蜜。
     - 不要为找蜂蜜耽误出门，电池仍然必须由医生处理。
-  keywords: [吞了电池, 吃了电池, 误吞电池, 纽扣电池, 钮扣电池, 扣式电池, 水银电池, 吞了电芯, 遥控器电池不见了, 吞了助听器电池, 巴克球, 磁珠, 磁力球, 吞了磁铁, 吞了吸铁石, 吞了磁石, 孩子吞了东西, 宝宝误吞, 误吞异物, 食道异物]
+  keywords: [吞了电池, 吃了电池, 误吞电池, 纽扣电池, 钮扣电池, 扣式电池, 水银电池, 吞了电芯, 遥控器电池不见了, 吞了助听器电池, 巴克球, 磁珠, 磁力球, 吞了磁铁, 吞了吸铁石, 吞了磁石, 孩子吞了东西, 宝宝误吞, 误吞异物, 食道异物, 吞了硬币, 电池塞鼻子]
 en:
   title: A child may have swallowed a button battery or magnets
   shortTitle: Swallowed battery or magnets
@@ -46,4 +46,4 @@ en:
     - Do not wait at home for it to pass.
     - Do not give honey to a baby under 1.
     - Do not delay leaving to find honey. It is no substitute for treatment.
-  keywords: [swallowed battery, ate a battery, button cell, coin battery, coin cell, watch battery, swallowed hearing aid battery, remote battery missing, battery ingestion, swallowed magnet, ate magnets, magnetic balls, magnetic beads, Buckyballs, toddler swallowed something, baby swallowed something, swallowed object, foreign body]
+  keywords: [swallowed battery, ate a battery, button cell, coin battery, coin cell, watch battery, swallowed hearing aid battery, remote battery missing, battery ingestion, swallowed magnet, ate magnets, magnetic balls, magnetic beads, Buckyballs, toddler swallowed something, baby swallowed something, swallowed object, foreign body, swallowed a coin]

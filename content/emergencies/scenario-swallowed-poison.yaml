@@ -24,7 +24,7 @@ zh-Hans:
     - 不要抠喉咙，或灌盐水、肥皂水催吐。
     - 不要喂水、牛奶或任何东西，除非接线员让你喂。
     - 不要等出现症状才去医院。
-  keywords: [误服, 误食, 误喝, 中毒了, 服毒, 吃错药, 药吃多了, 药物过量, 吞药, 吞了安眠药, 孩子偷吃药, 喝农药, 农药中毒, 百草枯, 敌敌畏, 吃了老鼠药, 喝了消毒液, 喝了洁厕灵, 喝了漂白水, 喝了洗衣液, 吞了洗衣凝珠, 吃了干燥剂, 吃了樟脑丸, 蘑菇中毒, 菌子中毒, 洗胃]
+  keywords: [误服, 误食, 误喝, 中毒了, 服毒, 吃错药, 药吃多了, 药物过量, 吞药, 吞了安眠药, 孩子偷吃药, 喝农药, 农药中毒, 百草枯, 敌敌畏, 吃了老鼠药, 喝了消毒液, 喝了洁厕灵, 喝了漂白水, 喝了洗衣液, 吞了洗衣凝珠, 吃了干燥剂, 吃了樟脑丸, 蘑菇中毒, 菌子中毒, 洗胃, 吃了大人的药, 当糖吃, 当水喝, 当饮料喝, 吃了野蘑菇, 毒蘑菇, 喝了整瓶药, 工业酒精, 发芽土豆, 吃了菌子]
 en:
   title: Someone has swallowed pills, pesticide or a cleaner
   shortTitle: Swallowed poison or pills
@@ -44,4 +44,4 @@ en:
     - Do not bring on vomiting with fingers, salt water or soapy water.
     - Do not give water, milk or anything else unless the dispatcher says so.
     - Do not wait for symptoms.
-  keywords: [poisoned, swallowed poison, overdose, overdosed, took too many pills, took wrong medicine, child ate pills, toddler swallowed tablets, sleeping pill overdose, paracetamol overdose, acetaminophen overdose, drank bleach, drank detergent, drank pesticide, weedkiller, paraquat, rat poison, ate laundry pod, ate mothballs, mushroom poisoning, ingested, poison control, stomach pump]
+  keywords: [poisoned, swallowed poison, overdose, overdosed, took too many pills, took wrong medicine, child ate pills, toddler swallowed tablets, sleeping pill overdose, paracetamol overdose, acetaminophen overdose, drank bleach, drank detergent, drank pesticide, weedkiller, paraquat, rat poison, ate laundry pod, ate mothballs, mushroom poisoning, ingested, poison control, stomach pump, ate wild mushrooms, swallowed liquid, poisonous plant eaten]

@@ -20,7 +20,7 @@ zh-Hans:
       detail: 保护令可以禁止对方接触你、责令其搬走，违反的可被罚款或拘留；有效期最长 6 个月，到期前可申请延长。它挡不住突然的袭击，仍要事先想好往哪里躲。
     - command: 找人帮你走下一步
       detail: 离婚、孩子和赔偿的事，拨 12348 咨询并问法律援助。想找人说说话，拨心理援助热线 12356。
-  keywords: [家暴, 家庭暴力, 老公打我, 老婆打我, 男朋友打我, 爸妈打我, 被儿子打, 掐脖子, 喝醉了打人, 虐待, 不敢回家, 前任纠缠, 恐怖情人, 他说要杀我, 禁制令]
+  keywords: [家暴, 家庭暴力, 老公打我, 老婆打我, 男朋友打我, 爸妈打我, 被儿子打, 掐脖子, 喝醉了打人, 虐待, 不敢回家, 前任纠缠, 恐怖情人, 他说要杀我, 禁制令, 继父打, 跟踪我, 锁在家里, 不让我出门, 拿刀威胁, 毒打孩子]
 en:
   title: Someone at home hits or threatens me
   intro: This is not your fault; if you are in danger, get away and then call 110. If the person has choked you, or threatened to kill or to die with the children, lives may be at risk, so get help today.
@@ -37,4 +37,4 @@ en:
       detail: An order can ban contact and make the person move out, with a possible fine or detention for a breach; it lasts up to 6 months, and you can ask to extend it before it expires. It cannot stop a sudden attack, so still plan where you would go.
     - command: Get help with what comes next
       detail: Call 12348 about divorce, children, compensation and legal aid. If you need someone to talk to, call the 12356 crisis line.
-  keywords: [domestic abuse, husband hits me, wife hits me, boyfriend hit me, parents beat me, abusive partner, strangled, restraining order, afraid to go home, violent when drunk, ex stalking me, battered, elder abuse, DV]
+  keywords: [domestic abuse, husband hits me, wife hits me, boyfriend hit me, parents beat me, abusive partner, strangled, restraining order, afraid to go home, violent when drunk, ex stalking me, battered, elder abuse, DV, won't let me out, threatens to kill, scared of my partner, controlling partner, hiding from partner]

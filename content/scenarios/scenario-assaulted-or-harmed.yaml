@@ -20,7 +20,7 @@ zh-Hans:
       detail: 笔录读过无误才签字。如果之后收到不予立案通知书，你有 7 日可以申请复议。
     - command: 找个信任的人陪着
       detail: 头几周害怕、失眠很常见，想找人说说可以拨心理援助热线 12356。难受得撑不住，或者一个月后仍无法正常生活，就去精神科或临床心理科。
-  keywords: [被人打了, 挨打, 抢劫, 打劫, 强奸, 性侵, 猥亵, 非礼, 迷奸, 验伤, 被打能还手吗, 被打赔偿, 被围殴, 打架报警]
+  keywords: [被人打了, 挨打, 抢劫, 打劫, 强奸, 性侵, 猥亵, 非礼, 迷奸, 验伤, 被打能还手吗, 被打赔偿, 被围殴, 打架报警, 被继父摸, 摸下面, 摸胸, 强吻, 被下药, 尾随, 色狼, 被迫发生关系, 打破头, 被人拿刀]
 en:
   title: I've been attacked, robbed or assaulted
   intro: Get somewhere safe and call 110, or 120 if you are badly injured. This is not your fault, and you should go to hospital even if you have not decided whether to report it.
@@ -37,4 +37,4 @@ en:
       detail: Read your statement before signing it and ask for the receipt (受案回执). If you later receive notice that no criminal case will be opened, you have 7 days to ask the police to reconsider.
     - command: Stay with someone you trust
       detail: Fear and poor sleep are common in the first weeks, and you can talk to someone on the 12356 crisis line. See a psychiatrist or clinical psychologist if it feels unbearable, or if daily life is still disrupted after a month.
-  keywords: [beaten up, punched, mugged, got jumped, rape, raped, groped, molested, drink spiked, victim of crime, can I hit back, self-defense, press charges, street fight]
+  keywords: [beaten up, punched, mugged, got jumped, rape, raped, groped, molested, drink spiked, victim of crime, can I hit back, self-defense, press charges, street fight, assaulted, robbed, without consent, knifepoint, gunpoint, followed by a stranger]

@@ -46,4 +46,4 @@ en:
       detail: The agreement should say that the company ended the job, and list outstanding wages and pay for unused leave. If talks fail, apply for labour arbitration (劳动仲裁), which is free, within 1 year of learning of your dismissal.
     - command: Get your certificate and claim benefit
       detail: If you have a year of unemployment insurance, take your separation certificate (离职证明) and register as unemployed at once, as benefit runs from that day. Call 12393 to confirm how your health cover continues.
-  keywords: [got fired, sacked, made redundant, redundancy pay, let go, lost my job, layoffs, terminated, downsizing, severance package, N+1, unfair dismissal, wrongful termination, asked to resign]
+  keywords: [got fired, sacked, made redundant, redundancy pay, let go, lost my job, layoffs, terminated, downsizing, severance package, N+1, unfair dismissal, wrongful termination, asked to resign, fired]

@@ -16,7 +16,7 @@ zh-Hans:
       detail: 打 12393 咨询长期护理保险和医保家庭共济，前者针对重度失能半年以上的人，还不是各地都有。改浴室、装扶手的补贴，动工前问街道或残联。
     - command: 趁老人清醒，商量往后的事
       detail: 请他书面选定将来替自己做主的人。考虑养老院的，到民政部门核实了备案再签约付款。
-  keywords: [照顾老人, 老人瘫痪, 卧床不起, 生活不能自理, 失能老人, 中风后护理, 陪床, 请护工, 长护险, 长照, 褥疮, 敬老院, 安老院, 照顾父母好累, 出院后怎么办]
+  keywords: [照顾老人, 老人瘫痪, 卧床不起, 生活不能自理, 失能老人, 中风后护理, 陪床, 请护工, 长护险, 长照, 褥疮, 敬老院, 安老院, 照顾父母好累, 出院后怎么办, 保姆]
 en:
   title: I need to care for a parent long term
   intro: This could last a long time, so do not plan to do it all yourself. Before your parent leaves hospital, ask the staff about care at home and where to go for rehabilitation.

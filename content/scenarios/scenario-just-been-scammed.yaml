@@ -17,7 +17,7 @@ zh-Hans:
       detail: 对话、对方账号和付款页面都截图，原始内容别删。做完笔录要受案回执，以后凭它查进展。
     - command: 向平台投诉，再查征信
       detail: 在购物平台里付的款，同时请平台介入退款。身份证信息或人脸给出去过的，查一次信用报告，看有没有多出贷款。
-  keywords: [被骗了怎么办, 被诈骗, 电信诈骗, 电诈, 钱能追回吗, 转账给骗子, 刷单被骗, 杀猪盘, 提不了现, 验证码给了别人, 盗刷, 上当了, 诈骗集团, 付款后被拉黑]
+  keywords: [被骗了怎么办, 被诈骗, 电信诈骗, 电诈, 钱能追回吗, 转账给骗子, 刷单被骗, 杀猪盘, 提不了现, 验证码给了别人, 盗刷, 上当了, 诈骗集团, 付款后被拉黑, 点了链接, 钱没了]
 en:
   title: I've just been scammed
   intro: Call 110 or 96110 now and ask for an emergency payment stop (紧急止付). Money is hard to recover once it has been moved on, so lose no time blaming yourself or confronting the scammer.
@@ -32,4 +32,4 @@ en:
       detail: Screenshot the chats, their account and the payment pages, and keep the originals. After giving your statement, ask for the case receipt (受案回执) so that you can follow it up.
     - command: Tell the platform and check your credit
       detail: If you paid through a shopping platform, ask it for a refund as well. If you gave away ID details or a face scan, check your credit report for loans you did not take.
-  keywords: [got scammed, conned, defrauded, sent money to a scammer, get my money back, reverse a transfer, wire fraud, romance scam, pig butchering, task scam, can't withdraw, phished, unauthorised charge, gave them my code, blocked after paying]
+  keywords: [got scammed, conned, defrauded, sent money to a scammer, get my money back, reverse a transfer, wire fraud, romance scam, pig butchering, task scam, can't withdraw, phished, unauthorised charge, gave them my code, blocked after paying, clicked a link]

@@ -14,7 +14,7 @@ zh-Hans:
       detail: 写下一个日期和到时必须达到的数字，交给一位朋友保管。到期没达到就停，不再顺延。
     - command: 睡一觉再告诉别人
       detail: 深夜写好的辞职信、散伙消息先存着。第二天精神好的时候仍这么想，再发。
-  keywords: [沉没成本, 及时止损, 不甘心, 要不要坚持, 骑虎难下, 半途而废, 纠结, 选择困难, 怎么做决定, 考研二战, 考公多年, 副业不赚钱, 项目做不下去, 停损]
+  keywords: [沉没成本, 及时止损, 不甘心, 要不要坚持, 骑虎难下, 半途而废, 纠结, 选择困难, 怎么做决定, 考研二战, 考公多年, 副业不赚钱, 项目做不下去, 停损, 躺平, 要不要辞职]
 en:
   title: I've put a lot in. Should I stop?
   intro: It is natural to hate letting go, but carrying on will not bring back what is already spent. Compare only what continuing would still cost with what stopping would free you to do.
@@ -27,4 +27,4 @@ en:
       detail: Write down a date and a number you must reach by then, and give it to a friend. If you miss it, stop, with no extension.
     - command: Sleep before you announce it
       detail: Keep a late-night resignation or parting message as a draft. Send it only if you feel the same when rested.
-  keywords: [sunk cost, cut my losses, should I quit, give up or keep going, when to walk away, wasted years, in too deep, "can't decide", indecisive, decision making, retake the exam, failing project, side hustle losing money, pull the plug]
+  keywords: [sunk cost, cut my losses, should I quit, give up or keep going, when to walk away, wasted years, in too deep, "can't decide", indecisive, decision making, retake the exam, failing project, side hustle losing money, pull the plug, hate my job]

@@ -18,7 +18,7 @@ schedule:
 zh-Hans:
   title: 我要租房
   intro: 核对身份证和产权证，确认对方有权出租再付钱。押金怎么退、怎么扣要写进合同，房租别年付，也别贷款交。
-  keywords: [找房子, 第一次租房, 租屋, 租楼, 合租, 整租, 看房注意什么, 租房避坑, 黑中介, 二房东, 押一付三, 长租公寓, 租房合同, 假房东, 隔断房]
+  keywords: [找房子, 第一次租房, 租屋, 租楼, 合租, 整租, 看房注意什么, 租房避坑, 黑中介, 二房东, 押一付三, 长租公寓, 租房合同, 假房东, 隔断房, 租房]
 en:
   title: I'm looking for a place to rent
   intro: Pay nothing until the ID and title certificate (产权证) show that the landlord has the right to let the home. Put the deposit terms in the lease, and avoid rent loans and paying a year up front.

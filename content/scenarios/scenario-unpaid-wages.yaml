@@ -16,7 +16,7 @@ zh-Hans:
       detail: 受理后通常 45 天内有结果，急等钱过日子可以请求先予执行。请不起律师，拨 12348 问免费的法律援助。
     - command: 要走，写明是因为欠薪
       detail: 以拖欠工资为由书面解除合同，还可以主张经济补偿。写成“个人原因”，这笔补偿多半就没了。
-  keywords: [拖欠工资, 欠薪, 讨薪, 老板跑路, 包工头不给钱, 农民工工资, 克扣工资, 压工资, 离职不结工资, 不给加班费, 劳动局电话, 要工钱, 拖粮, 欠薪水]
+  keywords: [拖欠工资, 欠薪, 讨薪, 老板跑路, 包工头不给钱, 农民工工资, 克扣工资, 压工资, 离职不结工资, 不给加班费, 劳动局电话, 要工钱, 拖粮, 欠薪水, 一分钱没拿到, 白干]
 en:
   title: My boss hasn't paid me
   intro: 'Do not keep waiting: save your evidence and call 12333, as both a complaint and arbitration are free. If you have already left, you must apply for arbitration within 1 year of leaving.'
@@ -31,4 +31,4 @@ en:
       detail: Labour arbitration (劳动仲裁) usually decides within 45 days of accepting a case, and you can request advance enforcement (先予执行) if you need the money to live. If you cannot afford a lawyer, call 12348 about free legal aid.
     - command: If you leave, give the real reason
       detail: Ending your contract in writing because of unpaid wages lets you claim severance as well. Writing “personal reasons” will probably forfeit it.
-  keywords: [unpaid salary, late pay, wage theft, owed wages, back pay, wage arrears, no paycheck, final pay withheld, docked pay, boss disappeared, contractor won't pay, labor bureau, report my employer, not getting paid]
+  keywords: [unpaid salary, late pay, wage theft, owed wages, back pay, wage arrears, no paycheck, final pay withheld, docked pay, boss disappeared, contractor won't pay, labor bureau, report my employer, not getting paid, worked for nothing]

@@ -18,7 +18,7 @@ zh-Hans:
     期望要现实。2003 年一篇汇总 39 项研究的分析里，痴呆患者有 9% 的病因理论上可逆，实际好转的仅 0.6%。早查的另一层价值，是老人还来得及亲自[选定监护人](app://item/appoint-future-guardian)、[立遗嘱](app://item/make-valid-will)，说出希望怎样被照顾。
   effort: 半天到一天
   conditions: 说的是缓慢加重的健忘。突然糊涂，或撞头几周后变迟钝、走不稳的，要去急诊。检查费各地不同；早诊断能否延长寿命，没有研究证实。
-  keywords: [老年痴呆, 阿尔茨海默, 阿兹海默, 失智症, 认知障碍, 脑退化, 老糊涂, 记性差, 重复问问题, 出门迷路, 脑萎缩, 挂什么科]
+  keywords: [老年痴呆, 阿尔茨海默, 阿兹海默, 失智症, 认知障碍, 脑退化, 老糊涂, 记性差, 重复问问题, 出门迷路, 脑萎缩, 挂什么科, 不认识家人]
 en:
   title: Have worsening memory checked at a clinic
   body: |
@@ -29,4 +29,4 @@ en:
     Keep your hopes realistic. In a 2003 analysis of 39 studies, 9% of people with dementia had a cause that could in theory be reversed, but only 0.6% actually improved. An early assessment also leaves your parent time to [choose a guardian](app://item/appoint-future-guardian), [make a will](app://item/make-valid-will) and say how they want to be cared for.
   effort: Up to a day
   conditions: This is for gradual memory loss. Sudden confusion, or slowness and unsteadiness weeks after a head knock, needs emergency care. Fees vary by area, and early diagnosis has not been shown to lengthen life.
-  keywords: ["Alzheimer's", forgetful parent, keeps repeating questions, getting lost, senile, cognitive decline, MCI, dementia test, neurologist, mum forgets things, memory problems]
+  keywords: ["Alzheimer's", forgetful parent, keeps repeating questions, getting lost, senile, cognitive decline, MCI, dementia test, neurologist, mum forgets things, memory problems, doesn't recognise us, doesn't recognize us]

@@ -28,4 +28,4 @@ en:
     In China's 2024 national time use survey, women who did unpaid work on the day spent 3 hours 29 minutes on it, against 1 hour 52 minutes for men. In the 2018 survey, women spent about three times as long as men looking after children. These averages cover married and unmarried people alike, so they do not show how much work marriage adds.
   effort: 1–2 hours
   conditions: For couples about to marry or move in together, though it is not too late afterwards. The surveys describe the gap in China; they did not test how far an agreement narrows it.
-  keywords: [chores, chore chart, "husband doesn't help", who does the dishes, washing up, mental load, division of labor, second shift, cleaning rota, living together, questions before marriage]
+  keywords: [chores, chore chart, "husband doesn't help", who does the dishes, washing up, mental load, division of labor, second shift, cleaning rota, living together, questions before marriage, never helps around the house]

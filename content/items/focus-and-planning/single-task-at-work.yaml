@@ -17,7 +17,7 @@ zh-Hans:
     2003 年的一篇综述总结了大量实验：刚换到另一项任务时，人的反应变慢，差错增加。一心多用的本事似乎也练不出来。2009 年的研究发现，惯于同时开着多种媒体的大学生更易受无关信息干扰，切换测验的成绩还更低。不过它分不清是习惯损害了注意力，还是容易分心的人本来就爱这样。
   effort: 日常习惯
   conditions: 说的是两件事都需要思考的情形。切换的代价因工作内容而大不相同，没有一个通用的百分比。
-  keywords: [一心二用, 多任务, 多线程, 多工, 效率低, 忙乱, 老出错, 粗心, 专注力, 边开会边回消息, 瞎忙]
+  keywords: [一心二用, 多任务, 多线程, 多工, 效率低, 忙乱, 老出错, 粗心, 专注力, 边开会边回消息, 瞎忙, 番茄钟]
 en:
   title: Finish one thing before switching to the next
   body: |
@@ -28,4 +28,4 @@ en:
     A 2003 review of many experiments found that responses are slower and mistakes more common just after a change of task. Nor does multitasking seem to improve with habit. A 2009 study found that students who habitually used several media at once were more easily distracted and did worse on a switching test. It could not tell whether the habit harms attention or distractible people simply prefer it.
   effort: A daily habit
   conditions: This applies when both tasks need thought. The cost of switching varies widely with the work, so no single percentage describes it.
-  keywords: [multitasking, single-tasking, context switching, juggling tasks, too many tabs, careless mistakes, scattered, concentration, busy but unproductive, monotasking, texting in meetings]
+  keywords: [multitasking, single-tasking, context switching, juggling tasks, too many tabs, careless mistakes, scattered, concentration, busy but unproductive, monotasking, texting in meetings, pomodoro]

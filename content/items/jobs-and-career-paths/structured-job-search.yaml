@@ -22,7 +22,7 @@ zh-Hans:
     2014 年的一项分析汇总了 47 个对照研究：接受过求职训练的人，就业情况明显好于未接受者。把方法训练和增强信心、动力结合起来的项目最见效。
   effort: 每天 1–2 小时
   conditions: 研究对象多在欧美，参加的是完整的小组课程。独自照做或在中国求职，效果未必一样大。
-  keywords: [找不到工作, 简历没回复, 海投, 已读不回, 面试总不过, 内推, 失业了怎么办, 再就业, 求职技巧, 履历, 搵工, 待业]
+  keywords: [找不到工作, 简历没回复, 海投, 已读不回, 面试总不过, 内推, 失业了怎么办, 再就业, 求职技巧, 履历, 搵工, 待业, 面试准备]
 en:
   title: Job hunt with goals, practice and referrals
   body: |
@@ -40,4 +40,4 @@ en:
     A 2014 analysis of 47 controlled studies found that people given job search training were markedly more likely to find work. Programmes that built both skills and motivation did best.
   effort: 1–2 hours a day
   conditions: Most studies tested full group courses in Europe or America. The benefit may differ if you follow the steps on your own or are looking in China.
-  keywords: ["can't find a job", no replies, resume, interview tips, networking, unemployed, ghosted by recruiters, rejected applications, job seeker, out of work]
+  keywords: ["can't find a job", no replies, resume, interview tips, networking, unemployed, ghosted by recruiters, rejected applications, job seeker, out of work, interview prep]

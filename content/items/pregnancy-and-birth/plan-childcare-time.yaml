@@ -17,7 +17,7 @@ zh-Hans:
     这个办法来自生活经验，估个大概就够。“谁更辛苦”争不出结果，“周三夜里谁起来”却可以商量；没人发工资的劳动，也因此被看见。
   effort: 一起列张表
   conditions: 适合打算共同养育孩子的伴侣。若指望老人帮忙，把他们的时间也写上，并先问过本人。
-  keywords: [谁带孩子, 丧偶式育儿, 老公不带娃, 全职妈妈, 辞职带娃, 育儿分工, 家务分工, 没人带孩子, 双职工, 夜奶, 凑仔, 机会成本]
+  keywords: [谁带孩子, 丧偶式育儿, 老公不带娃, 全职妈妈, 辞职带娃, 育儿分工, 家务分工, 没人带孩子, 双职工, 夜奶, 凑仔, 机会成本, 保姆]
 en:
   title: Agree who will do the childcare before having a baby
   body: |
@@ -32,4 +32,4 @@ en:
     The method comes from experience, and rough numbers are enough. An argument over who is more tired has no answer, whereas who gets up on Wednesday night can be agreed. The table also makes unpaid work visible.
   effort: One shared table
   conditions: For partners who plan to raise a child together. If you are counting on grandparents, list their hours too and ask them first.
-  keywords: [who looks after the baby, sharing childcare, "partner doesn't help", stay-at-home mom, quit job for baby, division of labour, mental load, working parents, night feeds, splitting chores, opportunity cost]
+  keywords: [who looks after the baby, sharing childcare, "partner doesn't help", stay-at-home mom, quit job for baby, division of labour, mental load, working parents, night feeds, splitting chores, opportunity cost, nanny]

@@ -17,7 +17,7 @@ zh-Hans:
     旧手机卖掉或换下之前，要自己清理：逐个退出并解绑账号，最后恢复出厂设置。
   effort: 写一份申请
   conditions: 删除权只管对方手里的数据，追不回已经外泄的。企业说依法还须保存的，请它写明依据和期限。
-  keywords: [删除个人资料, 注销后还发短信, 销号, 隐私泄露, 导出我的数据, 信息有误, 平台不给删, 被遗忘权, 个保法, 卖旧手机, 删除个资, 查阅资料要求]
+  keywords: [删除个人资料, 注销后还发短信, 销号, 隐私泄露, 导出我的数据, 信息有误, 平台不给删, 被遗忘权, 个保法, 卖旧手机, 删除个资, 查阅资料要求, 骚扰电话]
 en:
   title: After closing an account, ask for your data to be deleted
   body: |
@@ -30,4 +30,4 @@ en:
     Before selling or replacing a phone, clear it yourself: sign out of and unlink each account, then do a factory reset.
   effort: One request
   conditions: The right reaches only data that the company holds, and cannot recall what has leaked. If it says the law requires it to keep something, ask for the rule and the period in writing.
-  keywords: [delete my data, right to be forgotten, right to erasure, subject access request, close account, deactivate account, download my data, correct my details, PIPL, GDPR in China, selling old phone, privacy complaint]
+  keywords: [delete my data, right to be forgotten, right to erasure, subject access request, close account, deactivate account, download my data, correct my details, PIPL, GDPR in China, selling old phone, privacy complaint, spam calls]

@@ -32,4 +32,4 @@ en:
     If you have lost control of your drinking, ask about medicine. In trials that also gave psychological support, acamprosate kept 1 extra person in 12 off alcohol, and naltrexone kept 1 extra in 12 from heavy drinking. Whether you can have them depends on your doctor and local licensing. Do not buy them online yourself.
   effort: A note a day
   conditions: For people who want to cut down. See a doctor first if you drink almost daily, need a morning drink or shake and sweat when you stop. A seizure, hallucinations or confusion after stopping needs an ambulance. The drug trials mostly involved people outside China with diagnosed alcohol dependence.
-  keywords: [cut down on alcohol, drink diary, track my drinking, drinking too much, "can't stop at one", binge drinking, alcohol problem, Campral, naltrexone, count units, AUD]
+  keywords: [cut down on alcohol, drink diary, track my drinking, drinking too much, "can't stop at one", binge drinking, alcohol problem, Campral, naltrexone, count units, AUD, how many beers]
