@@ -32,4 +32,4 @@ en:
     Whether less sodium is always better is disputed. The observational PURE study saw higher risk at very low intakes, but changing your salt will not take you that low.
   effort: One shopping swap
   conditions: The trial enrolled only stroke survivors and people aged 60 or over with hypertension, and healthy young people gain much less. Do not switch on your own if your kidney function is impaired or you take potassium-sparing drugs.
-  keywords: [hypertension, lower blood pressure, salt substitute, potassium salt, potassium chloride, LoSalt, lite salt, salty food, stroke prevention, kidney disease, reduce salt, spironolactone, which salt is best]
+  keywords: [hypertension, lower blood pressure, salt substitute, potassium salt, potassium chloride, LoSalt, lite salt, salty food, stroke prevention, kidney disease, reduce salt, too much salt, salt intake, spironolactone, which salt is best]

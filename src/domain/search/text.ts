@@ -43,8 +43,10 @@ export function splitTokens(foldedText: string): Token[] {
 
 const stemsByWord = new Map<string, string>();
 
+/** Keeps a word whose stem would be one letter: the stemmer reads "aed" as the past tense of "a". */
 export function getStem(word: string): string {
-  return getCached(stemsByWord, word, stemmer);
+  const stem = getCached(stemsByWord, word, stemmer);
+  return stem.length > 1 ? stem : word;
 }
 
 /** Returns the key of a word or phrase in SearchTables, which is the same for all its inflections. */

@@ -49,7 +49,7 @@ export const search = defineStrings({
     fieldLabel: '搜尋全部內容',
     placeholder: '遇到什麼事了？',
     clearQuery: '清除搜尋',
-    commonSituations: '常見場景',
+    commonSituations: '常見情境',
     commonEmergencies: '緊急情況',
     resultCount_one: '{{count}} 個結果',
     resultCount_other: '{{count}} 個結果',

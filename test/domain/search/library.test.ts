@@ -16,6 +16,7 @@ test.each([
   ['zh-Hans', '房东不退押金怎么办', 'scenario-deposit-not-returned'],
   ['zh-Hans', '被裁员了怎么办', 'calculate-severance-pay'],
   ['zh-Hans', '資遣', 'calculate-severance-pay'],
+  ['zh-Hans', 'AED怎么用', 'term-aed'],
   ['zh-Hant', 'yajin', 'rental-deposit-terms'],
   ['en', "landlord won't give my deposit back", 'scenario-deposit-not-returned'],
   ['en', 'blood pre', 'check-blood-pressure'],
