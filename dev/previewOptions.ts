@@ -11,6 +11,7 @@ export interface PreviewOptions {
   settings: Settings | null;
   initialUrl: string | null;
   isOffline: boolean;
+  isStorageSlow: boolean;
   isDenied(permission: 'notifications' | 'exactAlarms' | 'photos' | 'calls'): boolean;
   isFailing(operation: 'read' | 'write' | 'share'): boolean;
 }
@@ -32,6 +33,7 @@ export function readPreviewOptions(query: string): PreviewOptions {
     settings: hasSettings ? settings : null,
     initialUrl: parameters.get('link'),
     isOffline: parameters.has('offline'),
+    isStorageSlow: parameters.has('slow'),
     isDenied: permission => hasListValue('deny', permission),
     isFailing: operation => hasListValue('fail', operation),
   };

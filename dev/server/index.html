@@ -22,7 +22,7 @@
         outline: none;
       }
       /* Metro resolves Platform.select to `native`, which gives sortable rows an opaque shadow. */
-      [class*='r-boxShadow'] {
+      [style*='box-shadow'] {
         box-shadow: none !important;
       }
       .system-banner {

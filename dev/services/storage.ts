@@ -5,6 +5,8 @@ import type { PreviewOptions } from '../previewOptions';
 // One localStorage item holds every key, which makes `setMany` atomic.
 const ITEM_KEY = 'preview:storage';
 
+const SLOW_DELAY_MS = 3000;
+
 const readValues = (): Record<string, string> => JSON.parse(localStorage.getItem(ITEM_KEY) ?? '{}');
 const writeValues = (values: Record<string, string>): void =>
   localStorage.setItem(ITEM_KEY, JSON.stringify(values));
@@ -22,9 +24,12 @@ export const browserStorage: KeyValueStorage = {
   getAllKeys: async () => Object.keys(readValues()),
 };
 
-/** With `fail=read` or `fail=write`, that operation fails for the action list. */
+/** `slow` delays each read and write. `fail=read` and `fail=write` fail those of the action list. */
 export function createBrowserStorage(options: PreviewOptions): KeyValueStorage {
-  function checkOperation(operation: 'read' | 'write', keys: string[]): void {
+  async function applyOptions(operation: 'read' | 'write', keys: string[]): Promise<void> {
+    if (options.isStorageSlow) {
+      await new Promise(resolve => setTimeout(resolve, SLOW_DELAY_MS));
+    }
     if (options.isFailing(operation) && keys.includes(STORAGE_KEYS.actionEntries)) {
       throw new Error(`Storage failed because of fail=${operation}`);
     }
@@ -32,11 +37,11 @@ export function createBrowserStorage(options: PreviewOptions): KeyValueStorage {
   return {
     ...browserStorage,
     async getMany(keys) {
-      checkOperation('read', keys);
+      await applyOptions('read', keys);
       return browserStorage.getMany(keys);
     },
     async setMany(entries) {
-      checkOperation('write', Object.keys(entries));
+      await applyOptions('write', Object.keys(entries));
       return browserStorage.setMany(entries);
     },
   };

@@ -5,7 +5,7 @@ import { SCREEN_STATES } from './screenStates';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const ANIMATION_MS = 600;
 
-/** Each width appears with both appearances, both font steps and all three languages. */
+/** Three widths, each with both appearances, both font steps and all languages; then a phone held sideways. */
 const VARIANTS = [
   { width: 390, height: 844, language: 'en', appearance: 'light', fontStep: 2 },
   { width: 390, height: 844, language: 'zh-Hans', appearance: 'dark', fontStep: 2 },
@@ -16,6 +16,7 @@ const VARIANTS = [
   { width: 1180, height: 820, language: 'en', appearance: 'light', fontStep: 2 },
   { width: 1180, height: 820, language: 'zh-Hans', appearance: 'light', fontStep: 5 },
   { width: 1180, height: 820, language: 'zh-Hant', appearance: 'dark', fontStep: 2 },
+  { width: 667, height: 375, language: 'en', appearance: 'light', fontStep: 2 },
 ] as const;
 
 for (const { width, height, language, appearance, fontStep } of VARIANTS) {
@@ -36,7 +37,7 @@ for (const { width, height, language, appearance, fontStep } of VARIANTS) {
         await page.goto(
           `/?language=${language}&appearance=${appearance}&fontStep=${fontStep}&${query}`,
         );
-        await page.getByRole('button').first().waitFor();
+        await page.locator('main > *').first().waitFor();
         for (const key of presses) {
           await driver.pressControl(key);
         }
@@ -58,7 +59,7 @@ function findOverflowingText(): (string | null)[] {
         isInHorizontalScroller(element.parentElement))
     );
   }
-  return [...document.querySelectorAll('[dir=auto]:not([aria-hidden])')]
+  return [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true], [aria-hidden=true] *)')]
     .filter(element => {
       const { left, right } = element.getBoundingClientRect();
       return (left < -1 || right > innerWidth + 1) && !isInHorizontalScroller(element);

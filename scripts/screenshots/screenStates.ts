@@ -37,6 +37,7 @@ export const SCREEN_STATES: ScreenState[] = [
       await driver.pressControl('settings.clearAllConfirm');
     },
   },
+  { name: 'launch', query: 'slow' },
   { name: 'home-empty' },
   { name: 'home', query: 'sample' },
   { name: 'home-end', query: 'sample', prepare: scrollDown(9000) },
@@ -129,6 +130,7 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'editor-picker', query: EDITOR, presses: ['reminders.remove', 'reminders.choose'] },
   { name: 'editor-note-error', query: EDITOR, prepare: enterText('note '.repeat(401)) },
   { name: 'editor-discard', query: EDITOR, presses: ['reminders.remove', 'common.close'] },
+  { name: 'editor-saving', query: `${EDITOR}&slow`, presses: ['common.save'] },
   { name: 'editor-delete', query: EDITOR, presses: ['common.delete'] },
   { name: 'favorites-empty', presses: FAVORITES },
   { name: 'favorites', query: 'sample', presses: FAVORITES },
@@ -158,6 +160,12 @@ export const SCREEN_STATES: ScreenState[] = [
   { name: 'settings', presses: ['settings.title'] },
   { name: 'about', presses: ['settings.title', 'settings.aboutRow'] },
   { name: 'clear-all', presses: ['settings.title', 'settings.clearAll'] },
+  {
+    name: 'import-reading',
+    presses: ['settings.title'],
+    prepare: ({ page, pressControl }) =>
+      Promise.all([page.waitForEvent('filechooser'), pressControl('backup.import')]),
+  },
   {
     name: 'import-error',
     presses: ['settings.title'],

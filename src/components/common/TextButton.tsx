@@ -17,7 +17,7 @@ export function TextButton({ label, color = 'primary', onPress }: TextButtonProp
       onPress={() => onPress()}
       className="-mx-2 -my-2.5 min-h-11 min-w-11 justify-center px-2 active:opacity-60"
     >
-      <Text weight="semibold" color={color}>
+      <Text weight="semibold" color={color} className="text-center">
         {label}
       </Text>
     </Pressable>

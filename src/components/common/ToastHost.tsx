@@ -53,9 +53,9 @@ function ToastView({
     // The library keeps the last toast mounted off screen, where a screen reader could reach it.
     <View aria-hidden={!isVisible} className="w-full max-w-sheet px-4">
       <View className="min-h-[52px] flex-row flex-wrap content-center items-center justify-end gap-x-4 gap-y-2 rounded-card bg-toast px-4 py-3">
-        <View className="min-w-[55%] flex-1 flex-row items-center gap-2.5">
+        <View className="max-w-full grow flex-row items-center gap-2.5">
           <Icon name={icon} color="on-toast" />
-          <Text color="on-toast" className="flex-1">
+          <Text color="on-toast" className="shrink">
             {message}
           </Text>
         </View>
