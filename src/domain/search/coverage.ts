@@ -46,14 +46,17 @@ export function getPhraseCoverage(index: SearchIndex, hit: Hit): number {
   let offset = 0;
   for (const phrase of phrases) {
     const phraseMask = matchMask.slice(offset, offset + phrase.length);
-    const tokens = phraseMask.includes(true) ? getPhraseTokens(index, phrase) : [];
+    offset += phrase.length + 1;
+    if (!phraseMask.includes(true)) {
+      continue;
+    }
+    const tokens = getPhraseTokens(index, phrase);
     const matchedTokens = tokens.filter(token => phraseMask[token.start]);
     if (matchedTokens.some(token => token.role === 'content')) {
       const coverage =
         sumBy(matchedTokens, token => token.weight) / sumBy(tokens, token => token.weight);
       bestCoverage = Math.max(bestCoverage, coverage);
     }
-    offset += phrase.length + 1;
   }
   return bestCoverage;
 }

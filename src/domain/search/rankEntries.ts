@@ -60,8 +60,9 @@ function computeScores({ entries }: SearchIndex, { tokens, terms }: ParsedQuery)
   const scores = new Float64Array(entries.length);
   const matchedWeights = new Float64Array(entries.length);
   let totalWeight = 0;
+  const tokenScores = new Float64Array(entries.length);
   tokens.forEach((token, tokenIndex) => {
-    const tokenScores = new Float64Array(entries.length);
+    tokenScores.fill(0);
     const tokenTerms = terms
       .filter(term => containsIndex(term, tokenIndex))
       .sort((first, second) => second.weight - first.weight);

@@ -34,6 +34,8 @@ export interface SearchIndex {
   bodies: Field;
   postingsCache: Map<string, Postings>;
   vocabularyCache: Map<string, string[]>;
+  /** By entry index. */
+  phrasesCache: Record<number, string[]>;
   phraseTokensCache: Map<string, WeightedToken[]>;
 }
 
@@ -64,6 +66,7 @@ export function createSearchIndex(library: Library, tables: SearchTables): Searc
     bodies: createField(FIELD_WEIGHTS.bodies, getBodyText),
     postingsCache: new Map(),
     vocabularyCache: new Map(),
+    phrasesCache: {},
     phraseTokensCache: new Map(),
   };
 }
@@ -85,10 +88,12 @@ export function getPostings(index: SearchIndex, pattern: Pattern, scope: Scope):
 }
 
 /** Returns the folded titles and keywords of one entry. */
-export function getPhrases({ phrases }: SearchIndex, entryIndex: number): string[] {
-  return phrases.text
-    .slice(phrases.offsets[entryIndex], phrases.offsets[entryIndex + 1] - 1)
+export function getPhrases({ phrases, phrasesCache }: SearchIndex, entryIndex: number): string[] {
+  const { text, offsets } = phrases;
+  phrasesCache[entryIndex] ??= text
+    .slice(offsets[entryIndex], offsets[entryIndex + 1] - 1)
     .split('\n');
+  return phrasesCache[entryIndex];
 }
 
 export function getPhraseTokens(index: SearchIndex, phrase: string): WeightedToken[] {
