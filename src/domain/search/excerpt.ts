@@ -2,9 +2,8 @@ import { getEntryTitle } from '../content/library';
 import type { Language } from '../content/types';
 import { getBodyText, getKeywords, getTitles } from './entryText';
 import { createMatchMask, findMatches } from './findMatches';
-import type { SearchIndex } from './searchIndex';
+import { foldLibraryText, type SearchIndex } from './searchIndex';
 import { sumBy } from './sumBy';
-import { foldText } from './text';
 import type { QueryTerm, Range, SearchResult } from './types';
 
 const ELLIPSIS = '…';
@@ -50,11 +49,11 @@ function hasMatch(segments: TextSegment[]): boolean {
 
 /** Returns the weight and the ranges of each of `terms` that occurs in `text`, heaviest first. */
 function findTermMatches(
-  { tables }: SearchIndex,
+  index: SearchIndex,
   text: string,
   terms: QueryTerm[],
 ): { weight: number; ranges: Range[] }[] {
-  const foldedText = foldText(text, tables.simplifiedByTraditional);
+  const foldedText = foldLibraryText(index, text);
   return terms
     .map(term => ({ weight: term.weight, ranges: findMatches(foldedText, term) }))
     .filter(match => match.ranges.length > 0)
@@ -68,8 +67,8 @@ function selectSnippet(index: SearchIndex, lines: string[], terms: QueryTerm[]):
     .map(candidate => ({ ...candidate, score: sumBy(candidate.matches, match => match.weight) }))
     .reduce((best, candidate) => (candidate.score > best.score ? candidate : best));
   const match = matches.at(0)?.ranges[0] ?? { start: 0, end: 0 };
-  // Starting inside a sentence could drop a negation and reverse the advice.
   const maxLength = SNIPPET_LENGTHS[index.library.language];
+  // Starting inside a sentence could drop a negation and reverse the advice.
   const earlierSentences = EARLIER_SENTENCES_PATTERN.exec(line.slice(0, match.start))?.[0] ?? '';
   const start = match.end <= maxLength ? 0 : earlierSentences.length;
   const end = Math.max(match.end, findWordStart(line, start + maxLength));
@@ -87,7 +86,7 @@ function findWordStart(text: string, offset: number): number {
 
 /** Splits `text` into alternating plain and matching segments. Adjacent matches are merged. */
 function splitSegments(index: SearchIndex, text: string, terms: QueryTerm[]): TextSegment[] {
-  const matchMask = createMatchMask(foldText(text, index.tables.simplifiedByTraditional), terms);
+  const matchMask = createMatchMask(foldLibraryText(index, text), terms);
   const segments: TextSegment[] = [];
   for (let start = 0; start < text.length;) {
     const isMatch = matchMask[start];

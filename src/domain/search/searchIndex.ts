@@ -47,12 +47,7 @@ export function createSearchIndex(library: Library, tables: SearchTables): Searc
     const texts = entries.map(getText);
     const offsets = [0];
     texts.forEach((text, entryIndex) => offsets.push(offsets[entryIndex] + text.length + 1));
-    const joinedText = texts.join('\n');
-    const text =
-      library.language === 'zh-Hant'
-        ? foldText(joinedText, tables.simplifiedByTraditional)
-        : joinedText.toLowerCase();
-    return { text, offsets, weight };
+    return { text: foldLibraryText({ library, tables }, texts.join('\n')), offsets, weight };
   }
 
   return {
@@ -69,6 +64,16 @@ export function createSearchIndex(library: Library, tables: SearchTables): Searc
     phrasesCache: {},
     phraseTokensCache: new Map(),
   };
+}
+
+/** Returns the library's `text` as it is indexed: in lower case, and in Simplified if it is zh-Hant. */
+export function foldLibraryText(
+  { library, tables }: Pick<SearchIndex, 'library' | 'tables'>,
+  text: string,
+): string {
+  return library.language === 'zh-Hant'
+    ? foldText(text, tables.simplifiedByTraditional)
+    : text.toLowerCase();
 }
 
 export function getPostings(index: SearchIndex, pattern: Pattern, scope: Scope): Postings {

@@ -50,6 +50,10 @@ test('overlapping n-grams form one highlight in the script of the entry', () => 
   );
 });
 
+test('a Simplified word is highlighted even if the query folds one of its characters', () => {
+  expect(formatExcerpt({ title: '别躲进帐篷' }, '帐篷', 'zh-Hans').title).toBe('别躲进[帐篷]');
+});
+
 test('pinyin highlights the characters that it spells', () => {
   expect(formatExcerpt({ title: '要回押金' }, 'yajin', 'zh-Hans').title).toBe('要回[押金]');
 });
