@@ -1,3 +1,5 @@
+import { createItemUrl } from '@/domain/deepLinks';
+
 export interface TermPattern {
   termId: string;
   pattern: RegExp;
@@ -23,7 +25,7 @@ export function linkTerms(markdown: string, termPatterns: TermPattern[]): string
       (segment, segmentIndex) => segmentIndex % 2 === 0 && pattern.test(segment),
     );
     if (index >= 0) {
-      segments[index] = segments[index].replace(pattern, `[$&](app://item/${termId})`);
+      segments[index] = segments[index].replace(pattern, `[$&](${createItemUrl(termId)})`);
     }
     return segments.join('');
   }, markdown);

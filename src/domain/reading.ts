@@ -1,13 +1,16 @@
 import type { Library } from './content/library';
 import { sortNewestFirst } from './records/timestamps';
-import type { ReadingPosition, RecentView, RecordsUpdate } from './records/types';
+import type { ReadingPosition, ReadMark, RecentView, RecordsUpdate } from './records/types';
 
 const MAX_RECENT_VIEWS = 20;
 
+export function hasReadMark(readMarks: ReadMark[], contentId: string): boolean {
+  return readMarks.some(mark => mark.contentId === contentId);
+}
+
 export function toggleReadMark(contentId: string): RecordsUpdate {
   return (records, { now }) => {
-    const isRead = records.readMarks.some(mark => mark.contentId === contentId);
-    const readMarks = isRead
+    const readMarks = hasReadMark(records.readMarks, contentId)
       ? records.readMarks.filter(mark => mark.contentId !== contentId)
       : [...records.readMarks, { contentId, readAt: now }];
     return { ...records, readMarks };

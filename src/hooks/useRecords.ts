@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { getVisibleActions } from '@/domain/actions/queries';
+import { findAction, getVisibleActions } from '@/domain/actions/queries';
 import { DEFAULT_GROUP_ID, resolveGroupId, sortGroups } from '@/domain/favorites';
+import { hasReadMark } from '@/domain/reading';
 import { sortNewestFirst } from '@/domain/records/timestamps';
 import type { ActionEntry, CollectionName, Favorite } from '@/domain/records/types';
 import { useSelector } from './useAppContext';
@@ -32,9 +33,7 @@ export function useIsUnreadable(name: CollectionName): boolean {
 }
 
 export function useActionForItem(contentId: string): ActionEntry | undefined {
-  return useSelector(state =>
-    state.records.actionEntries.find(entry => entry.contentId === contentId),
-  );
+  return useSelector(state => findAction(state.records.actionEntries, contentId));
 }
 
 export function useDoneCount(itemIds: string[]): number {
@@ -47,7 +46,7 @@ export function useDoneCount(itemIds: string[]): number {
 }
 
 export function useIsRead(contentId: string): boolean {
-  return useSelector(state => state.records.readMarks.some(mark => mark.contentId === contentId));
+  return useSelector(state => hasReadMark(state.records.readMarks, contentId));
 }
 
 export function useReadCount(itemIds: string[]): number {

@@ -13,6 +13,10 @@ export interface ActionSection {
   entries: ActionEntry[];
 }
 
+export function findAction(entries: ActionEntry[], contentId: string): ActionEntry | undefined {
+  return entries.find(entry => entry.contentId === contentId);
+}
+
 /** Entries whose item is not in the library stay in storage but are hidden. */
 export function getVisibleActions(entries: ActionEntry[], library: Library): ActionEntry[] {
   return entries.filter(entry => findItem(library, entry.contentId));

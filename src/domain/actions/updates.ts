@@ -1,5 +1,6 @@
 import { findItem } from '../content/library';
 import type { ActionEntry, RecordsUpdate, Timestamp } from '../records/types';
+import { findAction } from './queries';
 
 export interface NewAction {
   contentId: string;
@@ -13,10 +14,7 @@ export function addActions(newActions: NewAction[]): RecordsUpdate {
   return (records, { library, now, createId }) => {
     const actionEntries = [...records.actionEntries];
     for (const { contentId, reminderAt = null } of newActions) {
-      if (
-        findItem(library, contentId) &&
-        !actionEntries.some(entry => entry.contentId === contentId)
-      ) {
+      if (findItem(library, contentId) && !findAction(actionEntries, contentId)) {
         actionEntries.push({
           id: createId(),
           contentId,
@@ -62,7 +60,7 @@ export function removeUneditedActions(contentIds: string[]): RecordsUpdate {
 /** Puts a removed entry back, unless its item has been added again. */
 export function restoreAction(removedEntry: ActionEntry): RecordsUpdate {
   return records =>
-    records.actionEntries.some(entry => entry.contentId === removedEntry.contentId)
+    findAction(records.actionEntries, removedEntry.contentId)
       ? records
       : { ...records, actionEntries: [...records.actionEntries, removedEntry] };
 }

@@ -1,6 +1,6 @@
+import { sumBy } from '../sumBy';
 import { createMatchMask, createPattern, findMatches } from './findMatches';
 import { getPhrases, getPhraseTokens, type SearchIndex } from './searchIndex';
-import { sumBy } from './sumBy';
 import type { Hit, ParsedQuery, QueryTerm, WeightedToken } from './types';
 import { containsIndex } from './words';
 

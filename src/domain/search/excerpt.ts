@@ -1,9 +1,9 @@
 import { getEntryTitle } from '../content/library';
 import type { Language } from '../content/types';
+import { sumBy } from '../sumBy';
 import { getBodyText, getKeywords, getTitles } from './entryText';
 import { createMatchMask, findMatches } from './findMatches';
 import { foldLibraryText, type SearchIndex } from './searchIndex';
-import { sumBy } from './sumBy';
 import type { QueryTerm, Range, SearchResult } from './types';
 
 const ELLIPSIS = '…';

@@ -1,5 +1,5 @@
+import { sumBy } from '../sumBy';
 import { coversEveryWord, getQueryCoverage } from './coverage';
-import { sumBy } from './sumBy';
 import type { Hit, ParsedQuery, QueryTerm } from './types';
 
 /** The share of the best score that a partial match needs. */

@@ -1,3 +1,4 @@
+import { findAction } from '../actions/queries';
 import { getItems, isEmergency, splitStep, type Library } from '../content/library';
 import { getBlockText, getLeadText, parseMarkdown } from '../content/markdown';
 import type {
@@ -7,7 +8,7 @@ import type {
   EmergencyScenario,
   OrdinaryScenario,
 } from '../content/types';
-import { createProgressBlock, findAction, type ProgressRecords } from './progress';
+import { createProgressBlock, type ProgressRecords } from './progress';
 import type { CardBlock, SectionBlock, StepBlock } from './types';
 
 const MAX_ITEM_SOURCE_COUNT = 3;
@@ -83,7 +84,7 @@ function createScenarioBlocks(
         position: index + 1,
         title,
         ratings: { cost, evidence },
-        status: records ? findAction(records, id)?.status : undefined,
+        status: records ? findAction(records.actionEntries, id)?.status : undefined,
       },
       // Steps summarize the items, so the takeaways would repeat them.
       text: steps.length > 0 ? '' : getLeadText(body),

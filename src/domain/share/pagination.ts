@@ -1,3 +1,4 @@
+import { sumBy } from '../sumBy';
 import { splitBlock } from './splitBlock';
 import type { CardBlock } from './types';
 
@@ -98,5 +99,5 @@ function getPageCapacity(metrics: CardMetrics): number {
 }
 
 function sumHeights(blocks: CardBlock[], metrics: CardMetrics): number {
-  return blocks.reduce((sum, block) => sum + metrics.getBlockHeight(block), 0);
+  return sumBy(blocks, metrics.getBlockHeight);
 }

@@ -1,5 +1,7 @@
+import { findAction } from '../actions/queries';
 import type { AdviceItem, Article, OrdinaryScenario } from '../content/types';
-import type { ActionEntry, PersonalRecords } from '../records/types';
+import { hasReadMark } from '../reading';
+import type { PersonalRecords } from '../records/types';
 import type { ItemCounts, ProgressBlock } from './types';
 
 /** In code points. */
@@ -11,10 +13,10 @@ export function createProgressBlock(
   entry: AdviceItem | Article | OrdinaryScenario,
   records: ProgressRecords,
 ): ProgressBlock {
-  const isRead = records.readMarks.some(mark => mark.contentId === entry.id);
+  const isRead = hasReadMark(records.readMarks, entry.id);
   switch (entry.type) {
     case 'item': {
-      const action = findAction(records, entry.id);
+      const action = findAction(records.actionEntries, entry.id);
       return action
         ? { type: 'progress', status: action.status, noteExcerpt: createExcerpt(action.note) }
         : { type: 'progress', status: isRead ? 'read' : 'unlisted' };
@@ -30,12 +32,10 @@ export function createProgressBlock(
   }
 }
 
-export function findAction(records: ProgressRecords, itemId: string): ActionEntry | undefined {
-  return records.actionEntries.find(action => action.contentId === itemId);
-}
-
 function countItems(itemIds: string[], records: ProgressRecords): ItemCounts {
-  const doneIds = itemIds.filter(itemId => findAction(records, itemId)?.status === 'done');
+  const doneIds = itemIds.filter(
+    itemId => findAction(records.actionEntries, itemId)?.status === 'done',
+  );
   return { doneCount: doneIds.length, totalCount: itemIds.length };
 }
 
