@@ -17,7 +17,7 @@ export interface SearchVocabulary {
   synonymRules: SynonymRule[];
 }
 
-const lines = array(
+const linesSchema = array(
   string()
     .required()
     .test('words', `\${path} needs 1 to ${MAX_WORD_LENGTH} tokens in each word`, line =>
@@ -25,7 +25,11 @@ const lines = array(
     ),
 ).required();
 
-const vocabularySchema = object({ stopWords: lines, personWords: lines, synonyms: lines })
+const vocabularySchema = object({
+  stopWords: linesSchema,
+  personWords: linesSchema,
+  synonyms: linesSchema,
+})
   .required()
   .noUnknown();
 

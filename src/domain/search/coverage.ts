@@ -16,7 +16,7 @@ export function coversEveryWord(terms: QueryTerm[], tokens: WeightedToken[]): bo
   );
 }
 
-/** Returns the share of the query, without its stop words, that occurs in the hit's entry. */
+/** Returns the fraction of the query, without its stop words, that occurs in the hit's entry. */
 export function getQueryCoverage({ tokens }: ParsedQuery, { terms }: Hit): number {
   const weights = tokens.map(token => (token.role === 'stop' ? 0 : token.weight));
   const totalWeight = sumBy(weights, weight => weight);
@@ -32,7 +32,7 @@ export function getQueryCoverage({ tokens }: ParsedQuery, { terms }: Hit): numbe
 }
 
 /**
- * Returns the largest share of one of the hit's titles or keywords that the query has, in any order.
+ * Returns the largest fraction of one of the hit's titles or keywords that the query has, in any order.
  * Person words and stop words count only beside another word, and prefixes do not count.
  */
 export function getPhraseCoverage(index: SearchIndex, hit: Hit): number {

@@ -15,15 +15,15 @@ interface Segmentation {
 export function convertPinyin(index: SearchIndex, query: string): string {
   const isEnglish = index.library.language === 'en';
   return query.replace(LATIN_RUN_PATTERN, run => {
-    const words = run
-      .split(/[ ']+/)
-      .map((letters, wordIndex, { length }) =>
-        splitSyllables(index.tables, letters, !isEnglish && wordIndex === length - 1),
-      );
-    if (words.some(syllables => syllables.length === 0)) {
+    const words = run.split(/[ ']+/);
+    const syllablesByWord = words.map((word, wordIndex) =>
+      splitSyllables(index.tables, word, !isEnglish && wordIndex === words.length - 1),
+    );
+    if (syllablesByWord.some(syllables => syllables.length === 0)) {
       return run;
     }
-    const text = selectCharacters(index, getCharacterSets(index, words.flat(), !isEnglish));
+    const characterSets = getCharacterSets(index, syllablesByWord.flat(), !isEnglish);
+    const text = selectCharacters(index, characterSets);
     // Many English words are valid pinyin, so in English the whole run must spell a known word.
     return !isEnglish || (text.length > 1 && index.phrases.text.includes(text)) ? text : run;
   });

@@ -16,8 +16,8 @@ const TYPE_FACTORS: Record<ContentType, number> = {
 const PERSON_ONLY_FACTORS = { urgentHelp: 0.35, other: 0.7 };
 /** The relative gain of an entry when the query has one of its keywords in full. */
 const PHRASE_BONUS = 0.4;
-/** The share of a leading scenario's score that each of its matching items gains. */
-const SCENARIO_SHARE = 0.15;
+/** The fraction of a leading scenario's score that each of its matching items gains. */
+const SCENARIO_BONUS = 0.15;
 const LEADING_HIT_COUNT = 12;
 
 /** Returns every entry that contains one of the query's terms, best first. */
@@ -48,13 +48,13 @@ export function rankEntries(index: SearchIndex, query: ParsedQuery): Hit[] {
     hit.phraseCoverage = getPhraseCoverage(index, hit);
     hit.score *= 1 + PHRASE_BONUS * hit.phraseCoverage ** 2;
   }
-  addScenarioShares(sortByScore(leadingHits));
+  addScenarioBonuses(sortByScore(leadingHits));
   return sortByScore(hits);
 }
 
 /**
  * Returns the BM25F score of each entry. A token counts once, through its best term, so synonyms
- * and overlapping n-grams do not add up. The score is scaled by the share of the query that matched.
+ * and overlapping n-grams do not add up. The score is scaled by the fraction of the query that matched.
  */
 function computeScores({ entries }: SearchIndex, { tokens, terms }: ParsedQuery): Float64Array {
   const scores = new Float64Array(entries.length);
@@ -91,13 +91,13 @@ function isContentTerm({ tokens }: ParsedQuery, { start, end }: QueryTerm): bool
   return tokens.slice(start, end).some(token => token.role === 'content');
 }
 
-/** Raises each item in `sortedHits` by a share of the best scenario there that links it. */
-function addScenarioShares(sortedHits: Hit[]): void {
+/** Adds to each item in `sortedHits` a fraction of the score of the best scenario there that links it. */
+function addScenarioBonuses(sortedHits: Hit[]): void {
   for (const hit of sortedHits) {
     const scenario = sortedHits.find(
       ({ entry }) => entry.type === 'scenario' && entry.itemIds.includes(hit.entry.id),
     );
-    hit.score += (scenario?.score ?? 0) * SCENARIO_SHARE;
+    hit.score += (scenario?.score ?? 0) * SCENARIO_BONUS;
   }
 }
 

@@ -2,14 +2,14 @@ import { sumBy } from '../sumBy';
 import { coversEveryWord, getQueryCoverage } from './coverage';
 import type { Hit, ParsedQuery, QueryTerm } from './types';
 
-/** The share of the best score that a partial match needs. */
+/** The fraction of the best score that a partial match needs. */
 const MIN_SCORE_RATIO = 0.25;
 const LEADING_HIT_COUNT = 5;
 const MIN_CONFIDENCE = 4.6;
 /** An account of something that happened is rarely off-topic, and rejecting one costs more. */
 const MIN_NARRATIVE_CONFIDENCE = 1;
-/** A term is a subject if its frequency is high in enough entries, by count and by share. */
-const SUBJECT_MINIMUMS = { frequency: 0.7, entryCount: 3, entryShare: 0.15, queryCoverage: 0.5 };
+/** A term is a subject if its frequency is high in enough entries, by count and by ratio. */
+const SUBJECT_MINIMUMS = { frequency: 0.7, entryCount: 3, entryRatio: 0.15, queryCoverage: 0.5 };
 
 /** Returns the `sortedHits` that have every word, and the best partial ones if the query is on-topic. */
 export function selectRelevantHits(query: ParsedQuery, sortedHits: Hit[]): Hit[] {
@@ -41,6 +41,6 @@ function isSubject({ isWeak, postings: { frequencies } }: QueryTerm): boolean {
   return (
     !isWeak &&
     entryCount >= SUBJECT_MINIMUMS.entryCount &&
-    entryCount >= frequencies.length * SUBJECT_MINIMUMS.entryShare
+    entryCount >= frequencies.length * SUBJECT_MINIMUMS.entryRatio
   );
 }

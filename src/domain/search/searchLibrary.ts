@@ -32,11 +32,11 @@ export function searchLibrary(
       : [];
   }
   const { query, hits } = rankBestInterpretation(index, text);
-  const help = findMatchingHelp(index, query, hits);
+  const helpHits = findMatchingHelp(index, query, hits);
   const orderedHits = raisePossibleHelp(query, [
-    ...new Set([...help, ...selectRelevantHits(query, hits)]),
+    ...new Set([...helpHits, ...selectRelevantHits(query, hits)]),
   ]);
-  const protectedHits = [...help, ...findLeadingHelp(query, orderedHits)];
+  const protectedHits = [...helpHits, ...findLeadingHelp(query, orderedHits)];
   return orderedHits.filter(hit => protectedHits.includes(hit) || isIncluded(hit));
 }
 

@@ -26,10 +26,10 @@ export function findMatchingHelp(index: SearchIndex, query: ParsedQuery, sortedH
 
 /** Makes urgent help the third hit if it ranks just below the top three. */
 export function raisePossibleHelp({ isNarrative }: ParsedQuery, hits: Hit[]): Hit[] {
-  const help = hits
+  const helpHit = hits
     .slice(POSSIBLE_HELP_INDEX, MAX_POSSIBLE_HELP_RANKS[isNarrative ? 'narrative' : 'other'])
     .find(hit => isUrgentHelp(hit.entry));
-  return help ? [...new Set([...hits.slice(0, POSSIBLE_HELP_INDEX), help, ...hits])] : hits;
+  return helpHit ? [...new Set([...hits.slice(0, POSSIBLE_HELP_INDEX), helpHit, ...hits])] : hits;
 }
 
 /** Returns the urgent help in the top three of `hits` that has every word of the query. */
