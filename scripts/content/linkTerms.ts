@@ -1,6 +1,6 @@
 import { createItemUrl } from '@/domain/deepLinks';
 
-export interface TermPattern {
+interface TermPattern {
   termId: string;
   pattern: RegExp;
 }

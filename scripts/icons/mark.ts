@@ -30,7 +30,7 @@ const CHECK_OUTLINE_PATH =
 
 export const SQUARE_TILE: Shape = { path: 'M0 0h100v100h-100z', color: TILE_GRADIENT };
 
-export const ROUNDED_TILE: Shape = {
+const ROUNDED_TILE: Shape = {
   path: 'M23 0h54a23 23 0 0 1 23 23v54a23 23 0 0 1-23 23h-54a23 23 0 0 1-23-23v-54a23 23 0 0 1 23-23z',
   color: TILE_GRADIENT,
 };

@@ -1,4 +1,4 @@
-export type DeepLink = { type: 'item' | 'action'; id: string } | { type: 'emergency' };
+type DeepLink = { type: 'item' | 'action'; id: string } | { type: 'emergency' };
 
 const DEEP_LINK_PATTERN = /^app:\/\/(\w+)(?:\/([\w-]+))?\/?(?:[?#].*)?$/;
 

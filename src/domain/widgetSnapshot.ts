@@ -15,7 +15,7 @@ import type { PersonalRecords, Timestamp } from './records/types';
 /** Yesterday, today and the following 365 days. */
 const DAILY_PICK_COUNT = 367;
 
-export interface WidgetEntry {
+interface WidgetEntry {
   id: string;
   title: string;
   /** An absolute reminder time or a chapter title. Empty if there is neither. */
@@ -24,12 +24,12 @@ export interface WidgetEntry {
   url: string;
 }
 
-export interface DatedWidgetEntry extends WidgetEntry {
+interface DatedWidgetEntry extends WidgetEntry {
   /** Local date as YYYY-MM-DD. */
   date: string;
 }
 
-export interface WidgetLabels {
+interface WidgetLabels {
   dailyPickTitle: string;
   dailyPickEmpty: string;
   nextStepTitle: string;

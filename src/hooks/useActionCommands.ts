@@ -17,7 +17,7 @@ import { useAppNavigation } from './useAppNavigation';
 import { useTranslator } from './useLanguage';
 
 /** Changes to the action list, with their toasts. A boolean result is true if the change was saved. */
-export interface ActionCommands {
+interface ActionCommands {
   addItem(contentId: string): Promise<void>;
   /** `newActions` must not be in the list yet, because Undo removes them all. */
   addItems(newActions: NewAction[]): Promise<boolean>;

@@ -4,7 +4,7 @@ import { useAppNavigation } from './useAppNavigation';
 /** Resolves to true if the pane's content can be closed or replaced. */
 export type LeaveGuard = () => Promise<boolean>;
 
-export interface DetailPane {
+interface DetailPane {
   /** False if the window has become too narrow for both, and the pane covers its list. */
   isBesideList: boolean;
   leaveGuard: RefObject<LeaveGuard | null>;

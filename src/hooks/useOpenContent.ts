@@ -9,7 +9,7 @@ export interface DetailRoute {
   contentId: string;
 }
 
-export interface DetailSelection {
+interface DetailSelection {
   selectedId?: string;
   selectRoute: (route: DetailRoute) => void;
 }

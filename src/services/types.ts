@@ -2,7 +2,7 @@ import type { View } from 'react-native';
 import type { Appearance } from '@/domain/records/types';
 
 export type PermissionStatus = 'granted' | 'denied';
-export type Unsubscribe = () => void;
+type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
   /** A key without a value maps to null. */
@@ -60,7 +60,7 @@ export interface SharingService {
   shareFiles(uris: string[], mimeType: string): Promise<'shared' | 'cancelled'>;
 }
 
-export interface PixelSize {
+interface PixelSize {
   width: number;
   height: number;
 }

@@ -15,7 +15,7 @@ export interface ReminderStatus {
   inexactItemIds: string[];
 }
 
-export interface ReminderSync {
+interface ReminderSync {
   /** Makes the scheduled notifications match `entries`. Returns the entries with their `notificationId` and never rejects. */
   syncReminders(
     entries: ActionEntry[],

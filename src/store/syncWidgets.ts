@@ -11,7 +11,7 @@ import { formatDate } from '@/i18n/dates';
 import { getTranslator } from '@/i18n/translator';
 import type { WidgetSnapshotWriter } from '@/services/types';
 
-export interface WidgetSync {
+interface WidgetSync {
   /** Writes the snapshot if it differs from the last one written. Never rejects. */
   syncWidgets(records: PersonalRecords, library: Library, now: Date): Promise<void>;
   clearWidgets(): Promise<void>;

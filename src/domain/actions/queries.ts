@@ -6,9 +6,9 @@ import type { ActionEntry, Timestamp } from '../records/types';
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const ACTION_SECTION_KEYS = ['overdue', 'today', 'upcoming', 'undated', 'done'] as const;
 
-export type ActionSectionKey = (typeof ACTION_SECTION_KEYS)[number];
+type ActionSectionKey = (typeof ACTION_SECTION_KEYS)[number];
 
-export interface ActionSection {
+interface ActionSection {
   key: ActionSectionKey;
   entries: ActionEntry[];
 }

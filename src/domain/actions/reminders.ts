@@ -6,9 +6,9 @@ import { set } from 'date-fns/set';
 import { startOfHour } from 'date-fns/startOfHour';
 import type { ActionEntry, Timestamp } from '../records/types';
 
-export type QuickTimeKey = 'evening' | 'tomorrow' | 'saturday' | 'nextWeek' | 'nextMonth';
+type QuickTimeKey = 'evening' | 'tomorrow' | 'saturday' | 'nextWeek' | 'nextMonth';
 
-export interface QuickTime {
+interface QuickTime {
   key: QuickTimeKey;
   reminderAt: Timestamp;
 }

@@ -6,7 +6,7 @@ import { mergeRecords } from './mergeRecords';
 
 export type ImportMode = 'merge' | 'replace';
 
-export interface ImportPreview {
+interface ImportPreview {
   /** The backup's records that the library can show, without notification ids. */
   records: PersonalRecords;
   droppedCount: number;

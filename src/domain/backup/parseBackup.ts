@@ -13,8 +13,7 @@ import { BACKUP_FORMAT, BACKUP_VERSION, type ExportFile } from './exportFile';
 
 const MAX_BACKUP_BYTES = 16 * 1024 * 1024;
 
-export type BackupErrorReason =
-  'notJson' | 'notBackup' | 'newerVersion' | 'damagedRecord' | 'tooLarge';
+type BackupErrorReason = 'notJson' | 'notBackup' | 'newerVersion' | 'damagedRecord' | 'tooLarge';
 
 export class BackupError extends Error {
   constructor(

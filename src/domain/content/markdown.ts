@@ -1,7 +1,7 @@
 import { Lexer, type Token, type Tokens } from 'marked';
 import { parseDeepLink } from '../deepLinks';
 
-export interface Span {
+interface Span {
   text: string;
   /** The linked entry, if the span is a link. */
   contentId?: string;

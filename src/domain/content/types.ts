@@ -22,7 +22,7 @@ export type TopicKey = (typeof TOPICS)[number];
 export type Cost = (typeof COSTS)[number];
 export type Evidence = (typeof EVIDENCE_LEVELS)[number];
 export type Region = (typeof REGIONS)[number];
-export type EmergencyGroup = (typeof EMERGENCY_GROUPS)[number];
+type EmergencyGroup = (typeof EMERGENCY_GROUPS)[number];
 export type ContentType = (typeof CONTENT_TYPES)[number];
 export type IconName = IoniconsIconName;
 
@@ -46,7 +46,7 @@ export interface Chapter {
 }
 
 /** Fields that items, scenarios, articles and terms have in common. */
-export interface EntryBase {
+interface EntryBase {
   id: string;
   region: Region;
   /** Date of the entry's facts, as YYYY-MM-DD. */
@@ -71,7 +71,7 @@ export interface AdviceItem extends EntryBase {
   conditions: string;
 }
 
-export interface ScheduleOffset {
+interface ScheduleOffset {
   itemId: string;
   /** Calendar days from the anchor date; negative values precede it. */
   offsetDays: number;

@@ -82,7 +82,7 @@ export const COLLECTION_NAMES: CollectionName[] = [
   'recentViews',
 ];
 
-export interface UpdateContext {
+interface UpdateContext {
   library: Library;
   now: Timestamp;
   createId: () => string;

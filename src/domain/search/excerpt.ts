@@ -17,7 +17,7 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-export interface Excerpt {
+interface Excerpt {
   title: TextSegment[];
   snippet: TextSegment[];
   /** The matching keywords. Empty if the title or the snippet shows a match. */

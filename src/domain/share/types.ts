@@ -4,7 +4,7 @@ import type { ActionStatus } from '../records/types';
 /** An action's status, or the reading state of an entry that has no action. */
 export type ProgressStatus = ActionStatus | 'read' | 'unread' | 'unlisted';
 
-export interface TextBlock {
+interface TextBlock {
   type: 'lead' | 'paragraph' | 'heading' | 'warning';
   text: string;
 }
@@ -41,7 +41,7 @@ export interface FactsBlock extends Pick<AdviceItem, 'cost' | 'effort' | 'eviden
   type: 'facts';
 }
 
-export interface PhoneNumbersBlock {
+interface PhoneNumbersBlock {
   type: 'phoneNumbers';
   phoneNumbers: PhoneNumber[];
 }
