@@ -2,12 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { getTitle } from '../fixtures/content';
 import { enterText, launchApp, pressButton, pressControl } from '../support/renderApp';
 
-test('check 6: offline, 租房 with cost=free shows highlighted results, and an unknown query shows "No matches"', async () => {
-  const services = await launchApp({ settings: { language: 'zh-Hans' } });
-  services.network.isOffline.mockResolvedValue(true);
-
+async function searchOffline(query) {
+  const { network } = await launchApp({ settings: { language: 'zh-Hans' } });
+  network.isOffline.mockResolvedValue(true);
   await pressButton('搜索');
-  await enterText('搜索全部内容', '租房');
+  await enterText('搜索全部内容', query);
+}
+
+test('check 6: offline, 租房 with cost=free shows highlighted results', async () => {
+  await searchOffline('租房');
+
   await pressButton('花费');
   await pressControl('checkbox', '免费');
   await pressButton(/^查看 \d+ 个结果$/);
@@ -16,8 +20,10 @@ test('check 6: offline, 租房 with cost=free shows highlighted results, and an 
   expect(screen.getAllByText('租房')[0]).toHaveStyle({ backgroundColor: '#FEF08A' });
   expect(screen.getAllByText('免费')[0]).toBeVisible();
   expect(screen.queryByText(/^花费(低|中等|高)$/)).toBeNull();
+});
 
-  await enterText('搜索全部内容', '恐龙化石');
+test('check 6: offline, an unknown query shows "No matches"', async () => {
+  await searchOffline('恐龙化石');
 
   expect(screen.getByRole('heading', { name: '没有找到相关内容' })).toBeVisible();
 });

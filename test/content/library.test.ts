@@ -17,7 +17,7 @@ describe.each(LANGUAGES)('the %s library', language => {
   const entries = KINDS.flatMap(kind => library[kind]);
   const blocks = entries.flatMap(entry => parseMarkdown(entry.body ?? ''));
 
-  test('has the five counts of the specification', () => {
+  test('has every chapter, item, scenario, article and term', () => {
     expect(KINDS.map(kind => library[kind].length)).toEqual([34, 669, 138, 9, 41]);
   });
 

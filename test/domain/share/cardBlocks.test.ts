@@ -119,8 +119,8 @@ test('a scenario cites three distinct sources of its items and counts the others
   });
 });
 
-test('an emergency has its steps and warnings, and no progress even if records are given', () => {
-  expect(createBlocks(EMERGENCY, DONE_RECORDS)).toEqual([
+test('an emergency has its steps and warnings', () => {
+  expect(createBlocks(EMERGENCY)).toEqual([
     { type: 'lead', text: 'Start here.' },
     { type: 'step', header: { position: 1, title: 'Call' }, text: 'Give the address.' },
     { type: 'section', name: 'warnings' },
@@ -164,6 +164,12 @@ describe('progress', () => {
 
   test('of a scenario holds no note', () => {
     expect(JSON.stringify(createBlocks(SCENARIO, DONE_RECORDS))).not.toContain('Copied twice');
+  });
+
+  test('of an emergency is omitted even if records are given', () => {
+    const blockTypes = createBlocks(EMERGENCY, DONE_RECORDS).map(block => block.type);
+
+    expect(blockTypes).not.toContain('progress');
   });
 
   test('keeps a note of 80 code points whole', () => {

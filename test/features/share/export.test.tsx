@@ -110,14 +110,22 @@ test('cancelling the share sheet shows no message', async () => {
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
 });
 
-test('a failed share shows a message and can be tried again', async () => {
+test('a failed share shows a message', async () => {
   const { sharing } = await openComposer(ITEM_ID);
   sharing.shareFiles.mockRejectedValueOnce(new Error('No activity'));
 
   await pressButton('Share');
+
   expect(screen.getByText(/^Couldn’t share/)).toBeOnTheScreen();
+});
+
+test('a failed share can be retried', async () => {
+  const { sharing } = await openComposer(ITEM_ID);
+  sharing.shareFiles.mockRejectedValueOnce(new Error('No activity'));
+  await pressButton('Share');
 
   await pressButton('Share');
+
   expect(screen.getByText('Image shared')).toBeOnTheScreen();
 });
 

@@ -2,11 +2,11 @@
 import { readFileSync } from 'node:fs';
 import { loadSearchIndex, loadSearchTables } from '@/content/loadSearchIndex';
 import type { Language } from '@/domain/content/types';
-import { searchLibrary } from '@/domain/search/searchLibrary';
 import { createSearchTables } from '@/domain/search/tables';
 import { foldText } from '@/domain/search/text';
 import type { SearchTables } from '@/domain/search/types';
 import { compileSearchTables } from '../../../scripts/content/compileSearchTables';
+import { searchIds } from '../../domain/search/fixtures';
 
 function compileTables(simplifiedText: string): SearchTables {
   return createSearchTables(
@@ -22,7 +22,7 @@ function readFoldedHanRuns(language: Language): string[] {
 }
 
 function findResultIds(language: Language, query: string): string[] {
-  return searchLibrary(loadSearchIndex(language), query).map(({ entry }) => entry.id);
+  return searchIds(loadSearchIndex(language), query);
 }
 
 test.each([

@@ -27,11 +27,16 @@ beforeEach(() => {
   entriesByPath.clear();
 });
 
-test('a cache file is written and its URI is percent-encoded', async () => {
+test('a cache file is written under its name', async () => {
+  await writeCacheFile('锦囊 1.json', '{}');
+
+  expect(entriesByPath.get('/cache/files/锦囊 1.json')).toBe('{}');
+});
+
+test('the URI of a cache file is percent-encoded', async () => {
   expect(await writeCacheFile('锦囊 1.json', '{}')).toBe(
     'file:///cache/files/%E9%94%A6%E5%9B%8A%201.json',
   );
-  expect(entriesByPath.get('/cache/files/锦囊 1.json')).toBe('{}');
 });
 
 test('the size of a picked file is reported before it is copied or read', async () => {

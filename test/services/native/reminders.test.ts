@@ -70,18 +70,23 @@ test.each([
   });
 });
 
-test.each([
+describe.each([
   ['ENABLED', 'granted', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
   ['NOT_SUPPORTED', 'granted', 'SET_EXACT_AND_ALLOW_WHILE_IDLE'],
   ['DISABLED', 'denied', 'SET_AND_ALLOW_WHILE_IDLE'],
-])('the alarm setting %s is reported as %s and selects %s', async (alarm, status, alarmType) => {
-  setSettings({ alarm });
+])('the alarm setting %s', (alarm, status, alarmType) => {
+  beforeEach(() => setSettings({ alarm }));
 
-  await scheduleReminder('action-1', FIRE_AT, 'Title', 'Body');
+  test(`is reported as ${status}`, async () => {
+    expect(await getExactAlarmStatus()).toBe(status);
+  });
 
-  expect(await getExactAlarmStatus()).toBe(status);
-  expect(notifee.createTriggerNotification.mock.calls[0][1].alarmManager).toEqual({
-    type: AlarmType[alarmType],
+  test(`selects ${alarmType}`, async () => {
+    await scheduleReminder('action-1', FIRE_AT, 'Title', 'Body');
+
+    expect(notifee.createTriggerNotification.mock.calls[0][1].alarmManager).toEqual({
+      type: AlarmType[alarmType],
+    });
   });
 });
 
