@@ -52,6 +52,11 @@ export function createReminderSync(scheduler: ReminderScheduler): ReminderSync {
       signatures.set(entry.id, signature);
       return true;
     } catch {
+      // The notification that was not replaced must not fire at a previous `reminderAt`.
+      const previousSignature = signatures.get(entry.id);
+      if (previousSignature && !previousSignature.startsWith(entry.reminderAt)) {
+        await scheduler.cancelReminder(entry.id);
+      }
       return false;
     }
   }

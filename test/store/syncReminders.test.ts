@@ -26,6 +26,24 @@ test('a changed time replaces the notification', async () => {
   expect(reminders.scheduled).toMatchObject([{ fireAt: new Date('2027-02-01T14:00:00.000Z') }]);
 });
 
+test('a changed time that cannot be scheduled leaves no notification at the old time', async () => {
+  const { reminders, store } = await openWithReminder();
+  reminders.isSchedulingFailing = true;
+
+  await store.updateRecords(editAction('action-1', { reminderAt: '2027-02-01T14:00:00.000Z' }));
+
+  expect(reminders.scheduled).toEqual([]);
+});
+
+test('a scheduler error during a language switch keeps the notification', async () => {
+  const { reminders, store } = await openWithReminder();
+  reminders.isSchedulingFailing = true;
+
+  await store.updateSettings({ language: 'zh-Hans' });
+
+  expect(await reminders.getScheduledIds()).toEqual(['action-1']);
+});
+
 test('done cancels the notification and keeps the time', async () => {
   const { reminders, store } = await openWithReminder();
 
