@@ -42,7 +42,7 @@ export function compileContent(sources: Sources, language: SourceLanguage): Cont
     };
   }
 
-  /** A collection is as regional as any of its items, and as old as the oldest one. */
+  /** A collection is mainland if it has phone numbers or a mainland item. Its date is the oldest item's. */
   function compileCollectionFields(source: CollectionSource) {
     const items = getItems(source.itemIds);
     const isMainland = 'phoneNumbers' in source || items.some(item => item.region === 'mainland');
