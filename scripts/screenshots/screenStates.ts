@@ -20,7 +20,7 @@ const GROUPS: ParseKeys[] = [...FAVORITES, 'favorites.manageGroups'];
 const scrollDown =
   (distance: number) =>
   async ({ page }: Driver) => {
-    await page.mouse.move(300, 400);
+    await page.mouse.move(300, 290);
     await page.mouse.wheel(0, distance);
   };
 const enterText =

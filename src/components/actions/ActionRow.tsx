@@ -8,6 +8,7 @@ import { useLibrary, useTranslator } from '@/hooks/useLanguage';
 import { useIsSelected, useOpenEditor } from '@/hooks/useOpenContent';
 import { CheckMark } from '../common/CheckMark';
 import { Icon } from '../common/Icon';
+import { SelectionBar } from '../common/SelectionBar';
 import { Text } from '../common/Text';
 import { ActionBadges } from './ActionBadges';
 
@@ -22,6 +23,7 @@ export function ActionRow({ entry, now }: { entry: ActionEntry; now: Date }): Re
 
   return (
     <View className={clsx('flex-row', isSelected && 'bg-tint')}>
+      {isSelected && <SelectionBar />}
       <Pressable
         role="checkbox"
         aria-checked={isDone}

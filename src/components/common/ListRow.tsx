@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { Chevron } from './Icon';
+import { SelectionBar } from './SelectionBar';
 import { Text } from './Text';
 
 export interface ListRowProps extends Omit<PressableProps, 'children'> {
@@ -41,6 +42,7 @@ export function ListRow({
       )}
       {...props}
     >
+      {isHighlighted && <SelectionBar />}
       {leading}
       <View className="flex-1 gap-1">
         {overline && (

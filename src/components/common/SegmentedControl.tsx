@@ -8,6 +8,8 @@ interface SegmentedControlProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel: (value: Value) => string;
+  /** For labels that are not in the app's language. */
+  getFontFamily?: (value: Value) => string;
   onSelect: (value: Value) => void;
 }
 
@@ -16,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   values,
   selectedValue,
   getLabel,
+  getFontFamily,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
   const columnCount = useIsCompact() && values.length === 4 ? 2 : values.length;
@@ -35,7 +38,11 @@ export function SegmentedControl<Value extends string>({
             )}
             style={{ minWidth: `${Math.floor(99 / columnCount)}%` }}
           >
-            <Text weight="semibold" color={isSelected ? 'primary' : 'secondary'}>
+            <Text
+              weight="semibold"
+              color={isSelected ? 'primary' : 'secondary'}
+              style={getFontFamily && { fontFamily: getFontFamily(value) }}
+            >
               {getLabel(value)}
             </Text>
           </Pressable>

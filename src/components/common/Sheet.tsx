@@ -3,14 +3,14 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslator } from '@/hooks/useLanguage';
-import { useIsWide } from '@/hooks/useLayout';
+import { useIsShort, useIsWide } from '@/hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Heading } from './Text';
 
 interface SheetProps {
   title: string;
-  /** Stays visible below the scrolling children. */
+  /** Stays visible below the scrolling children, unless the window is too short. */
   footer?: ReactNode;
   onClose: () => void;
 }
@@ -25,6 +25,7 @@ export function Sheet({
   const t = useTranslator();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isShort = useIsShort();
   return (
     <Overlay position={isWide ? 'center' : 'bottom'} onClose={onClose}>
       <View
@@ -35,15 +36,18 @@ export function Sheet({
         style={!isWide && { paddingBottom: insets.bottom }}
       >
         <View className="flex-row items-center gap-2 py-2.5 pl-4 pr-2">
-          <Heading variant="large" className="flex-1">
+          <Heading variant="large" className="flex-1 py-1.5">
             {title}
           </Heading>
           <IconButton icon="close" label={t('common.close')} color="secondary" onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
           {children}
+          {isShort && footer}
         </ScrollView>
-        {footer && <View className="gap-2 px-4 pb-4 pt-1">{footer}</View>}
+        {footer && !isShort && (
+          <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
+        )}
       </View>
     </Overlay>
   );

@@ -46,6 +46,7 @@ export function TextField({
       <Text variant="heading" weight="bold">
         {label}
       </Text>
+      {error && <FieldError message={error} />}
       <View
         className={clsx(
           'rounded-card border bg-surface',
@@ -69,7 +70,6 @@ export function TextField({
           </Text>
         )}
       </View>
-      {error && <FieldError message={error} />}
     </View>
   );
 }

@@ -5,11 +5,12 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { showErrorToast, type ToastContent } from '@/hooks/showToast';
 import { useAppStore } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
+import { useTokens } from '@/hooks/useTokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
-/** Keeps a toast above the tab bar and footers. */
+/** Keeps a toast above the tab bar and footers, which grow with the font step. */
 const BOTTOM_OFFSET = 84;
 
 // `success` is the library's default type. It is also rendered, without props, before the first toast.
@@ -23,6 +24,7 @@ export function ToastHost(): ReactNode {
   const t = useTranslator();
   const store = useAppStore();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useTokens();
 
   useEffect(
     () =>
@@ -38,7 +40,7 @@ export function ToastHost(): ReactNode {
     <Toast
       config={TOAST_RENDERERS}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET * fontScale}
     />
   );
 }
@@ -52,7 +54,7 @@ function ToastView({
   return (
     // The library keeps the last toast mounted off screen, where a screen reader could reach it.
     <View aria-hidden={!isVisible} className="w-full max-w-sheet px-4">
-      <View className="min-h-[52px] flex-row flex-wrap content-center items-center justify-end gap-x-4 gap-y-2 rounded-card bg-toast px-4 py-3">
+      <View className="min-h-[52px] flex-row flex-wrap content-center items-center justify-end gap-x-4 gap-y-2 rounded-card border border-control bg-toast px-4 py-3">
         <View className="max-w-full grow flex-row items-center gap-2.5">
           <Icon name={icon} color="on-toast" />
           <Text color="on-toast" className="shrink">

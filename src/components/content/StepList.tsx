@@ -28,7 +28,7 @@ export function StepList({ scenario }: { scenario: Scenario }): ReactNode {
             )}
           >
             <Text
-              variant={isEmergency ? 'large' : 'caption'}
+              variant={isEmergency ? 'heading' : 'caption'}
               weight="bold"
               color={isEmergency ? 'danger' : 'primary'}
             >

@@ -6,7 +6,7 @@ import { APPEARANCES, FONT_STEPS, type FontStep } from '@/domain/records/types';
 import { useAppStore, useSelector } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
 import { LANGUAGE_NAMES } from '@/i18n/languageNames';
-import type { TextVariant } from '@/theme/typography';
+import { FONT_FAMILIES, type TextVariant } from '@/theme/typography';
 import { RowGroup } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
@@ -31,6 +31,7 @@ export function ReadingPreferences(): ReactNode {
           values={LANGUAGES}
           selectedValue={settings.language}
           getLabel={language => LANGUAGE_NAMES[language].native}
+          getFontFamily={language => FONT_FAMILIES[language].semibold}
           onSelect={language => updateSettings({ language })}
         />
       </Preference>

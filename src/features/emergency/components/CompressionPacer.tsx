@@ -42,7 +42,7 @@ export function CompressionPacer(): ReactNode {
       <View
         aria-hidden
         className={clsx(
-          'h-14 w-14 items-center justify-center rounded-full border-4 border-emergency',
+          'h-14 w-14 items-center justify-center rounded-card border-4 border-emergency',
           isFilled && 'bg-emergency',
         )}
       >

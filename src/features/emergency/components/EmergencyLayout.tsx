@@ -10,10 +10,7 @@ import { CallButtons, MAX_BANNER_FONT_SCALE } from '@/components/emergency/CallB
 import type { PhoneNumber } from '@/domain/content/types';
 import { useServices } from '@/hooks/useAppContext';
 import { useTranslator } from '@/hooks/useLanguage';
-import { PaneWidthContext, useIsCompact } from '@/hooks/useLayout';
-
-/** In a shorter window, such as a phone held sideways, the banner is beside the steps. */
-const MIN_STACKED_HEIGHT = 500;
+import { PaneWidthContext, useIsCompact, useIsShort } from '@/hooks/useLayout';
 
 interface BannerProps {
   title?: string;
@@ -29,8 +26,8 @@ export function EmergencyLayout({
   const { device } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = height < MIN_STACKED_HEIGHT && width > MIN_STACKED_HEIGHT;
+  const { width } = useWindowDimensions();
+  const isSideBySide = useIsShort();
 
   // React runs all clean-ups before new effects, so moving between two emergency pages ends enabled.
   useEffect(() => {

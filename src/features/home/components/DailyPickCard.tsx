@@ -31,7 +31,7 @@ export function DailyPickCard({ item }: { item: AdviceItem }): ReactNode {
         <View className="flex-row items-center gap-1.5">
           <Icon name="sunny" color="on-hero-secondary" size={15} />
           <Text variant="caption" weight="semibold" color="on-hero-secondary" className="flex-1">
-            {t('home.dailyPick')} · {t(`topics.${topic}Short`)}
+            {t('home.dailyPick')} · {t(`topics.${topic}`)}
           </Text>
         </View>
         <Text variant="hero" weight="bold" color="on-hero">

@@ -11,14 +11,14 @@ import { TOPIC_COLORS } from '@/theme/colors';
 import { TOPIC_ICONS } from '@/theme/icons';
 
 /** Fits the longest label at the default text size. Larger text gives fewer columns. */
-const MIN_TILE_WIDTH = 56;
+const MIN_TILE_WIDTH = 60;
 
 export function TopicGrid(): ReactNode {
   const t = useTranslator();
   const navigation = useAppNavigation();
   const { fontScale } = useTokens();
   return (
-    <Card className="flex-row flex-wrap px-1 py-1.5">
+    <Card className="flex-row flex-wrap justify-evenly px-1 py-1.5">
       {TOPICS.map(topic => (
         <Pressable
           key={topic}

@@ -26,7 +26,7 @@ export const SwipeableAction = memo(function SwipeableActionRow({
       aria-hidden
       role="button"
       onPress={() => deleteAction(entry)}
-      className="ml-2 min-w-20 items-center justify-center gap-0.5 rounded-card bg-danger px-2 active:opacity-80"
+      className="my-px ml-2 mr-px min-w-20 items-center justify-center gap-0.5 rounded-card bg-danger px-2 active:opacity-80"
     >
       <Icon name="trash" color="on-danger" />
       <Text variant="badge" weight="semibold" color="on-danger">

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
+import { SelectionBar } from '@/components/common/SelectionBar';
 import { Text } from '@/components/common/Text';
 import { ItemBadges } from '@/components/content/ItemBadges';
 import { getEntryTopic } from '@/domain/content/library';
@@ -38,6 +39,7 @@ export const ResultRow = memo(({ result }: { result: SearchResult }): ReactNode 
         isUrgentHelp(entry) ? 'bg-danger-fill' : isSelected && 'bg-tint',
       )}
     >
+      {isSelected && <SelectionBar />}
       {isUrgentHelp(entry) && !isCompact && (
         <View className="h-10 w-10 items-center justify-center rounded-full bg-emergency">
           <Icon name="medkit" color="on-emergency" />
