@@ -8,7 +8,7 @@ test('an action added from a scenario survives a reload and a language switch', 
   await page.getByRole('radio', { name: 'English' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: getTitle('scenario-renting-a-home') }).click();
-  await page.getByText(getTitle('rental-deposit-terms')).click();
+  await page.getByText(getTitle('rental-deposit-terms'), { exact: true }).click();
   await page.getByRole('button', { name: 'Add to my list' }).click();
   await page.getByRole('button', { name: 'Set reminder' }).click();
   await page.getByRole('button', { name: 'Tomorrow' }).click();

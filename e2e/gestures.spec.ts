@@ -41,8 +41,10 @@ test('swiping an action reveals Delete, which removes it', async ({ page }) => {
 test('dragging a group changes the order of the favorites', async ({ page }) => {
   await page.getByRole('radio', { name: 'Favorites' }).click();
   await page.getByRole('button', { name: 'Manage groups' }).click();
+  // The list ignores touches until it has measured its rows and positioned them absolutely.
+  const handle = page.locator('[style*="position: absolute"] [data-testid=drag-handle]').first();
 
-  await dragElement(page, page.getByTestId('drag-handle').first(), {
+  await dragElement(page, handle, {
     deltaY: 110,
     holdMs: DRAG_ACTIVATION_MS,
   });
