@@ -63,10 +63,15 @@ export function parseBackup(text: string): ExportFile {
   return { format: BACKUP_FORMAT, version: BACKUP_VERSION, ...body };
 }
 
+/** yup would mistake an extra key such as `constructor` for one of the schema's fields. */
+function omitInheritedKey(key: string, value: unknown): unknown {
+  return key in Object.prototype ? undefined : value;
+}
+
 function parseJson(text: string): unknown {
   try {
     // `trim` also removes a byte-order mark.
-    return JSON.parse(text.trim());
+    return JSON.parse(text.trim(), omitInheritedKey);
   } catch (error) {
     throw new BackupError('notJson', `File is not JSON: ${error}`);
   }

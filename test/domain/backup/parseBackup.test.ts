@@ -28,6 +28,10 @@ test.each([
   ['a byte-order mark', `\uFEFF${FIXTURE_TEXT}`],
   ['CRLF line endings', FIXTURE_TEXT.replaceAll('\n', '\r\n')],
   ['extra keys', FIXTURE_TEXT.replaceAll('{', '{"extra":true,')],
+  [
+    'extra keys named like Object members',
+    FIXTURE_TEXT.replaceAll('{', '{"constructor":1,"toString":2,'),
+  ],
   ['a space between date and time', FIXTURE_TEXT.replaceAll('T15:', ' 15:')],
   ['time-zone offsets', FIXTURE_TEXT.replaceAll('T15:00:00.000Z', 'T23:00:00+08:00')],
 ])('a backup with %s reads like a clean one', (_name, text) => {
