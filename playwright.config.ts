@@ -9,7 +9,6 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: 2,
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'e2e' },
